@@ -1,0 +1,17 @@
+export const common = {
+  appName: 'Shiftmark',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  edit: 'Edit',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  seeAll: 'See all',
+  settings: 'Settings',
+};

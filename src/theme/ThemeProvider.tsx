@@ -1,0 +1,27 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+import { darkColors, lightColors, type Colors } from './colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const lightTheme: Theme = { isDark: false, colors: lightColors };
+const darkTheme: Theme = { isDark: true, colors: darkColors };
+
+const ThemeContext = createContext(lightTheme);
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const preference = usePreferencesStore((state) => state.themePreference);
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
