@@ -11,6 +11,10 @@ export interface Colors {
   background: string;
   surface: string;
   mutedSurface: string;
+  /** The track of a segmented control or progress bar, and skeleton blocks. */
+  track: string;
+  /** The selected segment, which stands out from `track`. */
+  raisedSurface: string;
   border: string;
   fieldBorder: string;
   text: string;
@@ -28,6 +32,8 @@ export const lightColors: Colors = {
   background: '#fafafa',
   surface: '#ffffff',
   mutedSurface: '#f4f4f5',
+  track: '#ededf0',
+  raisedSurface: '#ffffff',
   border: '#ececec',
   fieldBorder: '#d4d4d8',
   text: '#0f172a',
@@ -53,6 +59,8 @@ export const darkColors: Colors = {
   background: '#0b0d12',
   surface: '#15171f',
   mutedSurface: '#1c1f29',
+  track: '#1f222d',
+  raisedSurface: '#363b49',
   border: '#23262f',
   fieldBorder: '#363b49',
   text: '#f1f5f9',
@@ -86,3 +94,23 @@ export const brandColors = {
   ink: '#000000',
   paper: '#ffffff',
 } as const;
+
+/** The colors of text and icons. `brand` and `onBrand` are for the shift card. */
+export type ContentColor = 'default' | 'secondary' | 'onAccent' | 'brand' | 'onBrand' | Tone;
+
+export function getContentColor(colors: Colors, color: ContentColor): string {
+  switch (color) {
+    case 'default':
+      return colors.text;
+    case 'secondary':
+      return colors.secondaryText;
+    case 'onAccent':
+      return colors.onAccent;
+    case 'brand':
+      return brandColors.deep;
+    case 'onBrand':
+      return brandColors.onPrimary;
+    default:
+      return colors.tones[color].text;
+  }
+}

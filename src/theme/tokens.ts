@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28, page: 16 } as const;
 
 export const radii = {
+  skeleton: 6,
   iconSquare: 12,
   field: 14,
   button: 16,
@@ -28,11 +29,14 @@ export const textStyles = {
   homeTitle: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   figure: { fontFamily: extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   screenTitle: { fontFamily: extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  heading: { fontFamily: bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },
   rowTitle: { fontFamily: semiBold, fontSize: 15, lineHeight: 20 },
+  control: { fontFamily: semiBold, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   detail: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   pill: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: semiBold, fontSize: 11, lineHeight: 14 },
   sectionLabel: {
@@ -45,3 +49,6 @@ export const textStyles = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Has no line height, which would misalign a single-line input on iOS. */
+export const inputTextStyle = { fontFamily: regular, fontSize: 16 } as const satisfies TextStyle;

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { spacing } from '@/theme';
+
+import { Banner } from './Banner';
+import { Button, type ButtonVariant } from './Button';
+import { Footer } from './Footer';
+import { pageStyles } from './pageStyles';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useBottomInset } from './useBottomInset';
+
+/** Room for a field's lower edge and its error between the caret and the footer. */
+const CARET_CLEARANCE = spacing.xxl + spacing.xl;
+
+interface FormScreenProps extends ScreenFrameProps {
+  submitLabel: string;
+  onSubmit(): void;
+  submitVariant?: ButtonVariant;
+  isSubmitting?: boolean;
+  isSubmitDisabled?: boolean;
+  /** An error that belongs to no field. It is pinned above the main button. */
+  errorMessage?: string | null;
+  /** Further pinned content above the main button. */
+  footer?: ReactNode;
+}
+
+export function FormScreen({
+  submitLabel,
+  onSubmit,
+  submitVariant,
+  isSubmitting,
+  isSubmitDisabled,
+  errorMessage,
+  footer,
+  children,
+  ...frameProps
+}: FormScreenProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <ScreenFrame {...frameProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={pageStyles.fill}
+        contentContainerStyle={pageStyles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <Footer bottomInset={bottomInset}>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          {footer}
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            isBusy={isSubmitting}
+            isDisabled={isSubmitDisabled}
+            onPress={onSubmit}
+          />
+        </Footer>
+      </KeyboardStickyView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type ContentColor } from '@/theme';
+
+import { ROW_INSET } from './Divider';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextLink, type Action } from './TextLink';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ContentColor;
+  subtitle?: string | null;
+  subtitleColor?: ContentColor;
+  /** Further content under the subtitle, such as a note or a progress bar. */
+  children?: ReactNode;
+  /** An `IconSquare` or an `Avatar`. */
+  leading?: ReactNode;
+  /** Content that is not pressable, such as a `StatusPill`. */
+  trailing?: ReactNode;
+  /** A trailing link, rendered beside the pressable area. */
+  action?: Action;
+  /** Trailing buttons, rendered beside the pressable area. */
+  controls?: ReactNode;
+  onPress?(): void;
+  /** Defaults to true for a pressable row with nothing else at its end. */
+  hasChevron?: boolean;
+  /** Makes the row an option in a picker, ticked while true. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor = 'default',
+  subtitle,
+  subtitleColor = 'secondary',
+  children,
+  leading,
+  trailing,
+  action,
+  controls,
+  onPress,
+  isSelected,
+  isDisabled = false,
+  hasChevron = Boolean(onPress && !trailing && !action && !controls && isSelected === undefined),
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="rowTitle" color={isDisabled ? 'secondary' : titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+      {hasChevron && !isDisabled && <Icon name="chevron-forward" size={18} color="secondary" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          aria-selected={isSelected}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && <TextLink {...action} style={styles.action} />}
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: ROW_INSET,
+    paddingVertical: spacing.md - 1,
+  },
+  texts: { flex: 1, gap: 1 },
+  trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+  action: { maxWidth: '40%', paddingRight: ROW_INSET },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { t } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { Banner } from './Banner';
+import { useAnnouncement } from './useAnnouncement';
+
+export function OfflineBanner(): ReactElement | null {
+  const message = useIsOnline() ? null : t('components.offlineBanner');
+  useAnnouncement(message);
+  if (message === null) return null;
+  return (
+    <View aria-live="polite" style={styles.container}>
+      <Banner tone="warning" icon="cloud-offline-outline" message={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,122 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '@/i18n';
+import { getContentColor, radii, sizes, spacing, useTheme } from '@/theme';
+
+import { useCardStyle } from './Card';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICON_SIZE = 22;
+
+type FilledIconName = {
+  [Name in IconName]: `${Name}-outline` extends IconName ? Name : never;
+}[IconName];
+
+/** Builds a route's `tabBarIcon` option: filled while focused, outlined otherwise. */
+export function createTabIcon(name: FilledIconName): (props: { focused: boolean }) => ReactElement {
+  return function TabIcon({ focused }) {
+    return (
+      <Icon
+        name={focused ? name : `${name}-outline`}
+        size={ICON_SIZE}
+        color={focused ? 'accent' : 'secondary'}
+      />
+    );
+  };
+}
+
+/**
+ * Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads each route's `tabBarLabel` or
+ * `title`, `tabBarIcon` and numeric `tabBarBadge`.
+ */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  const cardStyle = useCardStyle();
+  return (
+    <View
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom, spacing.md), backgroundColor: colors.background },
+      ]}
+    >
+      <View role="tablist" style={[cardStyle, styles.bar]}>
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options ?? {};
+          const isFocused = index === state.index;
+          const color = isFocused ? 'accent' : 'secondary';
+          const count = Number(options.tabBarBadge ?? 0);
+          const label =
+            typeof options.tabBarLabel === 'string'
+              ? options.tabBarLabel
+              : (options.title ?? route.name);
+
+          function openTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isFocused && !event.defaultPrevented)
+              navigation.navigate(route.name, route.params);
+          }
+
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={count > 0 ? t('components.labelWithCount', { label, count }) : label}
+              aria-selected={isFocused}
+              onPress={openTab}
+              style={styles.tab}
+            >
+              <View
+                collapsable={false}
+                style={[styles.icon, isFocused && { backgroundColor: colors.tones.accent.fill }]}
+              >
+                {options.tabBarIcon?.({
+                  focused: isFocused,
+                  color: getContentColor(colors, color),
+                  size: ICON_SIZE,
+                })}
+                <CountBadge count={count} style={styles.badge} />
+              </View>
+              <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.sm + 2, paddingTop: spacing.xs },
+  bar: { flexDirection: 'row', paddingHorizontal: 2, borderRadius: radii.shiftCard },
+  tab: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+  },
+  icon: {
+    width: 46,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  badge: { position: 'absolute', top: -3, right: -2 },
+});

@@ -1,0 +1,102 @@
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useTheme } from '@/theme';
+
+import { LayerContext, releaseLayer, requestLayer, useLayerStore, type Layer } from './layers';
+import { ToastOutlet } from './ToastOutlet';
+
+// Reanimated skips both transitions when the system asks for reduced motion.
+const ENTER_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+const EXIT_TIMING = { duration: 180 };
+
+interface ModalLayerProps {
+  kind: Layer['kind'];
+  isVisible: boolean;
+  /** Animated by this component, from 0 (hidden) to 1 (shown). */
+  progress: SharedValue<number>;
+  onRequestClose(): void;
+  onDismissed?(): void;
+  children: ReactNode;
+}
+
+/** A modal with a backdrop. It waits for its layer and stays mounted until it has animated out. */
+export function ModalLayer({
+  kind,
+  isVisible,
+  progress,
+  onRequestClose,
+  onDismissed,
+  children,
+}: ModalLayerProps): ReactElement | null {
+  const { colors } = useTheme();
+  const id = useId();
+  const parentId = useContext(LayerContext);
+  const isPresented = useLayerStore(({ layers }) => layers.some((layer) => layer.id === id));
+  const [needsLayer, setNeedsLayer] = useState(isVisible);
+  if (isVisible && !needsLayer) setNeedsLayer(true);
+
+  const getDismissedHandler = useEffectEvent(() => onDismissed);
+  useEffect(() => {
+    if (!needsLayer) return;
+    Keyboard.dismiss();
+    requestLayer({ id, parentId, kind });
+    return () => releaseLayer(id, getDismissedHandler());
+  }, [needsLayer, id, parentId, kind]);
+
+  useEffect(() => {
+    if (isVisible && isPresented) progress.set(withTiming(1, ENTER_TIMING));
+    if (!isVisible && needsLayer) {
+      progress.set(
+        withTiming(0, EXIT_TIMING, (isFinished) => {
+          if (isFinished) scheduleOnRN(setNeedsLayer, false);
+        }),
+      );
+    }
+  }, [isVisible, isPresented, needsLayer, progress]);
+
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  if (!isPresented) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
+      <LayerContext value={id}>
+        <GestureHandlerRootView
+          onAccessibilityEscape={onRequestClose}
+          style={[styles.root, !isVisible && styles.inert]}
+        >
+          <Animated.View
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
+          >
+            <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.root} />
+          </Animated.View>
+          {children}
+          <ToastOutlet />
+        </GestureHandlerRootView>
+      </LayerContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 }, inert: { pointerEvents: 'none' } });

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const pageStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  /** The padding and gap of the scrolling content of a screen or a sheet. */
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});
