@@ -39,7 +39,6 @@ jest.mock('expo-crypto', () => {
 
 // The app loads its fonts before the first screen, so icons never wait for theirs.
 jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));

@@ -79,6 +79,7 @@ export function BottomSheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
       >
@@ -132,7 +133,7 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopWidth: 1,
