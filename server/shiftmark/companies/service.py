@@ -1,0 +1,92 @@
+from datetime import datetime
+from uuid import uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.auth.actor import Actor
+from shiftmark.auth.schemas import SignedIn
+from shiftmark.auth.sessions import create_auth_session
+from shiftmark.auth.tokens import SetupClaims
+from shiftmark.clock import get_local_date
+from shiftmark.companies.models import Company
+from shiftmark.companies.regions import get_country_currency, get_country_names, get_time_zone_names
+from shiftmark.companies.schemas import CompanyCreate, CompanyDetail, Country, Regions
+from shiftmark.config import Settings
+from shiftmark.employees.models import Employee, Role
+from shiftmark.errors import ForbiddenError, IdConflictError
+from shiftmark.records import lock_key
+
+
+async def _find_replayed_founder(
+    session: AsyncSession, *, body: CompanyCreate, email: str
+) -> Employee | None:
+    await lock_key(session, body.id)
+    if await session.get(Company, body.id) is None:
+        return None
+    founder = await session.scalar(
+        select(Employee).where(
+            Employee.company_id == body.id,
+            Employee.email == email,
+            Employee.created_by == Employee.id,
+        )
+    )
+    if founder is None:
+        raise IdConflictError
+    return founder
+
+
+async def _insert_company(
+    session: AsyncSession, *, body: CompanyCreate, email: str, now: datetime
+) -> Employee:
+    """Returns the company's first manager."""
+    session.add(
+        Company(
+            **body.model_dump(exclude={"manager_name"}),
+            currency=get_country_currency(body.country),
+            created_at=now,
+        )
+    )
+    await session.flush()
+    founder_id = uuid4()
+    founder = Employee(
+        id=founder_id,
+        company_id=body.id,
+        created_by=founder_id,
+        created_at=now,
+        email=email,
+        full_name=body.manager_name,
+        role=Role.MANAGER,
+        hire_date=get_local_date(now, ZoneInfo(body.time_zone)),
+    )
+    session.add(founder)
+    await session.flush()
+    return founder
+
+
+async def create_company(
+    session: AsyncSession,
+    *,
+    claims: SetupClaims,
+    body: CompanyCreate,
+    settings: Settings,
+    now: datetime,
+) -> SignedIn:
+    if not claims.can_create_company:
+        raise ForbiddenError
+    founder = await _find_replayed_founder(session, body=body, email=claims.email)
+    if founder is None:
+        founder = await _insert_company(session, body=body, email=claims.email, now=now)
+    return await create_auth_session(session, employee=founder, settings=settings, now=now)
+
+
+async def get_company(session: AsyncSession, *, actor: Actor) -> CompanyDetail:
+    return CompanyDetail.model_validate(await session.get_one(Company, actor.company_id))
+
+
+def get_regions() -> Regions:
+    return Regions(
+        countries=[Country(code=code, name=name) for code, name in get_country_names().items()],
+        time_zones=get_time_zone_names(),
+    )

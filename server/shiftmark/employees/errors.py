@@ -1,0 +1,18 @@
+from shiftmark.errors import ConflictError
+
+
+class DuplicateEmailError(ConflictError):
+    code = "duplicate_email"
+    template = "Another employee of the company has this e-mail address"
+    field = "email"
+    constraint = "uq_employees_email_company_id"
+
+
+class LastManagerError(ConflictError):
+    code = "last_manager"
+    template = "employee_id={employee_id} is the company's only active manager"
+
+
+class EmployeeNotActiveError(ConflictError):
+    code = "employee_not_active"
+    template = "The employee with full_name={full_name} has status=exited"

@@ -1,0 +1,85 @@
+from datetime import date
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from shiftmark.employees.models import DEFAULT_WORKING_DAYS, EmployeeStatus, Role
+from shiftmark.pagination import PageQuery
+from shiftmark.schemas import (
+    UNSET,
+    DayCount,
+    Email,
+    LocalDate,
+    Name,
+    RequestModel,
+    ResponseModel,
+    SearchText,
+)
+
+AnnualLeaveDays = Annotated[Decimal, Field(ge=0, le=366, multiple_of=Decimal("0.5"))]
+Weekdays = Annotated[
+    list[Annotated[int, Field(ge=1, le=7)]],
+    Field(min_length=1, max_length=7, description="ISO weekday numbers: Monday is 1."),
+    AfterValidator(lambda weekdays: sorted(set(weekdays))),
+]
+
+
+class EmployeeCreate(RequestModel):
+    id: UUID
+    email: Email
+    full_name: Name
+    role: Role = Role.EMPLOYEE
+    department_id: UUID | None = None
+    title_id: UUID | None = None
+    hire_date: LocalDate
+    annual_leave_days: AnnualLeaveDays
+    working_days: Weekdays = Field(default=list(DEFAULT_WORKING_DAYS))
+    works_on_holidays: bool = False
+
+
+class EmployeePatch(RequestModel):
+    email: Email = UNSET
+    full_name: Name = UNSET
+    role: Role = UNSET
+    department_id: UUID | None = None
+    title_id: UUID | None = None
+    hire_date: LocalDate = UNSET
+    annual_leave_days: AnnualLeaveDays = UNSET
+    working_days: Weekdays = UNSET
+    works_on_holidays: bool = UNSET
+
+
+class ColleagueQuery(PageQuery):
+    search: SearchText = ""
+
+
+class EmployeeQuery(ColleagueQuery):
+    department_id: UUID | None = None
+    status: EmployeeStatus | None = None
+
+
+class Colleague(ResponseModel):
+    """What every employee may see of another."""
+
+    id: UUID
+    full_name: str
+    title_name: str | None
+
+
+class EmployeeSummary(Colleague):
+    email: str
+    role: Role
+    status: EmployeeStatus
+    department_name: str | None
+
+
+class EmployeeDetail(EmployeeSummary):
+    department_id: UUID | None
+    title_id: UUID | None
+    hire_date: date
+    exit_date: date | None
+    annual_leave_days: DayCount
+    working_days: list[int]
+    works_on_holidays: bool

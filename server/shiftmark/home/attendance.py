@@ -1,0 +1,68 @@
+"""The shift sections of Home."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.auth.actor import Actor
+from shiftmark.clock import get_local_date
+from shiftmark.home.schemas import Attendance, ShiftCounts
+from shiftmark.shifts.models import Shift, ShiftStatus
+from shiftmark.shifts.queries import SHIFT_DETAILS, SHIFT_ORDER, SHIFT_SUMMARIES, load_shift_details
+from shiftmark.shifts.schemas import ShiftDetail, ShiftSummary
+
+# Enough to clock in for two weeks without a connection.
+OWN_SHIFT_LIMIT = 16
+NOT_IN_LIMIT = 5
+TODAY_LIMIT = 8
+
+
+async def list_own_shifts(
+    session: AsyncSession, *, actor: Actor, now: datetime
+) -> list[ShiftDetail]:
+    """The active shift, and the shifts from yesterday on."""
+    yesterday = get_local_date(now, actor.time_zone) - timedelta(days=1)
+    statement = SHIFT_DETAILS.where(
+        Shift.employee_id == actor.employee_id,
+        or_(Shift.date >= yesterday, Shift.status == ShiftStatus.ACTIVE),
+    )
+    return await load_shift_details(
+        session, statement.order_by(*SHIFT_ORDER).limit(OWN_SHIFT_LIMIT)
+    )
+
+
+async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) -> Attendance:
+    today = get_local_date(now, actor.time_zone)
+    is_active = Shift.status == ShiftStatus.ACTIVE
+    is_pending = (Shift.status == ShiftStatus.PLANNED) & (Shift.planned_end > now)
+    is_not_in = is_pending & (Shift.planned_start <= now)
+    is_today = (
+        (Shift.company_id == actor.company_id)
+        & Shift.date.between(today - timedelta(days=1), today + timedelta(days=1))
+        & or_(Shift.date == today, is_active, is_not_in)
+    )
+
+    counts = await session.execute(
+        select(
+            func.count().label("total"),
+            func.count().filter(is_active).label("on_shift"),
+            func.count().filter(is_not_in).label("not_in"),
+            func.count().filter(is_pending, ~is_not_in).label("later"),
+        ).where(is_today)
+    )
+    not_in_rows = await session.execute(
+        SHIFT_SUMMARIES.where(is_today, is_not_in).order_by(*SHIFT_ORDER).limit(NOT_IN_LIMIT)
+    )
+    # The latest punch comes first, so a manager sees a clock-in as it happens.
+    last_punch_at = func.greatest(Shift.clock_in_at, Shift.break_started_at, Shift.clock_out_at)
+    other_rows = await session.execute(
+        SHIFT_SUMMARIES.where(is_today, ~is_not_in)
+        .order_by(last_punch_at.desc().nulls_last(), *SHIFT_ORDER)
+        .limit(TODAY_LIMIT)
+    )
+    return Attendance(
+        counts=ShiftCounts.model_validate(counts.one()),
+        not_in_shifts=[ShiftSummary.model_validate(row) for row in not_in_rows],
+        shifts=[ShiftSummary.model_validate(row) for row in other_rows],
+    )

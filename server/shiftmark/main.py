@@ -1,0 +1,46 @@
+"""The API process: `uvicorn shiftmark.main:create_app --factory`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from shiftmark.api import api_router
+from shiftmark.auth.dependencies import UTC_OFFSET_HEADER
+from shiftmark.body_limit import BodyLimitMiddleware
+from shiftmark.config import Settings
+from shiftmark.database import create_database_engine, create_session_factory
+from shiftmark.error_handlers import add_error_handlers
+from shiftmark.live.hub import LiveHub
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
+    app.state.session_factory = create_session_factory(engine)
+    app.state.live_hub = LiveHub()
+    listener = asyncio.create_task(app.state.live_hub.listen_for_changes(settings.database_url))
+    yield
+    listener.cancel()
+    await asyncio.wait([listener])
+    await engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = FastAPI(lifespan=lifespan, openapi_url=None)
+    app.state.settings = settings
+    app.include_router(api_router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=[UTC_OFFSET_HEADER],
+    )
+    return app

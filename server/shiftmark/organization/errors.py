@@ -1,0 +1,20 @@
+from shiftmark.errors import ConflictError
+
+
+class DuplicateDepartmentError(ConflictError):
+    code = "duplicate_department"
+    template = "Another department of the company has this name"
+    field = "name"
+    constraint = "uq_departments_name"
+
+
+class DuplicateTitleError(ConflictError):
+    code = "duplicate_title"
+    template = "Another title of the company has this name"
+    field = "name"
+    constraint = "uq_titles_name"
+
+
+class UsedByStaffError(ConflictError):
+    code = "used_by_staff"
+    template = "name={name} is held by count={count} active employees"

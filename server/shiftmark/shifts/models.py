@@ -1,0 +1,54 @@
+import datetime as dt
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shiftmark.database import AuthoredRecord
+
+
+class ShiftStatus(StrEnum):
+    PLANNED = "planned"
+    ACTIVE = "active"
+    COMPLETED = "completed"
+    MISSED = "missed"
+
+
+class Shift(AuthoredRecord):
+    __tablename__ = "shifts"
+    __table_args__ = (
+        CheckConstraint("planned_end > planned_start", name="ends_after_start"),
+        ExcludeConstraint(
+            ("employee_id", "="),
+            (func.tstzrange(column("planned_start"), column("planned_end")), "&&"),
+            name="ex_shifts_no_overlap",
+        ),
+        Index(
+            "uq_shifts_one_active",
+            "employee_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(None, "company_id", "date", "planned_start", "id"),
+        Index(None, "employee_id", "date", "planned_start", "id"),
+    )
+
+    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
+    point_id: Mapped[UUID] = mapped_column(ForeignKey("verification_points.id"), index=True)
+    # The company-local date of planned_start.
+    date: Mapped[dt.date]
+    planned_start: Mapped[dt.datetime]
+    planned_end: Mapped[dt.datetime]
+
+    # The rest summarizes the punches, so that lists and reports need not read them.
+    status: Mapped[ShiftStatus] = mapped_column(default=ShiftStatus.PLANNED)
+    late: Mapped[bool] = mapped_column(default=False)
+    recorded_offline: Mapped[bool] = mapped_column(default=False)
+    clock_in_at: Mapped[dt.datetime | None]
+    clock_out_at: Mapped[dt.datetime | None]
+    # Set while a break is open.
+    break_started_at: Mapped[dt.datetime | None]
+    # The total of the closed breaks.
+    break_seconds: Mapped[int] = mapped_column(default=0)

@@ -1,0 +1,45 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from shiftmark.auth.dependencies import CurrentActor, CurrentManager
+from shiftmark.clock import Now
+from shiftmark.database import Session
+from shiftmark.pagination import Page
+from shiftmark.schemas import PathId
+from shiftmark.shifts import queries, service
+from shiftmark.shifts.schemas import ShiftCreate, ShiftDetail, ShiftPatch, ShiftQuery, ShiftSummary
+
+router = APIRouter(prefix="/shifts", tags=["shifts"])
+
+
+@router.get("")
+async def list_shifts(
+    query: Annotated[ShiftQuery, Query()], actor: CurrentActor, session: Session
+) -> Page[ShiftSummary]:
+    """An employee gets only their own shifts."""
+    return await queries.list_shifts(session, actor=actor, query=query)
+
+
+@router.post("", status_code=201)
+async def create_shift(
+    body: ShiftCreate, actor: CurrentManager, session: Session, now: Now
+) -> ShiftDetail:
+    return await service.create_shift(session, actor=actor, body=body, now=now)
+
+
+@router.get("/{id}")
+async def get_shift(shift_id: PathId, actor: CurrentActor, session: Session) -> ShiftDetail:
+    return await queries.get_shift(session, actor=actor, shift_id=shift_id)
+
+
+@router.patch("/{id}")
+async def update_shift(
+    shift_id: PathId, body: ShiftPatch, actor: CurrentManager, session: Session
+) -> ShiftDetail:
+    return await service.update_shift(session, actor=actor, shift_id=shift_id, body=body)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_shift(shift_id: PathId, actor: CurrentManager, session: Session) -> None:
+    await service.delete_shift(session, actor=actor, shift_id=shift_id)

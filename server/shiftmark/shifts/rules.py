@@ -1,0 +1,35 @@
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from shiftmark.clock import convert_to_utc
+from shiftmark.shifts.errors import ShiftAlreadyStartedError, ShiftDurationError
+from shiftmark.shifts.models import Shift
+
+MAX_SHIFT_DURATION = timedelta(hours=24)
+
+
+def compute_planned_period(
+    start_date: date, start_time: time, end_time: time, time_zone: ZoneInfo
+) -> tuple[datetime, datetime]:
+    """Returns the start and end in UTC. An `end_time` not after `start_time` is on the next day."""
+    end_date = start_date if end_time > start_time else start_date + timedelta(days=1)
+    planned_start = convert_to_utc(start_date, start_time, time_zone)
+    planned_end = convert_to_utc(end_date, end_time, time_zone)
+    duration = planned_end - planned_start
+    if not timedelta() < duration <= MAX_SHIFT_DURATION:
+        raise ShiftDurationError(duration_minutes=duration // timedelta(minutes=1))
+    return planned_start, planned_end
+
+
+def validate_not_started(shift: Shift) -> None:
+    if shift.clock_in_at is not None:
+        raise ShiftAlreadyStartedError(shift_id=str(shift.id))
+
+
+def count_worked_minutes(
+    clock_in_at: datetime | None, clock_out_at: datetime | None, break_seconds: int
+) -> int | None:
+    """Clock-in to clock-out, less breaks. None until the shift has ended."""
+    if clock_in_at is None or clock_out_at is None:
+        return None
+    return (clock_out_at - clock_in_at - timedelta(seconds=break_seconds)) // timedelta(minutes=1)
