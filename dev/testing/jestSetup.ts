@@ -14,7 +14,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets/src/mock'),
+  // The library's mock defers the call, which would update state outside act().
+  scheduleOnRN: (callback: (...args: unknown[]) => void, ...args: unknown[]) => callback(...args),
+}));
 
 // FlashList's own jestSetup.js also substitutes a RecyclerView that 2.0.2 does not export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

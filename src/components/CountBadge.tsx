@@ -18,7 +18,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement | nu
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.tones.danger.text }, style]}>
-      <Text variant="tab" color="onAccent" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+      <Text variant="tab" color="onAccent" maxFontSizeMultiplier={1.2}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   stacked: { gap: spacing.xs },
-  inlineLabel: { maxWidth: '50%' },
-  inlineValue: { flex: 1 },
+  inlineLabel: { maxWidth: '50%', flexShrink: 0 },
+  inlineValue: { flex: 1, minWidth: 0 },
 });

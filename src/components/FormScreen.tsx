@@ -1,17 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { spacing } from '@/theme';
-
 import { Banner } from './Banner';
 import { Button, type ButtonVariant } from './Button';
 import { Footer } from './Footer';
-import { pageStyles } from './pageStyles';
+import { CARET_CLEARANCE, pageStyles } from './pageStyles';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomInset } from './useBottomInset';
-
-/** Room for a field's lower edge and its error between the caret and the footer. */
-const CARET_CLEARANCE = spacing.xxl + spacing.xl;
 
 interface FormScreenProps extends ScreenFrameProps {
   submitLabel: string;

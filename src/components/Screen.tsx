@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme';
 
 import { Footer } from './Footer';
-import { pageStyles } from './pageStyles';
+import { CARET_CLEARANCE, pageStyles } from './pageStyles';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
@@ -31,14 +32,15 @@ export function Screen({
   return (
     <ScreenFrame {...frameProps}>
       {isScrollable ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
+        <KeyboardAwareScrollView
+          bottomOffset={CARET_CLEARANCE}
+          style={pageStyles.fill}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[pageStyles.content, { paddingBottom: contentInset + spacing.xl }]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={[pageStyles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}

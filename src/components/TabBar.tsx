@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
-  badge: { position: 'absolute', top: -3, right: -2 },
+  badge: { position: 'absolute', top: -4, left: 28 },
 });

@@ -3,18 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { spacing, useTheme } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 
 import { getToneIcon } from '../Banner';
-import { useCardStyle } from '../Card';
-import { IconSquare } from '../IconSquare';
-import { useToastStore, type ToastOptions } from '../showToast';
+import { Icon } from '../Icon';
+import { useToastStore, type TimedToast, type ToastOptions } from '../showToast';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { getTopLayerId, LayerContext, useLayerStore } from './layers';
 
-const VISIBILITY_MS = 3500;
-const ERROR_VISIBILITY_MS = 6000;
 const EXIT_DURATION_MS = 400;
 
 function ToastCard({ tone, message }: ToastOptions): ReactElement {
@@ -26,26 +23,28 @@ function ToastCard({ tone, message }: ToastOptions): ReactElement {
       role="alert"
       aria-live="polite"
       style={[
-        useCardStyle(),
         styles.card,
-        { borderColor: colors.fieldBorder, boxShadow: `0 8px 28px -10px ${colors.backdrop}` },
+        {
+          backgroundColor: colors.tones[tone].text,
+          boxShadow: `0 8px 28px -10px ${colors.backdrop}`,
+        },
       ]}
     >
-      <IconSquare icon={getToneIcon(tone)} tone={tone} size="small" />
-      <Text variant="control" style={styles.message}>
+      <Icon name={getToneIcon(tone)} color="onAccent" />
+      <Text variant="control" color="onAccent" style={styles.message}>
         {message}
       </Text>
     </View>
   );
 }
 
-function ActiveToast({ toast }: { toast: ToastOptions }): ReactElement {
+function ActiveToast({ toast }: { toast: TimedToast }): ReactElement {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     let exitTimer: ReturnType<typeof setTimeout> | undefined;
     Toast.show({
-      visibilityTime: toast.tone === 'danger' ? ERROR_VISIBILITY_MS : VISIBILITY_MS,
+      visibilityTime: Math.max(toast.expiresAtMs - Date.now(), 0),
       onHide: () => {
         exitTimer = setTimeout(() => useToastStore.setState({ toast: null }), EXIT_DURATION_MS);
       },
@@ -76,9 +75,10 @@ const styles = StyleSheet.create({
     maxWidth: '70%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm + 2,
-    padding: spacing.sm + 2,
+    gap: spacing.sm,
+    padding: spacing.lg - 2,
     paddingRight: spacing.lg,
+    borderRadius: radii.button,
   },
   message: { flexShrink: 1 },
 });
