@@ -2,6 +2,8 @@ import { DeviceError } from '../errors';
 
 export const BEACON_SCAN_TIMEOUT_MS = 10_000;
 
+type StopScan = () => void;
+
 interface ScanOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -9,10 +11,10 @@ interface ScanOptions {
 
 /**
  * Runs a sensor until `start` settles the result, `signal` aborts (`cancelled`) or `timeoutMs`
- * passes (`timeout`). The function that `start` returns stops the sensor, and always runs.
+ * passes (`timeout`). A `StopScan` that `start` returns always runs.
  */
 export async function runScan<Result>(
-  start: (resolve: (result: Result) => void, reject: (error: unknown) => void) => () => void,
+  start: (resolve: (result: Result) => void, reject: (error: unknown) => void) => StopScan | void,
   { signal, timeoutMs }: ScanOptions,
 ): Promise<Result> {
   if (signal?.aborted) throw new DeviceError('cancelled');
@@ -26,7 +28,8 @@ export async function runScan<Result>(
         const timer = setTimeout(() => reject(new DeviceError('timeout')), timeoutMs);
         cleanups.push(() => clearTimeout(timer));
       }
-      cleanups.push(start(resolve, reject));
+      const stopScan = start(resolve, reject);
+      if (stopScan) cleanups.push(stopScan);
     });
   } finally {
     cleanups.forEach((cleanup) => cleanup());

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Modal, Text } from 'react-native';
 
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
 import { t } from '@/i18n';
 
 interface PickerSheetProps {
@@ -14,10 +15,13 @@ interface PickerSheetProps {
 export function PickerSheet(props: PickerSheetProps): ReactElement {
   const { title, canConfirm = true, onConfirm, onDismiss, children } = props;
   return (
-    <Modal onRequestClose={onDismiss}>
-      <Text role="heading">{title}</Text>
+    <BottomSheet
+      isVisible
+      title={title}
+      onClose={onDismiss}
+      footer={<Button label={t('common.done')} isDisabled={!canConfirm} onPress={onConfirm} />}
+    >
       {children}
-      <Button title={t('common.done')} disabled={!canConfirm} onPress={onConfirm} />
-    </Modal>
+    </BottomSheet>
   );
 }

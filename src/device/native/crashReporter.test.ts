@@ -1,0 +1,34 @@
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import Constants from 'expo-constants';
+
+import { crashReporter } from './crashReporter';
+
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(),
+  recordError: jest.fn(),
+}));
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
+
+beforeEach(() => {
+  getCrashlytics.mockReset().mockReturnValue('crashlytics');
+  recordError.mockReset();
+  Constants.expoConfig.extra = { hasFirebase: true };
+});
+
+test('a thrown string is reported as an Error', () => {
+  crashReporter.recordError('out of memory');
+  expect(recordError).toHaveBeenCalledWith('crashlytics', new Error('out of memory'));
+});
+
+test('a build without Firebase never calls it', () => {
+  Constants.expoConfig.extra = { hasFirebase: false };
+  crashReporter.recordError(new Error('render failed'));
+  expect(getCrashlytics).not.toHaveBeenCalled();
+});
+
+test('a report is dropped when Crashlytics throws', () => {
+  getCrashlytics.mockImplementation(() => {
+    throw new Error("No Firebase App '[DEFAULT]' has been created");
+  });
+  expect(() => crashReporter.recordError(new Error('render failed'))).not.toThrow();
+});

@@ -1,0 +1,34 @@
+import { Camera, CameraView, type BarcodeScanningResult } from 'expo-camera';
+import { useRef, type ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import type { QrScanner, QrScannerViewProps } from '../sensors';
+import { assertGranted, runDeviceOperation, toAvailability } from './access';
+
+function QrScannerView({ onScan, style }: QrScannerViewProps): ReactElement {
+  const hasScanned = useRef(false);
+
+  function handleBarcode({ raw, data }: BarcodeScanningResult): void {
+    if (hasScanned.current) return;
+    hasScanned.current = true;
+    // On Android, `data` is a value formatted for display.
+    onScan(raw ?? data);
+  }
+
+  return (
+    <CameraView
+      style={style}
+      facing="back"
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={handleBarcode}
+    />
+  );
+}
+
+export const qrScanner: QrScanner = {
+  getAvailability: async () => toAvailability(await Camera.getCameraPermissionsAsync()),
+  openSettings: () => Linking.openSettings(),
+  requestAccess: () =>
+    runDeviceOperation(async () => assertGranted(await Camera.requestCameraPermissionsAsync())),
+  View: QrScannerView,
+};
