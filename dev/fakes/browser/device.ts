@@ -1,5 +1,6 @@
 import { createFakeDevice, type FakeDevice } from '../device';
 import type { FakeDeviceState } from '../state';
+import { BrowserPdfView } from './BrowserPdfView';
 import { createBrowserFileHost } from './fileHost';
 import { tabTokenStore } from './tokenStore';
 
@@ -13,7 +14,7 @@ export function createBrowserDevice(): FakeDevice {
   const device = createFakeDevice({
     initialState: { ...savedState, isHostOnline: navigator.onLine },
     fileHost: createBrowserFileHost(),
-    adapters: { tokenStore: tabTokenStore },
+    adapters: { tokenStore: tabTokenStore, PdfView: BrowserPdfView },
   });
 
   const { store } = device.controls;

@@ -1,7 +1,7 @@
 import { isMatch } from 'date-fns/isMatch';
 import { useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
 
+import { Input } from '@/components/form/Input';
 import type { DateTimePickerProps } from '@/device';
 import { PickerSheet } from '@/device/native/dateTimePicker/PickerSheet';
 import { VALUE_FORMATS } from '@/device/native/dateTimePicker/valueFormats';
@@ -29,7 +29,14 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
       onConfirm={() => onConfirm(text)}
       onDismiss={onDismiss}
     >
-      <TextInput aria-label={`Pick a ${mode}`} value={text} onChangeText={setText} />
+      <Input
+        aria-label={`Pick a ${mode}`}
+        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        placeholder={VALUE_FORMATS[mode].toUpperCase()}
+        hasError={!isValid}
+        value={text}
+        onChangeText={setText}
+      />
       {mode === 'date' ? (
         <CalendarGrid
           key={gridValue.slice(0, 'yyyy-MM'.length)}

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+
+import { CodeSection } from './CodeSection';
+import { LateShiftSection } from './LateShiftSection';
+import { LoginSection } from './LoginSection';
+import { NetworkSection } from './NetworkSection';
+import { PermissionSection } from './PermissionSection';
+import { PositionSection } from './PositionSection';
+import { SignalSection } from './SignalSection';
+
+export function Panel(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <button className="toggle" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
+        Dev panel
+      </button>
+      {isOpen && (
+        <div className="sections">
+          <LoginSection />
+          <CodeSection />
+          <NetworkSection />
+          <SignalSection />
+          <PositionSection />
+          <PermissionSection />
+          <LateShiftSection />
+        </div>
+      )}
+    </>
+  );
+}
