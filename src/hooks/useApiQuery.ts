@@ -1,0 +1,68 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { readData, type Api } from '@/services/api';
+import type { QueryMeta } from '@/services/queryCache';
+
+import { useServices } from './useServices';
+
+export type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+interface SharedOptions extends QueryMeta {
+  queryKey: QueryKey;
+  isEnabled?: boolean;
+  /** Shows the previous key's result while the new one loads, as when typing a search. */
+  keepsPreviousData?: boolean;
+}
+
+function buildSharedOptions({
+  queryKey,
+  collections,
+  isPersisted,
+  isEnabled = true,
+}: SharedOptions): {
+  queryKey: QueryKey;
+  meta: QueryMeta;
+  enabled: boolean;
+  gcTime?: number;
+} {
+  return {
+    queryKey,
+    meta: { collections, isPersisted },
+    enabled: isEnabled,
+    ...(isPersisted && { gcTime: Infinity }),
+  };
+}
+
+export function useApiQuery<Data>(
+  options: SharedOptions & { fetchData(api: Api): Promise<{ data?: Data }> },
+): UseQueryResult<Data> {
+  const { api } = useServices();
+  return useQuery<Data>({
+    ...buildSharedOptions(options),
+    queryFn: () => readData(options.fetchData(api)),
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export function usePagedQuery<Page extends { nextCursor: string | null }>(
+  options: SharedOptions & {
+    fetchPage(api: Api, cursor: string | undefined): Promise<{ data?: Page }>;
+  },
+): PagedQuery<Page> {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    ...buildSharedOptions(options),
+    queryFn: ({ pageParam }) => readData(options.fetchPage(api, pageParam ?? undefined)),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

@@ -1,0 +1,3 @@
+import { PendingRecordsScreen } from './PendingRecordsScreen';
+
+export const outboxRoutes = { PendingRecords: PendingRecordsScreen };

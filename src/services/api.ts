@@ -1,0 +1,70 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import type { AppConfig } from '@/config';
+import { useCompanyClockStore } from '@/stores/companyClockStore';
+
+import { ApiError, isSessionEnded, NetworkError } from './errors';
+import type { ErrorResponse, paths } from './generated/api';
+
+export type Api = Client<paths>;
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const TRANSFER_TIMEOUT_MS = 180_000;
+/** Operations that move whole files. */
+const TRANSFER_PATH_PATTERN = /^\/(files|imports|exports)\b/;
+const UTC_OFFSET_HEADER = 'Company-Utc-Offset-Minutes';
+
+interface ApiOptions {
+  token?: string;
+  onSessionEnded?(error: ApiError): void;
+}
+
+async function readError(response: Response): Promise<ApiError> {
+  if (response.headers.get('Content-Type')?.startsWith('application/json')) {
+    return new ApiError(response.status, (await response.json()) as ErrorResponse);
+  }
+  // A proxy answered.
+  const message = `The response with status=${response.status} is not JSON`;
+  return new ApiError(response.status, { code: 'internal_error', message, params: {} });
+}
+
+/** Pass each call's promise to `readData`. */
+export function createApi(
+  config: Pick<AppConfig, 'apiUrl' | 'fetch'>,
+  { token, onSessionEnded }: ApiOptions = {},
+): Api {
+  const api = createClient<paths>({
+    baseUrl: config.apiUrl,
+    fetch: config.fetch,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  api.use({
+    onRequest({ request, schemaPath }) {
+      const isTransfer = TRANSFER_PATH_PATTERN.test(schemaPath);
+      const signal = AbortSignal.timeout(isTransfer ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+      return new Request(request, { signal });
+    },
+    // Returns nothing, because Expo's responses fail openapi-fetch's `instanceof Response` check.
+    async onResponse({ response }) {
+      const utcOffset = response.headers.get(UTC_OFFSET_HEADER);
+      if (utcOffset && Number(utcOffset) !== useCompanyClockStore.getState().utcOffsetMinutes) {
+        useCompanyClockStore.setState({ utcOffsetMinutes: Number(utcOffset) });
+      }
+      if (response.ok) return;
+      const error = await readError(response);
+      if (isSessionEnded(error)) onSessionEnded?.(error);
+      throw error;
+    },
+  });
+  return api;
+}
+
+/** Resolves to the body of a successful call. Rejects with an `ApiError` or a `NetworkError`. */
+export async function readData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+  try {
+    // The middleware throws on every error status, so `data` is present.
+    return (await call).data as Data;
+  } catch (error) {
+    throw error instanceof ApiError ? error : new NetworkError({ cause: error });
+  }
+}

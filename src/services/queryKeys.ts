@@ -1,0 +1,8 @@
+/** Keys of the queries that an outbox operation updates. Every other key stays in its hook. */
+import type { QueryKey } from '@tanstack/react-query';
+
+export const HOME_KEY: QueryKey = ['home'];
+
+export function getShiftKey(shiftId: string): QueryKey {
+  return ['shift', shiftId];
+}
