@@ -28,7 +28,8 @@ export const DEFAULT_STATE: FakeDeviceState = {
     nfcReader: 'available',
     beaconScanner: 'available',
   },
-  position: { lat: 51.5074, lng: -0.1278, ...PRECISE_FIX },
+  // The North Gate of the demo company.
+  position: { lat: 52.5312, lng: 13.3682, ...PRECISE_FIX },
   isAirplaneMode: false,
   isHostOnline: true,
 };

@@ -1,5 +1,9 @@
+import type { paths } from '@/services/generated/api';
+
 import type { PanelConfig } from './context';
 import { callDevServer, sendRequest, type DemoLogin, type MailedCode } from './devServer';
+
+type VerifyResult = paths['/auth/verify']['post']['responses'][200]['content']['application/json'];
 
 const MAIL_POLL_INTERVAL_MS = 200;
 const MAIL_TIMEOUT_MS = 10_000;
@@ -31,7 +35,9 @@ async function requestCode(config: PanelConfig, email: string): Promise<string> 
 export async function signIn(config: PanelConfig, { email, role }: DemoLogin): Promise<void> {
   const code = await requestCode(config, email);
   const response = await postJson(`${config.apiUrl}/auth/verify`, { email, code, role });
-  const { status, token } = await response.json();
-  if (status !== 'signed_in') throw new Error(`Sign-in of email=${email} got status=${status}`);
-  await config.device.adapters.tokenStore.setToken(token);
+  const result: VerifyResult = await response.json();
+  if (result.status !== 'signed_in') {
+    throw new Error(`Sign-in of email=${email} got status=${result.status}`);
+  }
+  await config.device.adapters.tokenStore.setToken(result.token);
 }

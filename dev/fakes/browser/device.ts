@@ -14,7 +14,11 @@ export function createBrowserDevice(): FakeDevice {
   const device = createFakeDevice({
     initialState: { ...savedState, isHostOnline: navigator.onLine },
     fileHost: createBrowserFileHost(),
-    adapters: { tokenStore: tabTokenStore, PdfView: BrowserPdfView },
+    adapters: {
+      crashReporter: { recordError: console.error },
+      tokenStore: tabTokenStore,
+      PdfView: BrowserPdfView,
+    },
   });
 
   const { store } = device.controls;
