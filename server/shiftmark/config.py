@@ -9,7 +9,9 @@ from starlette.requests import HTTPConnection
 class DatabaseSettings(BaseSettings):
     """The settings that migrations need."""
 
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
 
     database_url: str
 

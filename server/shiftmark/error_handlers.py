@@ -45,7 +45,9 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
         first_error = error.errors()[0]
-        field = ".".join(str(part) for part in first_error["loc"][1:])
+        # The location of a JSON syntax error is a character offset, not a field.
+        location = () if first_error["type"] == "json_invalid" else first_error["loc"][1:]
+        field = ".".join(str(part) for part in location)
         return build_error_response(ValidationFailedError(field=field, detail=first_error["msg"]))
 
     @app.exception_handler(HTTPException)

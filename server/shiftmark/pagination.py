@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from shiftmark.errors import ValidationFailedError
-from shiftmark.schemas import RequestModel, ResponseModel
+from shiftmark.schemas import RequestModel, ResponseModel, StorableText
 
 MAX_PAGE_SIZE = 200
 
@@ -32,7 +32,8 @@ class Page(ResponseModel, Generic[ItemT]):
 
 @cache
 def _get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    cursor_type: Any = GenericAlias(tuple, value_types)
+    item_types = tuple(StorableText if type_ is str else type_ for type_ in value_types)
+    cursor_type: Any = GenericAlias(tuple, item_types)
     return TypeAdapter(cursor_type)
 
 

@@ -18,7 +18,12 @@ from shiftmark.schemas import (
     SearchText,
 )
 
-AnnualLeaveDays = Annotated[Decimal, Field(ge=0, le=366, multiple_of=Decimal("0.5"))]
+AnnualLeaveDays = Annotated[
+    Decimal,
+    Field(ge=0, le=366, multiple_of=Decimal("0.5")),
+    # A zero with a huge negative exponent passes the bounds but overflows PostgreSQL's numeric.
+    AfterValidator(lambda days: round(days, 1)),
+]
 Weekdays = Annotated[
     list[Annotated[int, Field(ge=1, le=7)]],
     Field(min_length=1, max_length=7, description="ISO weekday numbers: Monday is 1."),

@@ -29,6 +29,8 @@ async def _authenticate_socket(websocket: WebSocket, token: str) -> Actor:
 async def _send_changes(websocket: WebSocket, token: str) -> None:
     hub: LiveHub = websocket.app.state.live_hub
     with hub.open_subscription(await _authenticate_socket(websocket, token)) as subscription:
+        # A revocation between the first check and the subscription notified nobody.
+        subscription.actor = await _authenticate_socket(websocket, token)
         authenticated_at = datetime.now(UTC)
         collections: list[Collection] = []
         while True:

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -9,7 +8,7 @@ from shiftmark.employees.queries import get_active_employee
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.points.models import VerificationPoint
-from shiftmark.records import find_replayed_record, get_record
+from shiftmark.records import find_replayed_record, get_record, lock_key
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.queries import get_shift
 from shiftmark.shifts.rules import compute_planned_period, validate_not_started
@@ -80,13 +79,10 @@ async def update_shift(
 
 async def delete_shift(session: AsyncSession, *, actor: Actor, shift_id: UUID) -> None:
     """A shift that is already gone is not an error, so the request can be repeated."""
-    shift = await session.scalar(
-        select(Shift)
-        .where(Shift.id == shift_id, Shift.company_id == actor.company_id)
-        .with_for_update()
-    )
-    if shift is None:
+    await lock_key(session, shift_id)
+    if await session.get(Shift, shift_id) is None:
         return
+    shift = await get_record(session, Shift, shift_id, actor=actor, lock=True)
     validate_not_started(shift)
     await session.delete(shift)
     await publish_change(
