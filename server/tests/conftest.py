@@ -15,6 +15,7 @@ from shiftmark.config import Settings
 from shiftmark.main import create_app
 from shiftmark.models import metadata
 from tests.factories.company import CompanyFactory
+from tests.factories.shifts import create_shift
 from tests.factories.time import NOW
 from tooling.databases import create_temporary_database
 from tooling.ports import find_free_port
@@ -114,6 +115,12 @@ def manager(company):
 @pytest.fixture
 async def employee(company):
     return await company.create_employee(fullName="Maya Demir")
+
+
+@pytest.fixture
+async def shift(manager, employee):
+    """The employee's shift today, 09:00 to 17:00, at a QR point."""
+    return await create_shift(manager, employee)
 
 
 @pytest.fixture

@@ -5,7 +5,8 @@ import httpx
 
 from shiftmark.auth.sessions import create_auth_session
 from shiftmark.auth.tokens import SetupClaims, encode_setup_token
-from shiftmark.employees.models import Employee
+from shiftmark.employees.models import Employee, EmployeeStatus
+from shiftmark.live.service import publish_account_change
 from tests.factories.time import TIME_ZONE
 
 
@@ -27,6 +28,11 @@ def get_refusal(response):
     return response.status_code, response.json().get("code")
 
 
+def get_invalid_field(response):
+    assert get_refusal(response) == (422, "validation_failed"), response.text
+    return response.json()["params"]["field"]
+
+
 class User(httpx.AsyncClient):
     """An API client with a real token."""
 
@@ -45,6 +51,9 @@ class User(httpx.AsyncClient):
 
     async def get_record(self, path, **params):
         return get_json(await self.get(path, params=params))
+
+    async def update_record(self, path, **fields):
+        return get_json(await self.patch(path, json=fields))
 
     async def list_items(self, path, **params):
         return (await self.get_record(path, **params))["items"]
@@ -91,3 +100,11 @@ class CompanyFactory:
                 session, employee=employee, settings=self.app.state.settings, now=datetime.now(UTC)
             )
         return User(self.app, signed_in.token, employee_id, employee.email)
+
+    async def mark_exited(self, user):
+        async with self.app.state.session_factory.begin() as session:
+            employee = await session.get_one(Employee, UUID(user.id))
+            employee.status = EmployeeStatus.EXITED
+            await publish_account_change(
+                session, company_id=employee.company_id, employee_id=employee.id
+            )
