@@ -20,6 +20,8 @@ interface SharedOptions extends QueryMeta {
   isEnabled?: boolean;
   /** Shows the previous key's result while the new one loads, as when typing a search. */
   keepsPreviousData?: boolean;
+  /** How long a result serves newly mounted components without a refetch. */
+  staleTimeMs?: number;
 }
 
 function buildSharedOptions({
@@ -27,16 +29,19 @@ function buildSharedOptions({
   collections,
   isPersisted,
   isEnabled = true,
+  staleTimeMs = 0,
 }: SharedOptions): {
   queryKey: QueryKey;
   meta: QueryMeta;
   enabled: boolean;
+  staleTime: number;
   gcTime?: number;
 } {
   return {
     queryKey,
     meta: { collections, isPersisted },
     enabled: isEnabled,
+    staleTime: staleTimeMs,
     ...(isPersisted && { gcTime: Infinity }),
   };
 }

@@ -13,6 +13,8 @@ export function useHome(): UseQueryResult<Home> {
     queryKey: HOME_KEY,
     collections: 'all',
     isPersisted: true,
+    // Many components read Home, and one request has to serve them all.
+    staleTimeMs: 2000,
     fetchData: (api) => api.GET('/home'),
   });
 }

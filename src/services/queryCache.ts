@@ -32,6 +32,9 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         gcTime: 60 * 60_000,
+        // Live updates are missed while the app is offline or in the background.
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
         retry: (retryCount, error) =>
           retryCount < MAX_RETRY_COUNT && !isRefusal(error) && !isSessionEnded(error),
       },

@@ -26,6 +26,7 @@ const { regular, semiBold, bold, extraBold } = fontFamilies;
 
 export const textStyles = {
   timer: { fontFamily: extraBold, fontSize: 42, lineHeight: 50, letterSpacing: -1 },
+  shiftRange: { fontFamily: extraBold, fontSize: 34, lineHeight: 42, letterSpacing: -0.8 },
   homeTitle: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   figure: { fontFamily: extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   screenTitle: { fontFamily: extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

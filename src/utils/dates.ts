@@ -65,6 +65,11 @@ export function formatLongDate(date: string): string {
   return format(parseISO(date), 'EEEE d MMMM');
 }
 
+/** "January 2027" */
+export function formatMonth(date: string): string {
+  return format(parseISO(date), 'MMMM yyyy');
+}
+
 /** "Today", "Tomorrow", "Yesterday", or the result of `formatDate`. */
 export function formatRelativeDate(date: string): string {
   switch (differenceInCalendarDays(parseISO(date), parseISO(getToday()))) {

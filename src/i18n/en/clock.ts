@@ -64,6 +64,9 @@ export const clock = {
   savedOffline: 'Saved on this phone. Will send when online.',
   endEarlyTitle: 'End your shift early?',
   endEarlyMessage: 'It is planned until %{time}, another %{duration}.',
+  endNow: 'End now',
+  openSettings: 'Settings for %{method}',
+  savedWhileSending: 'It is safe on this phone if the signal drops.',
   keepWorking: 'Keep working',
 };
 

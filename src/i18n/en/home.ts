@@ -19,9 +19,8 @@ export const home = {
   noShiftsMessage: 'Plan one and see who clocks in.',
   planShift: 'Plan a shift',
   setup: {
-    title: 'Set up %{companyName}',
+    title: 'Set up your company',
     progress: '%{done} of %{total} done',
-    isDone: 'Done',
     hasDepartments: { title: 'Add a department', hint: 'Such as Operations or Facilities' },
     hasTitles: { title: 'Add a title', hint: 'Such as Security Officer' },
     hasStaff: { title: 'Add your staff', hint: 'They sign in with their e-mail' },

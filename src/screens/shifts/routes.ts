@@ -1,0 +1,4 @@
+import { MyShiftsScreen } from './MyShiftsScreen';
+import { ShiftDetailScreen } from './ShiftDetailScreen';
+
+export const shiftRoutes = { MyShifts: MyShiftsScreen, ShiftDetail: ShiftDetailScreen };
