@@ -1,0 +1,40 @@
+"""The values that the panel can present to the fake sensors."""
+
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.points.models import VerificationMethod, VerificationPoint
+from shiftmark.schemas import ResponseModel
+
+
+class Signal(ResponseModel):
+    name: str
+    kind: Literal["point", "checkpoint"]
+    qr_code: str | None
+    nfc_tag_id: str | None
+    beacon_uuid: UUID | None
+    lat: float | None
+    lng: float | None
+
+
+async def list_point_signals(session: AsyncSession, *, company_id: UUID) -> list[Signal]:
+    points = await session.scalars(
+        select(VerificationPoint)
+        .where(VerificationPoint.company_id == company_id, VerificationPoint.archived_at.is_(None))
+        .order_by(VerificationPoint.name)
+    )
+    return [
+        Signal(
+            name=point.name,
+            kind="point",
+            qr_code=point.qr_code if VerificationMethod.QR in point.methods else None,
+            nfc_tag_id=point.nfc_tag_id,
+            beacon_uuid=point.beacon_uuid,
+            lat=point.lat,
+            lng=point.lng,
+        )
+        for point in points
+    ]

@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+
+export { createApi, getData } from './api';
+export { createCompany, createEmployee, createPoint, createPunch, createShift } from './company';
+export { controlDevice, presentFile } from './device';
+export { test } from './fixtures';
+export { listMail, readCode } from './mail';
+export { captureScreen } from './screenshots';
+export { getLocalTime } from './time';
+export { generateEmail, signIn } from './users';

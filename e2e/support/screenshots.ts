@@ -1,0 +1,30 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../dev/scripts/commands';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+/** A spinner never stops moving, so the last attempt is accepted as it is. */
+const MAX_ATTEMPTS = 8;
+
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let image = await page.screenshot({ animations: 'disabled' });
+  for (let attempt = 1; attempt < MAX_ATTEMPTS; attempt += 1) {
+    const previousImage = image;
+    image = await page.screenshot({ animations: 'disabled' });
+    if (image.equals(previousImage)) break;
+  }
+  return image;
+}
+
+/** Saves screenshots/<name>-<width>-dark.png and -light.png, and leaves the page light. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const fileName = `${name}-${page.viewportSize()?.width}-${colorScheme}.png`;
+    await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
+  }
+}
