@@ -1,1 +1,25 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  personalData: 'Personal data',
+  email: 'E-mail',
+  company: 'Company',
+  department: 'Department',
+  jobTitle: 'Title',
+  hireDate: 'Hire date',
+  workingDays: 'Working days',
+  notSet: 'Not set',
+  myShifts: 'My shifts',
+  myShiftsHint: 'Your schedule and worked hours',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  welcome: 'Welcome tour',
+  welcomeHint: 'See how Shiftmark works',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: "To sign in again, you'll need a connection and a new code.",
+  signOutUnsentMessage: {
+    one: "1 record hasn't been sent. It stays on this phone until you sign in here again.",
+    other:
+      "%{count} records haven't been sent. They stay on this phone until you sign in here again.",
+  },
+};

@@ -1,1 +1,34 @@
-export const welcome = {};
+export const welcome = {
+  skip: 'Skip',
+  next: 'Next',
+  getStarted: 'Get started',
+  pagePosition: 'Page %{number} of %{total}',
+  employee: {
+    clockIn: {
+      title: 'Clock in within seconds',
+      message: 'Tap Start shift, then confirm by location, QR code, NFC tag or Bluetooth.',
+    },
+    hours: {
+      title: 'Every minute counts',
+      message: "Record your breaks as you take them, and always know how long you've worked.",
+    },
+    offline: {
+      title: 'No signal? No problem',
+      message: "Your clock-ins stay on your phone and send themselves when you're back online.",
+    },
+  },
+  manager: {
+    staff: {
+      title: 'Bring your team in',
+      message: 'Add departments, titles and people. They sign in with just their work e-mail.',
+    },
+    points: {
+      title: 'Choose where they clock in',
+      message: 'Give each site a map position, a QR code, an NFC tag or a Bluetooth beacon.',
+    },
+    attendance: {
+      title: "See who's on shift",
+      message: "Plan the week, then watch clock-ins arrive live and spot who isn't in yet.",
+    },
+  },
+};
