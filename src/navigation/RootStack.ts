@@ -27,7 +27,6 @@ export const RootStack = createNativeStackNavigator({
 });
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
     interface RootParamList extends StaticParamList<typeof RootStack> {}

@@ -22,7 +22,7 @@ export function MyShiftsScreen(): ReactElement {
       <PagedList
         query={query}
         header={
-          <SegmentedControl
+          <SegmentedControl<ShiftPeriod>
             label={t('shifts.period')}
             options={PERIODS.map((value) => ({ value, label: t(`shifts.periods.${value}.label`) }))}
             value={period}

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../dev/testing/renderApp';
+
+test('a later launch refreshes Home with one request', async () => {
+  const { server, restartApp } = await renderApp();
+  jest.setSystemTime(Date.now() + 60_000);
+  server.requests.length = 0;
+
+  await restartApp();
+
+  expect(server.requests.map((request) => request.path)).toEqual(['/home']);
+});
+
+test('a network error keeps the user signed in, with Home from the cache', async () => {
+  const { server, restartApp } = await renderApp();
+  server.setNetworkFailure('get', '/home');
+  jest.setSystemTime(Date.now() + 60_000);
+
+  await restartApp();
+
+  expect(screen.getByText('No shifts planned')).toBeOnTheScreen();
+});
+
+test.each([
+  [401, 'invalid_token'],
+  [403, 'employee_exited'],
+])('status %i with code %s removes the token and the cache', async (status, code) => {
+  const { server, adapters, restartApp } = await renderApp();
+  server.setRefusal('get', '/home', { status, code });
+  jest.setSystemTime(Date.now() + 60_000);
+
+  await restartApp();
+
+  const accountKeys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    /^(account|queries):/.test(key),
+  );
+  expect([await adapters.tokenStore.getToken(), accountKeys]).toEqual([null, []]);
+});
