@@ -1,4 +1,37 @@
-export const organization = {};
+export const organization = {
+  screenTitle: 'Departments & titles',
+  employeeCount: { zero: 'Nobody yet', one: '1 person', other: '%{count} people' },
+  deleteTitle: 'Delete %{name}?',
+  deleteMessage: "You won't be able to choose it any more. Past records keep its name.",
+  department: {
+    plural: 'Departments',
+    name: 'Department name',
+    placeholder: 'For example, Operations',
+    add: 'Add department',
+    addFirst: 'Add your first department',
+    new: 'New department',
+    edit: 'Edit department',
+    delete: 'Delete department',
+    saved: 'Department saved',
+    deleted: 'Department deleted',
+    emptyTitle: 'No departments yet',
+    emptyMessage: 'Departments group your staff, like Operations or Facilities.',
+  },
+  title: {
+    plural: 'Titles',
+    name: 'Title name',
+    placeholder: 'For example, Security Officer',
+    add: 'Add title',
+    addFirst: 'Add your first title',
+    new: 'New title',
+    edit: 'Edit title',
+    delete: 'Delete title',
+    saved: 'Title saved',
+    deleted: 'Title deleted',
+    emptyTitle: 'No titles yet',
+    emptyMessage: 'Titles say what people do, like Security Officer or Team Lead.',
+  },
+};
 
 export const organizationErrors = {
   duplicate_department: 'There is already a department with this name.',

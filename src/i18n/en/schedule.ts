@@ -1,4 +1,31 @@
-export const schedule = {};
+export const schedule = {
+  title: 'Schedule',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  chooseDay: 'Choose a day',
+  from: 'From %{time}',
+  emptyTitle: 'No shifts on this day',
+  emptyMessage: 'Staff can clock in once they have a shift.',
+  add: 'Plan a shift',
+  addFirst: 'Plan the first shift',
+  new: 'New shift',
+  edit: 'Edit shift',
+  companyTime: "Times are in your company's time zone",
+  employee: 'Employee',
+  point: 'Verification point',
+  date: 'Date',
+  start: 'Start',
+  end: 'End',
+  length: 'This shift',
+  endsSameDay: 'Ends the same day',
+  endsNextDay: 'Ends the next day',
+  added: 'Shift planned',
+  saved: 'Shift saved',
+  delete: 'Delete shift',
+  deleteTitle: 'Delete this shift?',
+  deleteMessage: "%{name} won't be able to clock in to it on %{date}.",
+  deleted: 'Shift deleted',
+};
 
 export const scheduleErrors = {
   shift_already_started: 'This shift has started, so it can no longer be changed or deleted.',

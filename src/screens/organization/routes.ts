@@ -1,1 +1,3 @@
-export const organizationRoutes = {};
+import { OrganizationScreen } from './OrganizationScreen';
+
+export const organizationRoutes = { Organization: OrganizationScreen };

@@ -1,1 +1,4 @@
-export const scheduleRoutes = {};
+import { ScheduleScreen } from './ScheduleScreen';
+import { ShiftFormScreen } from './ShiftFormScreen';
+
+export const scheduleRoutes = { Schedule: ScheduleScreen, ShiftForm: ShiftFormScreen };

@@ -1,1 +1,7 @@
-export const staffRoutes = {};
+import { EmployeeDetailScreen } from './EmployeeDetailScreen';
+import { EmployeeFormScreen } from './EmployeeFormScreen';
+
+export const staffRoutes = {
+  EmployeeDetail: EmployeeDetailScreen,
+  EmployeeForm: EmployeeFormScreen,
+};

@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type {
+  EmployeeDetail,
+  operations,
+  PageColleague,
+  PageEmployeeSummary,
+} from '@/services/generated/api';
+
+import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
+
+export type EmployeeFilters = NonNullable<operations['list_employees']['parameters']['query']>;
+
+/** For managers only. */
+export function useEmployees(filters: EmployeeFilters = {}): PagedQuery<PageEmployeeSummary> {
+  return usePagedQuery({
+    queryKey: ['employees', filters],
+    collections: ['employees', 'departments', 'titles'],
+    keepsPreviousData: true,
+    fetchPage: (api, cursor) =>
+      api.GET('/employees', { params: { query: { ...filters, cursor } } }),
+  });
+}
+
+export function useEmployee(employeeId: string): UseQueryResult<EmployeeDetail> {
+  return useApiQuery({
+    queryKey: ['employee', employeeId],
+    collections: ['employees', 'departments', 'titles'],
+    fetchData: (api) => api.GET('/employees/{id}', { params: { path: { id: employeeId } } }),
+  });
+}
+
+/** The names and titles of active staff, which every role may read. */
+export function useColleagues(search = ''): PagedQuery<PageColleague> {
+  return usePagedQuery({
+    queryKey: ['colleagues', search],
+    collections: ['employees', 'titles'],
+    keepsPreviousData: true,
+    fetchPage: (api, cursor) => api.GET('/colleagues', { params: { query: { search, cursor } } }),
+  });
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Svg, { G, Rect, Text } from 'react-native-svg';
+
+import { t } from '@/i18n';
+import { brandColors, radii, textStyles } from '@/theme';
+
+const WIDTH = 256;
+const CODE_SIZE = 184;
+/** The quiet zone: over four modules wide, even for the smallest code of 21 modules. */
+const MARGIN = (WIDTH - CODE_SIZE) / 2;
+const MAX_LINE_COUNT = 3;
+/** SVG text does not wrap. This matches up to 20 characters, ending at a space where there is one. */
+const LINE_PATTERN = /\S.{0,19}(?=\s|$)|\S{20}/gu;
+
+interface QrPosterProps {
+  name: string;
+  value: string;
+  ref?: Ref<Svg>;
+}
+
+/** The code and the point's name, black on white in both themes, as they are printed. */
+export function QrPoster({ name, value, ref }: QrPosterProps): ReactElement {
+  const { fontFamily, fontSize, lineHeight } = textStyles.heading;
+  const lines = (name.match(LINE_PATTERN) ?? []).slice(0, MAX_LINE_COUNT);
+  const height = WIDTH + (lines.length + 1) * lineHeight;
+  return (
+    <View accessible role="img" aria-label={t('points.qr.image', { name })} style={styles.poster}>
+      <Svg ref={ref} width={WIDTH} height={height} viewBox={`0 0 ${WIDTH} ${height}`}>
+        <Rect width={WIDTH} height={height} fill={brandColors.paper} />
+        <G transform={`translate(${MARGIN} ${MARGIN})`}>
+          <QRCode
+            value={value}
+            size={CODE_SIZE}
+            color={brandColors.ink}
+            backgroundColor={brandColors.paper}
+          />
+        </G>
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            x={WIDTH / 2}
+            y={WIDTH + fontSize + index * lineHeight}
+            textAnchor="middle"
+            fontFamily={fontFamily}
+            fontSize={fontSize}
+            fill={brandColors.ink}
+          >
+            {line}
+          </Text>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { alignSelf: 'center', borderRadius: radii.field, overflow: 'hidden' },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useDevice } from '@/device';
+import { t } from '@/i18n';
+import { sizes, spacing } from '@/theme';
+import { addDaysToDate, formatRelativeDate } from '@/utils/dates';
+
+interface DayStepperProps {
+  date: string;
+  onChange(date: string): void;
+}
+
+export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
+  const { DateTimePicker } = useDevice();
+  const [isPicking, setIsPicking] = useState(false);
+  const label = t('schedule.chooseDay');
+  const value = formatRelativeDate(date);
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label={t('schedule.previousDay')}
+        onPress={() => onChange(addDaysToDate(date, -1))}
+      />
+      <Touchable
+        aria-label={t('components.labelWithValue', { label, value })}
+        onPress={() => setIsPicking(true)}
+        style={styles.date}
+      >
+        <Icon name="calendar-outline" size={18} color="accent" />
+        <Text variant="heading">{value}</Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label={t('schedule.nextDay')}
+        onPress={() => onChange(addDaysToDate(date, 1))}
+      />
+      {isPicking && (
+        <DateTimePicker
+          mode="date"
+          title={label}
+          value={date}
+          onConfirm={(pickedDate) => {
+            setIsPicking(false);
+            onChange(pickedDate);
+          }}
+          onDismiss={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  date: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});
