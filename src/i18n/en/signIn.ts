@@ -5,7 +5,6 @@ export const signIn = {
     manager: 'Your team, shifts and approvals.\nSee who is on site right now.',
   },
   role: 'Sign in as',
-  roles: { manager: 'Manager', employee: 'Employee' },
   email: 'Work e-mail',
   emailPlaceholder: 'name@company.com',
   emailHints: {

@@ -16,7 +16,7 @@ export function IdentityCard(): ReactElement {
       <Avatar name={fullName} size="large" />
       <View style={styles.texts}>
         <Text variant="heading">{fullName}</Text>
-        <StatusPill tone="accent" label={t(`signIn.roles.${role}`)} />
+        <StatusPill tone="accent" label={t(`staff.roles.${role}`)} />
       </View>
     </Card>
   );

@@ -9,8 +9,7 @@ import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { EmployeeDetail } from '@/services/generated/api';
 import { formatDate } from '@/utils/dates';
-
-import { formatWeekdays } from './formatWeekdays';
+import { formatWeekdays } from '@/utils/weekdays';
 
 export function PersonalDataSection({
   query,

@@ -22,8 +22,8 @@ import { ReasonBanner } from './ReasonBanner';
 import type { SignInScreenProps } from './types';
 
 const ROLE_OPTIONS: Option<Role>[] = [
-  { value: 'manager', label: t('signIn.roles.manager') },
-  { value: 'employee', label: t('signIn.roles.employee') },
+  { value: 'manager', label: t('staff.roles.manager') },
+  { value: 'employee', label: t('staff.roles.employee') },
 ];
 
 export function EmailScreen({ navigation, route }: SignInScreenProps<'Email'>): ReactElement {
