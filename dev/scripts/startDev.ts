@@ -71,7 +71,7 @@ function buildServerCommands(ports: Ports, databaseUrl: string): ConcurrentlyCom
   };
   return Object.entries(modules).map(([name, module]) => ({
     name,
-    command: `exec poetry ${PYTHON.poetryArguments.join(' ')} -m ${module}`,
+    command: `poetry ${PYTHON.poetryArguments.join(' ')} -m ${module}`,
     cwd: PYTHON.cwd,
     env,
   }));
@@ -80,7 +80,7 @@ function buildServerCommands(ports: Ports, databaseUrl: string): ConcurrentlyCom
 function buildAppCommand(ports: Ports, host: string): ConcurrentlyCommandInput {
   return {
     name: 'app',
-    command: `exec expo start ${isPhone ? '--dev-client' : 'dev --web --localhost'} --port ${ports.app}`,
+    command: `expo start ${isPhone ? '--dev-client' : 'dev --web --localhost'} --port ${ports.app}`,
     env: {
       ...EXPO_ENV,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
@@ -88,15 +88,6 @@ function buildAppCommand(ports: Ports, host: string): ConcurrentlyCommandInput {
       EXPO_PUBLIC_DEV_SERVER_URL: `http://127.0.0.1:${ports.devServer}`,
     },
   };
-}
-
-function stopProcess(pid: number): void {
-  try {
-    process.kill(pid, 'SIGTERM');
-  } catch (error) {
-    const hasExited = (error as NodeJS.ErrnoException).code === 'ESRCH';
-    if (!hasExited) throw error;
-  }
 }
 
 async function startDev(): Promise<void> {
@@ -121,8 +112,7 @@ async function startDev(): Promise<void> {
       prefixColors: ['auto'],
       padPrefix: true,
       killOthersOn: ['failure'],
-      // Ctrl-C has reached every process already, and a second SIGINT would abort its shutdown.
-      kill: stopProcess,
+      killTimeout: 10_000,
     },
   );
   await result.catch(() => {

@@ -1,8 +1,6 @@
 """The endpoints of the dev panel. They reveal sign-in codes, so they listen on loopback only."""
 
 import re
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from datetime import datetime
 
 from fastapi import APIRouter, FastAPI, Request
@@ -70,16 +68,10 @@ async def create_late_shift(actor: CurrentActor, session: Session, now: Now) -> 
     await plan_late_shift(session, actor=actor, now=now)
 
 
-@asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    engine = create_database_engine(app.state.settings.database_url, pool_size=2)
-    app.state.session_factory = create_session_factory(engine)
-    yield
-    await engine.dispose()
-
-
 def create_panel_app(settings: Settings, mailbox: Mailbox) -> FastAPI:
-    app = FastAPI(lifespan=lifespan, openapi_url=None)
+    app = FastAPI(openapi_url=None)
+    engine = create_database_engine(settings.database_url, pool_size=2)
+    app.state.session_factory = create_session_factory(engine)
     app.state.settings = settings
     app.state.mailbox = mailbox
     app.include_router(router)

@@ -19,4 +19,6 @@ if __name__ == "__main__":
             host="127.0.0.1",
             port=int(os.environ["DEV_SERVER_PORT"]),
             log_level="warning",
+            # Ctrl-C arrives twice, and the second one would abort a lifespan with a traceback.
+            lifespan="off",
         )
