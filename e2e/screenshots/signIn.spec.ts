@@ -41,6 +41,17 @@ test('e-mail screen', async ({ openApp }) => {
   await captureWithText(page, 'Needs a connection.', 'sign-in-offline');
 });
 
+test('slow server', async ({ openApp }) => {
+  const page = await openApp();
+  // The request is never answered, so the app's own timeout ends it.
+  await page.route('**/auth/code', () => undefined);
+  await page.getByLabel('Work e-mail').fill(generateEmail());
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await captureScreen(page, 'sign-in-sending');
+  await expect(page.getByText("We couldn't reach Shiftmark")).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'sign-in-timeout');
+});
+
 test('rate limit', async ({ company, openApp }) => {
   const email = generateEmail();
   for (let codeCount = 0; codeCount < 5; codeCount += 1) {

@@ -18,7 +18,7 @@ export const signIn = {
     title: 'Check your e-mail',
     sentTo: 'We sent a six-digit code to',
     label: 'Six-digit code',
-    hint: "It works for 10 minutes. Can't find it? Look in your spam folder.",
+    hint: 'It works for 10 minutes. Not there? Check your spam.',
     resend: 'Send a new code',
     resendIn: 'Send a new code in %{seconds}s',
     resent: 'A new code is on its way.',
@@ -30,7 +30,7 @@ export const signIn = {
       message: "You're on more than one staff list. Where are you working today?",
     },
     employeeOnly: {
-      title: "You're already on a team",
+      title: "You're on a team",
       message: 'Your company added you as an employee. Continue as one, or start your own company.',
     },
     memberships: { one: 'Your company', other: 'Your companies' },

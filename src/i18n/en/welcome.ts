@@ -14,7 +14,7 @@ export const welcome = {
     },
     offline: {
       title: 'No signal? No problem',
-      message: "Your clock-ins stay on your phone and send themselves when you're back online.",
+      message: "Clock-ins are saved on your phone and sent once you're back online.",
     },
   },
   manager: {
@@ -23,8 +23,8 @@ export const welcome = {
       message: 'Add departments, titles and people. They sign in with just their work e-mail.',
     },
     points: {
-      title: 'Choose where they clock in',
-      message: 'Give each site a map position, a QR code, an NFC tag or a Bluetooth beacon.',
+      title: 'Set up your sites',
+      message: 'Choose how people clock in at each one: location, QR code, NFC tag or Bluetooth.',
     },
     attendance: {
       title: "See who's on shift",

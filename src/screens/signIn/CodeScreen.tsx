@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/form/Field';
 import { FormScreen } from '@/components/FormScreen';
 import { IconSquare } from '@/components/IconSquare';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { useVerifyCode } from '@/hooks/useSignIn';
@@ -13,9 +14,7 @@ import type { SetupRequired, SignedIn } from '@/services/generated/api';
 import { spacing } from '@/theme';
 import { CODE_LENGTH } from '@/validators/signIn';
 
-import { BackBar } from './BackBar';
 import { CodeInput } from './CodeInput';
-import { Introduction } from './Introduction';
 import { ResendLink } from './ResendLink';
 import type { SignInScreenProps } from './types';
 import { useSignInRestart } from './useSignInRestart';
@@ -62,7 +61,7 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
 
   return (
     <FormScreen
-      header={<BackBar />}
+      header={<ScreenHeader title={t('signIn.code.title')} />}
       hasOfflineBanner={false}
       submitLabel={t('common.continue')}
       onSubmit={() => submitCode(code)}
@@ -70,13 +69,14 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
       isSubmitDisabled={code.length < CODE_LENGTH}
       errorMessage={isCodeRefused ? null : errorMessage}
     >
-      <Introduction
-        graphic={<IconSquare icon="mail-unread-outline" size="large" />}
-        title={t('signIn.code.title')}
-        message={t('signIn.code.sentTo')}
-      >
-        <Text variant="button">{email}</Text>
-      </Introduction>
+      <View style={styles.recipient}>
+        <IconSquare icon="mail-unread-outline" size="large" />
+        <Text color="secondary" align="center">
+          {t('signIn.code.sentTo')}
+          {'\n'}
+          <Text variant="button">{email}</Text>
+        </Text>
+      </View>
       <Field hint={t('signIn.code.hint')} error={isCodeRefused ? errorMessage : undefined}>
         <CodeInput code={code} onChange={changeCode} hasError={isCodeRefused} />
       </Field>
@@ -89,6 +89,7 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
 }
 
 const styles = StyleSheet.create({
+  recipient: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.md },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

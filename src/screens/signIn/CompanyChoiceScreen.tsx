@@ -7,14 +7,14 @@ import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { useSelectCompany } from '@/hooks/useSignIn';
 import { t } from '@/i18n';
 import { describeError } from '@/services/errors';
 import { useTheme } from '@/theme';
 
-import { BackBar } from './BackBar';
-import { Introduction } from './Introduction';
 import type { SignInScreenProps } from './types';
 import { useSignInRestart } from './useSignInRestart';
 
@@ -30,12 +30,11 @@ export function CompanyChoiceScreen({
   const wording = canCreateCompany ? 'employeeOnly' : 'severalCompanies';
 
   return (
-    <Screen header={<BackBar />} hasOfflineBanner={false}>
-      <Introduction
-        graphic={<IconSquare icon="business-outline" size="large" />}
-        title={t(`signIn.companyChoice.${wording}.title`)}
-        message={t(`signIn.companyChoice.${wording}.message`)}
-      />
+    <Screen
+      header={<ScreenHeader title={t(`signIn.companyChoice.${wording}.title`)} />}
+      hasOfflineBanner={false}
+    >
+      <Text color="secondary">{t(`signIn.companyChoice.${wording}.message`)}</Text>
       {selectCompany.error && <Banner tone="danger" message={describeError(selectCompany.error)} />}
       <Section label={t('signIn.companyChoice.memberships', { count: memberships.length })}>
         <ListCard>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
@@ -56,11 +55,7 @@ export function EmailScreen({ navigation, route }: SignInScreenProps<'Email'>): 
       }
     >
       <View style={styles.spacer} />
-      <Introduction
-        graphic={<BrandMark />}
-        title={t('signIn.title')}
-        message={t(`signIn.taglines.${role}`)}
-      />
+      <Introduction role={role} />
       {reason && <ReasonBanner reason={reason} />}
       <SegmentedField
         control={form.control}

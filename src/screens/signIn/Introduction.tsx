@@ -1,33 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BrandMark } from '@/components/BrandMark';
 import { Text } from '@/components/Text';
+import { t } from '@/i18n';
+import type { Role } from '@/services/generated/api';
 import { spacing } from '@/theme';
 
-interface IntroductionProps {
-  /** The `BrandMark` or a large `IconSquare`. */
-  graphic: ReactNode;
-  title: string;
-  message: string;
-  /** Further text under the message. */
-  children?: ReactNode;
-}
-
-/** The top of a sign-in step. */
-export function Introduction({
-  graphic,
-  title,
-  message,
-  children,
-}: IntroductionProps): ReactElement {
+export function Introduction({ role }: { role: Role }): ReactElement {
   return (
     <View style={styles.introduction}>
-      {graphic}
+      <BrandMark />
       <Text role="heading" variant="homeTitle" maxFontSizeMultiplier={1.3} style={styles.title}>
-        {title}
+        {t('signIn.title')}
       </Text>
-      <Text color="secondary">{message}</Text>
-      {children}
+      <Text color="secondary">{t(`signIn.taglines.${role}`)}</Text>
     </View>
   );
 }

@@ -131,5 +131,5 @@ export function Phone({ x, y }: Position): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: '90%', maxWidth: 360, aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT },
+  canvas: { width: '100%', maxWidth: 360, aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT },
 });
