@@ -12,6 +12,7 @@ import sys
 from datetime import UTC, datetime
 
 import uvicorn
+from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 from pydantic import SecretStr
 from starlette.types import ASGIApp
@@ -30,11 +31,16 @@ def get_url(listener: socket.socket) -> str:
     return f"http://127.0.0.1:{listener.getsockname()[1]}"
 
 
+def create_preview_app(export_directory: str) -> FastAPI:
+    app = FastAPI(openapi_url=None)
+    app.mount("/", StaticFiles(directory=export_directory, html=True))
+    return app
+
+
 async def serve_until_stdin_closes(apps: dict[socket.socket, ASGIApp]) -> None:
+    # With a short keep-alive, a test's request can race the closing of an idle connection.
     servers = {
-        listener: uvicorn.Server(
-            uvicorn.Config(app, log_level="warning", timeout_keep_alive=600),
-        )
+        listener: uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=600))
         for listener, app in apps.items()
     }
     async with asyncio.TaskGroup() as tasks:
@@ -65,7 +71,7 @@ async def run_stack(database_url: str, export_directory: str) -> None:
             {
                 api: create_app(settings),
                 panel: create_panel_app(settings, mailbox),
-                preview: StaticFiles(directory=export_directory, html=True),
+                preview: create_preview_app(export_directory),
             }
         )
 
