@@ -6,7 +6,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Integer, Select, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -63,7 +63,12 @@ async def fetch_page(
         key, last_key = tuple_(*order_by), _decode_cursor(query.cursor, order_by)
         statement = statement.where(key < last_key if descending else key > last_key)
     ordering = [column.desc() if descending else column.asc() for column in order_by]
-    result = await session.execute(statement.order_by(*ordering).limit(query.limit + 1))
+    # With a bound LIMIT, PostgreSQL plans a prepared statement again for each execution.
+    row_limit = literal_column(str(query.limit + 1), Integer)
+    # The connection skips the ORM's result processing, and with it the session's autoflush.
+    await session.flush()
+    connection = await session.connection()
+    result = await connection.execute(statement.order_by(*ordering).limit(row_limit))
     column_names = list(result.keys())
     rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
@@ -72,4 +77,5 @@ async def fetch_page(
         rows.pop()
         next_key = [rows[-1][column.key] for column in order_by]
         next_cursor = urlsafe_b64encode(to_json(next_key)).decode()
-    return Page(items=[item_type.model_validate(row) for row in rows], next_cursor=next_cursor)
+    page_type = Page[item_type]  # type: ignore[valid-type]  # mypy needs a static type argument.
+    return page_type(items=rows, next_cursor=next_cursor)
