@@ -1,5 +1,5 @@
 export const organization = {
-  screenTitle: 'Departments & titles',
+  screenTitle: 'Departments and titles',
   employeeCount: { zero: 'Nobody yet', one: '1 person', other: '%{count} people' },
   deleteTitle: 'Delete %{name}?',
   deleteMessage: "You won't be able to choose it any more. Past records keep its name.",

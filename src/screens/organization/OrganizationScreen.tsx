@@ -49,7 +49,7 @@ export function OrganizationScreen({
         onAdd={addUnit}
         header={
           <>
-            <SegmentedControl
+            <SegmentedControl<UnitKind>
               label={t('organization.screenTitle')}
               options={KIND_OPTIONS}
               value={kind}

@@ -6,11 +6,10 @@ import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { IconSquare } from '@/components/IconSquare';
 import { t } from '@/i18n';
+import { METHOD_STYLES } from '@/screens/clock/methods';
 import type { VerificationMethod } from '@/services/generated/api';
 import { spacing } from '@/theme';
 import type { PointFields, PointValues } from '@/validators/point';
-
-import { METHOD_ICONS } from './methodIcons';
 
 interface MethodCardProps {
   control: Control<PointValues, unknown, PointFields>;
@@ -31,7 +30,7 @@ export function MethodCard({ control, method, children }: MethodCardProps): Reac
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconSquare {...METHOD_ICONS[method]} />
+        <IconSquare {...METHOD_STYLES[method]} />
         <View style={styles.switch}>
           <SwitchRow
             label={t(`clock.methods.${method}.name`)}

@@ -6,9 +6,8 @@ import { ListRow } from '@/components/ListRow';
 import { PositionMap } from '@/components/PositionMap';
 import { Section } from '@/components/Section';
 import { t } from '@/i18n';
+import { METHOD_STYLES } from '@/screens/clock/methods';
 import type { PointDetail, VerificationMethod } from '@/services/generated/api';
-
-import { METHOD_ICONS } from './methodIcons';
 
 export function MethodsSection({ point }: { point: PointDetail }): ReactElement {
   const { name, methods, lat, lng, radiusM } = point;
@@ -24,7 +23,7 @@ export function MethodsSection({ point }: { point: PointDetail }): ReactElement 
         {methods.map((method) => (
           <ListRow
             key={method}
-            leading={<IconSquare {...METHOD_ICONS[method]} />}
+            leading={<IconSquare {...METHOD_STYLES[method]} />}
             title={t(`clock.methods.${method}.name`)}
             subtitle={descriptions[method]}
           />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -21,8 +22,9 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
   const label = t('schedule.chooseDay');
   const value = formatRelativeDate(date);
   return (
-    <View style={styles.stepper}>
+    <Card style={styles.stepper}>
       <IconButton
+        variant="plain"
         icon="chevron-back"
         label={t('schedule.previousDay')}
         onPress={() => onChange(addDaysToDate(date, -1))}
@@ -36,6 +38,7 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
         <Text variant="heading">{value}</Text>
       </Touchable>
       <IconButton
+        variant="plain"
         icon="chevron-forward"
         label={t('schedule.nextDay')}
         onPress={() => onChange(addDaysToDate(date, 1))}
@@ -52,12 +55,12 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
           onDismiss={() => setIsPicking(false)}
         />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   date: {
     flex: 1,
     minHeight: sizes.touchTarget,

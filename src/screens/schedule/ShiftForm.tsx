@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
@@ -43,6 +43,17 @@ export function ShiftForm({ shift, defaultValues }: ShiftFormProps): ReactElemen
       }),
     sentMessage: t(shift ? 'schedule.saved' : 'schedule.added'),
   });
+
+  // The server reports an overlap on `startTime`, but a change to another field can resolve it.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ['employee', 'date', 'endTime'],
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && form.clearErrors('startTime'),
+      }),
+    [form],
+  );
 
   return (
     <FormScreen

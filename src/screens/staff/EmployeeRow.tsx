@@ -19,10 +19,9 @@ export function EmployeeRow({ employee }: { employee: EmployeeSummary }): ReactE
   const navigation = useNavigation();
   return (
     <ListRow
-      hasChevron
       leading={<Avatar name={employee.fullName} />}
       title={employee.fullName}
-      subtitle={describeJob(employee) || employee.email}
+      subtitle={describeJob(employee)}
       trailing={renderStatus(employee)}
       onPress={() => navigation.navigate('EmployeeDetail', { employeeId: employee.id })}
     />
