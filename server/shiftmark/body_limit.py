@@ -5,7 +5,9 @@ from shiftmark.errors import BodyTooLargeError
 
 BYTES_PER_MB = 1024 * 1024
 DEFAULT_LIMIT_MB = 2
-LIMIT_MB_BY_PATH: dict[str, int] = {}
+LIMIT_MB_BY_PATH = {"/files": 20, "/imports/staff": 5, "/imports/staff/preview": 5}
+# Room for the multipart headers and fields around a file of exactly the limit.
+ENVELOPE_BYTES = 4096
 
 
 class BodyLimitMiddleware:
@@ -20,10 +22,13 @@ class BodyLimitMiddleware:
             return
 
         limit_mb = LIMIT_MB_BY_PATH.get(scope["path"], DEFAULT_LIMIT_MB)
+        limit_bytes = limit_mb * BYTES_PER_MB
+        if scope["path"] in LIMIT_MB_BY_PATH:
+            limit_bytes += ENVELOPE_BYTES
         received_bytes = 0
 
         def validate_size(size_bytes: int) -> None:
-            if size_bytes > limit_mb * BYTES_PER_MB:
+            if size_bytes > limit_bytes:
                 raise BodyTooLargeError(limit_mb=limit_mb)
 
         async def receive_within_limit() -> Message:

@@ -4,18 +4,17 @@ The broker can drop a task, so every job is periodic, idempotent and finds its w
 """
 
 from datetime import datetime, timedelta
-from typing import Protocol
 
 from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.jobs import delete_expired_credentials
-
-
-class Job(Protocol):
-    __name__: str
-
-    async def __call__(self, session: AsyncSession, *, now: datetime) -> None: ...
+from shiftmark.employment.jobs import EMPLOYMENT_JOBS
+from shiftmark.files.jobs import delete_unattached_files
+from shiftmark.job import Job
+from shiftmark.notifications.jobs import send_queued_emails
+from shiftmark.patrols.jobs import PATROLS_JOBS
+from shiftmark.shift_reviews.jobs import SHIFT_REVIEWS_JOBS
 
 
 async def delete_consumed_broker_messages(session: AsyncSession, *, now: datetime) -> None:
@@ -27,4 +26,9 @@ async def delete_consumed_broker_messages(session: AsyncSession, *, now: datetim
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_consumed_broker_messages: timedelta(minutes=10),
     delete_expired_credentials: timedelta(hours=1),
+    delete_unattached_files: timedelta(hours=1),
+    send_queued_emails: timedelta(seconds=10),
+    **EMPLOYMENT_JOBS,
+    **PATROLS_JOBS,
+    **SHIFT_REVIEWS_JOBS,
 }

@@ -8,7 +8,8 @@ from celery import Celery
 import shiftmark.models  # noqa: F401 (foreign keys resolve only when every model is registered)
 from shiftmark.config import Settings
 from shiftmark.database import build_database_url, create_database_engine, create_session_factory
-from shiftmark.jobs import JOB_INTERVALS, Job
+from shiftmark.job import Job
+from shiftmark.jobs import JOB_INTERVALS
 
 JOBS_BY_NAME = {job.__name__: job for job in JOB_INTERVALS}
 

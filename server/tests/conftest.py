@@ -126,7 +126,8 @@ async def shift(manager, employee):
 @pytest.fixture
 def run_job(session_factory, clock):
     async def run_in_transaction(job):
-        async with session_factory.begin() as session:
+        async with session_factory() as session:
             await job(session, now=datetime.now(UTC))
+            await session.commit()
 
     return run_in_transaction

@@ -28,3 +28,5 @@ class AuthSession(CompanyRecord):
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"), index=True)
     expires_at: Mapped[datetime]
+    # An employee's push tokens are those of their sessions, so sign-out removes one.
+    push_token: Mapped[str | None]

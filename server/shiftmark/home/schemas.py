@@ -1,6 +1,12 @@
+from shiftmark.accidents.home import AccidentsHome
+from shiftmark.announcements.home import AnnouncementsHome
 from shiftmark.auth.schemas import Account
+from shiftmark.patrols.home import PatrolsHome
+from shiftmark.requests.home import RequestsHome
 from shiftmark.schemas import ResponseModel
+from shiftmark.shift_reviews.home import ShiftReviewsHome
 from shiftmark.shifts.schemas import ShiftDetail, ShiftSummary
+from shiftmark.tasks.home import TasksHome
 
 
 class SetupProgress(ResponseModel):
@@ -29,9 +35,16 @@ class Attendance(ResponseModel):
 class ManagerOverview(ResponseModel):
     setup: SetupProgress
     attendance: Attendance
+    accidents: AccidentsHome
+    shift_reviews: ShiftReviewsHome
 
 
 class Home(ResponseModel):
     account: Account
     shifts: list[ShiftDetail]
+    unread_notification_count: int
+    announcements: AnnouncementsHome
+    patrols: PatrolsHome
+    requests: RequestsHome
+    tasks: TasksHome
     manager: ManagerOverview | None

@@ -41,6 +41,8 @@ class Shift(AuthoredRecord):
     date: Mapped[dt.date]
     planned_start: Mapped[dt.datetime]
     planned_end: Mapped[dt.datetime]
+    # Set while the employee is away on approved leave. Such a shift is never late or missed.
+    needs_cover: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     # The rest summarizes the punches, so that lists and reports need not read them.
     status: Mapped[ShiftStatus] = mapped_column(default=ShiftStatus.PLANNED)

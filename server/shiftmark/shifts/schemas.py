@@ -45,6 +45,7 @@ class ShiftSummary(ResponseModel):
     planned_start: Instant
     planned_end: Instant
     status: ShiftStatus
+    needs_cover: bool
     late: bool
     recorded_offline: bool
     clock_in_at: Instant | None

@@ -1,0 +1,8 @@
+"""Add shift reviews and accidents"""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass
