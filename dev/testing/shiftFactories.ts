@@ -46,6 +46,7 @@ export function buildShiftDetail(overrides: Partial<ShiftDetail> = {}): ShiftDet
     plannedStart: atTime('09:00'),
     plannedEnd: atTime('17:00'),
     status: 'planned',
+    needsCover: false,
     late: false,
     recordedOffline: false,
     clockInAt: null,

@@ -3,9 +3,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createTabIcon, TabBar } from '@/components/TabBar';
 import { useIsEmployee, useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
+import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { RequestListScreen } from '@/screens/requests/RequestListScreen';
 import { StaffListScreen } from '@/screens/staff/StaffListScreen';
+import { WorkScreen } from '@/screens/work/WorkScreen';
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
@@ -15,10 +18,24 @@ export const Tabs = createBottomTabNavigator({
       screen: HomeScreen,
       options: { title: t('tabs.home'), tabBarIcon: createTabIcon('home') },
     },
+    RequestsTab: {
+      if: useIsEmployee,
+      screen: RequestListScreen,
+      options: { title: t('tabs.requests'), tabBarIcon: createTabIcon('document-text') },
+    },
+    ApprovalsTab: {
+      if: useIsManager,
+      screen: ApprovalsScreen,
+      options: { title: t('tabs.approvals'), tabBarIcon: createTabIcon('checkmark-done') },
+    },
     StaffTab: {
       if: useIsManager,
       screen: StaffListScreen,
       options: { title: t('tabs.staff'), tabBarIcon: createTabIcon('people') },
+    },
+    WorkTab: {
+      screen: WorkScreen,
+      options: { title: t('tabs.work'), tabBarIcon: createTabIcon('briefcase') },
     },
     ProfileTab: {
       if: useIsEmployee,

@@ -3,11 +3,20 @@
 from datetime import datetime
 
 import shiftmark.models  # noqa: F401 (foreign keys resolve only when every model is registered)
+from demo.accidents import seed_accidents
+from demo.announcements import seed_announcements
+from demo.assets import seed_assets
 from demo.companies import seed_companies
 from demo.current_shifts import seed_current_shifts
+from demo.employment import seed_employment
+from demo.inspections import seed_inspections
+from demo.patrols import seed_patrols
 from demo.people import seed_people
 from demo.points import seed_points
+from demo.requests import seed_requests
+from demo.shift_reviews import seed_shift_reviews
 from demo.shifts import complete_past_shifts, seed_regular_shifts
+from demo.tasks import seed_tasks
 from shiftmark.database import create_database_engine, create_session_factory
 
 STEPS = [
@@ -17,6 +26,15 @@ STEPS = [
     seed_current_shifts,
     seed_regular_shifts,
     complete_past_shifts,
+    seed_employment,
+    seed_assets,
+    seed_requests,
+    seed_shift_reviews,
+    seed_accidents,
+    seed_patrols,
+    seed_tasks,
+    seed_inspections,
+    seed_announcements,
 ]
 
 

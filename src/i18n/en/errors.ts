@@ -1,11 +1,25 @@
 import type { ErrorResponse } from '@/services/generated/api';
 
+import { accidentErrors } from './accidents';
+import { announcementErrors } from './announcements';
+import { assetErrors } from './assets';
 import { clockErrors } from './clock';
+import { companyErrors } from './company';
+import { employmentErrors } from './employment';
+import { fileErrors } from './files';
+import { importErrors } from './imports';
+import { inspectionErrors } from './inspections';
+import { leaveErrors } from './leave';
 import { organizationErrors } from './organization';
+import { patrolErrors } from './patrols';
 import { pointErrors } from './points';
+import { requestErrors } from './requests';
 import { scheduleErrors } from './schedule';
+import { shiftReviewErrors } from './shiftReviews';
 import { signInErrors } from './signIn';
 import { staffErrors } from './staff';
+import { taskErrors } from './tasks';
+import { workflowErrors } from './workflows';
 
 const serverProblem = 'Shiftmark is having trouble right now. Try again in a moment.';
 
@@ -19,12 +33,26 @@ export const errors = {
   not_found: 'This no longer exists. It may have been deleted.',
   unknown_route: 'Update Shiftmark to do this.',
   validation_failed: "This value can't be used. Check it and try again.",
+  ...accidentErrors,
+  ...announcementErrors,
+  ...assetErrors,
   ...clockErrors,
+  ...companyErrors,
+  ...employmentErrors,
+  ...fileErrors,
+  ...importErrors,
+  ...inspectionErrors,
+  ...leaveErrors,
   ...organizationErrors,
+  ...patrolErrors,
   ...pointErrors,
+  ...requestErrors,
   ...scheduleErrors,
+  ...shiftReviewErrors,
   ...signInErrors,
   ...staffErrors,
+  ...taskErrors,
+  ...workflowErrors,
 } satisfies Record<ErrorResponse['code'], string | { one: string; other: string }>;
 
 export const failures = {

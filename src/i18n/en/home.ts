@@ -1,7 +1,10 @@
 export const tabs = {
+  approvals: 'Approvals',
   home: 'Home',
   profile: 'Profile',
+  requests: 'Requests',
   staff: 'Staff',
+  work: 'Work',
 };
 
 export const home = {

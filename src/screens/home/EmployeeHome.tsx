@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { UnreadAnnouncements } from '@/screens/announcements/UnreadAnnouncements';
+import { HomeLeaveBalance } from '@/screens/leave/HomeLeaveBalance';
+import { HomePatrols } from '@/screens/patrols/HomePatrols';
+import { ToApproveCard } from '@/screens/requests/ToApproveCard';
+import { NextTasks } from '@/screens/tasks/NextTasks';
+
 import { CurrentShifts } from './CurrentShifts';
 import { NextShifts } from './NextShifts';
 
@@ -7,6 +13,11 @@ export function EmployeeHome(): ReactElement {
   return (
     <>
       <CurrentShifts />
+      <UnreadAnnouncements />
+      <ToApproveCard />
+      <HomePatrols />
+      <HomeLeaveBalance />
+      <NextTasks />
       <NextShifts />
     </>
   );

@@ -4,12 +4,15 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/Row';
 import { StatTile } from '@/components/StatTile';
 import { t } from '@/i18n';
+import { OpenAccidentsTile } from '@/screens/accidents/OpenAccidentsTile';
+import { ToApproveTile } from '@/screens/approvals/ToApproveTile';
 import type { ManagerOverview } from '@/services/generated/api';
 
 export function ManagerCounts({ overview }: { overview: ManagerOverview }): ReactElement {
   const navigation = useNavigation();
   return (
     <Row>
+      <ToApproveTile />
       <StatTile
         icon="people-outline"
         tone="success"
@@ -17,6 +20,7 @@ export function ManagerCounts({ overview }: { overview: ManagerOverview }): Reac
         label={t('home.onShiftNow')}
         onPress={() => navigation.navigate('Schedule')}
       />
+      <OpenAccidentsTile />
     </Row>
   );
 }

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { UnreadAnnouncements } from '@/screens/announcements/UnreadAnnouncements';
+import { HomePatrols } from '@/screens/patrols/HomePatrols';
+import { NextTasks } from '@/screens/tasks/NextTasks';
 import type { ManagerOverview } from '@/services/generated/api';
 
 import { CurrentShifts } from './CurrentShifts';
@@ -14,9 +17,12 @@ export function ManagerHome({ overview }: { overview: ManagerOverview }): ReactE
     <>
       <CurrentShifts />
       <ManagerCounts overview={overview} />
+      <UnreadAnnouncements />
       <SetupChecklist setup={overview.setup} />
       <NeedsAttention overview={overview} />
+      <HomePatrols />
       <TodaysShifts attendance={overview.attendance} />
+      <NextTasks />
       <ManageLinks />
     </>
   );

@@ -1,0 +1,3 @@
+import type { AccidentsHome } from '@/services/generated/api';
+
+export const emptyAccidentsHome: AccidentsHome = {};

@@ -1,0 +1,3 @@
+import type { AnnouncementsHome } from '@/services/generated/api';
+
+export const emptyAnnouncementsHome: AnnouncementsHome = {};

@@ -1,0 +1,3 @@
+import type { PatrolsHome } from '@/services/generated/api';
+
+export const emptyPatrolsHome: PatrolsHome = {};

@@ -1,0 +1,3 @@
+import type { RequestsHome } from '@/services/generated/api';
+
+export const emptyRequestsHome: RequestsHome = {};

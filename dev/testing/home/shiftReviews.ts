@@ -1,0 +1,3 @@
+import type { ShiftReviewsHome } from '@/services/generated/api';
+
+export const emptyShiftReviewsHome: ShiftReviewsHome = {};

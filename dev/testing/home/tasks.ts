@@ -1,0 +1,3 @@
+import type { TasksHome } from '@/services/generated/api';
+
+export const emptyTasksHome: TasksHome = {};

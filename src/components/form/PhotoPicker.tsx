@@ -1,0 +1,115 @@
+import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DeviceError, useDevice } from '@/device';
+import { t } from '@/i18n';
+import { describeError } from '@/services/errors';
+import type { Attachment } from '@/services/files';
+import { radii, sizes, spacing, useTheme } from '@/theme';
+
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { IconSquare } from '../IconSquare';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { pageStyles } from '../pageStyles';
+import { showToast } from '../showToast';
+import { Text } from '../Text';
+
+type PhotoSource = 'camera' | 'library';
+
+interface PhotoPickerProps {
+  value: Attachment | null;
+  /** The photo is already in storage that survives a restart. A removed one is deleted. */
+  onChange(photo: Attachment | null): void;
+}
+
+export function PhotoPicker({ value, onChange }: PhotoPickerProps): ReactElement {
+  const { filePicker, fileStore } = useDevice();
+  const { colors } = useTheme();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const chosenSource = useRef<PhotoSource>(null);
+
+  function chooseSource(source: PhotoSource): void {
+    chosenSource.current = source;
+    setIsSheetVisible(false);
+  }
+
+  async function pickPhoto(): Promise<void> {
+    const source = chosenSource.current;
+    chosenSource.current = null;
+    try {
+      const photo = source && (await filePicker.pickPhoto(source));
+      if (photo) onChange({ ...(await fileStore.persistFile(photo)), id: randomUUID() });
+    } catch (error) {
+      const isDenied = error instanceof DeviceError && error.reason === 'denied';
+      showToast({
+        tone: 'danger',
+        message: isDenied ? t('files.cameraDenied') : describeError(error),
+      });
+    }
+  }
+
+  function removePhoto(photo: Attachment): void {
+    onChange(null);
+    void fileStore.deleteFile(photo);
+  }
+
+  if (value) {
+    return (
+      <View style={styles.attached}>
+        <Image
+          source={value.uri}
+          alt={t('files.photo')}
+          style={[styles.thumbnail, { backgroundColor: colors.mutedSurface }]}
+        />
+        <Text variant="rowTitle" style={pageStyles.fill}>
+          {t('files.photoAttached')}
+        </Text>
+        <IconButton
+          icon="trash-outline"
+          label={t('files.removePhoto')}
+          onPress={() => removePhoto(value)}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="camera-outline"
+        label={t('files.addPhoto')}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        title={t('files.addPhoto')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onDismissed={pickPhoto}
+      >
+        <ListCard>
+          <ListRow
+            leading={<IconSquare icon="camera-outline" tone="accent" />}
+            title={t('files.takePhoto')}
+            onPress={() => chooseSource('camera')}
+          />
+          <ListRow
+            leading={<IconSquare icon="images-outline" tone="success" />}
+            title={t('files.choosePhoto')}
+            onPress={() => chooseSource('library')}
+          />
+        </ListCard>
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  attached: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: sizes.control, height: sizes.control, borderRadius: radii.iconSquare },
+});

@@ -1,0 +1,3 @@
+export const accidents = {};
+
+export const accidentErrors = {};

@@ -1,0 +1,3 @@
+export const employment = {};
+
+export const employmentErrors = {};

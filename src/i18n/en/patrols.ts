@@ -1,0 +1,3 @@
+export const patrols = {};
+
+export const patrolErrors = {};

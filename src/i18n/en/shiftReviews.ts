@@ -1,0 +1,3 @@
+export const shiftReviews = {};
+
+export const shiftReviewErrors = {};

@@ -1,0 +1,3 @@
+export const workflows = {};
+
+export const workflowErrors = {};

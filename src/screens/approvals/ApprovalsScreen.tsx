@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ApprovalsScreen(): ReactElement | null {
+  return null;
+}

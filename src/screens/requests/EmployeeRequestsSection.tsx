@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function EmployeeRequestsSection(_props: { employeeId: string }): ReactElement | null {
+  return null;
+}

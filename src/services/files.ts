@@ -1,0 +1,24 @@
+import type { LocalFile } from '@/device';
+
+import { readData } from './api';
+import type { FileKind, UploadedFile } from './generated/api';
+import type { SendContext } from './outbox/types';
+
+/** A file on the phone, with the id under which the server will store it. */
+export interface Attachment extends LocalFile {
+  id: string;
+}
+
+/** Safe to repeat. Call it in an operation's `send`, before the record that refers to the id. */
+export async function uploadFile(
+  attachment: Attachment,
+  kind: FileKind,
+  { api, fileStore }: Pick<SendContext, 'api' | 'fileStore'>,
+): Promise<UploadedFile> {
+  const form = new FormData();
+  form.append('id', attachment.id);
+  form.append('kind', kind);
+  form.append('file', await fileStore.openFile(attachment));
+  const body = { id: attachment.id, kind, file: attachment.name };
+  return readData(api.POST('/files', { body, bodySerializer: () => form }));
+}
