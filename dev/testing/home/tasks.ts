@@ -1,3 +1,6 @@
 import type { TasksHome } from '@/services/generated/api';
 
-export const emptyTasksHome: TasksHome = {};
+export const emptyTasksHome: TasksHome = {
+  openTasks: { items: [], nextCursor: null },
+  inspectionPlansVersion: 0,
+};

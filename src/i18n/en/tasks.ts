@@ -1,3 +1,3 @@
 export const tasks = {};
 
-export const taskErrors = {};
+export const taskErrors = { item_has_task: 'This item already has a task.' };
