@@ -1,3 +1,3 @@
 import type { AnnouncementsHome } from '@/services/generated/api';
 
-export const emptyAnnouncementsHome: AnnouncementsHome = {};
+export const emptyAnnouncementsHome: AnnouncementsHome = { unread: [] };

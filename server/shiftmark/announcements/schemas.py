@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from shiftmark.files.schemas import FileUrl
+from shiftmark.pagination import PageQuery
+from shiftmark.schemas import Instant, Name, RequestModel, ResponseModel
+
+
+class AnnouncementCreate(RequestModel):
+    id: UUID
+    title: Name
+    file_id: UUID
+
+
+class AnnouncementReaderQuery(PageQuery):
+    has_read: bool = True
+
+
+class AnnouncementSummary(ResponseModel):
+    id: UUID
+    title: str
+    file_url: FileUrl
+    size_bytes: int
+    uploaded_at: Instant
+    author_name: str
+    is_read: bool
+    read_count: int | None = Field(description="Null unless the caller is a manager.")
+
+
+class AnnouncementDetail(AnnouncementSummary):
+    read_by: list[UUID] | None = Field(
+        default=None, description="Employee ids. Null unless the caller is a manager."
+    )
+    unread_count: int | None = Field(
+        default=None, description="Active staff only. Null unless the caller is a manager."
+    )
+
+
+class AnnouncementReader(ResponseModel):
+    id: UUID
+    full_name: str
+    title_name: str | None
+    read_at: Instant | None
