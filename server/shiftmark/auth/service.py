@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.auth.codes import consume_code
 from shiftmark.auth.errors import EmployeeExitedError, UnknownEmailError
 from shiftmark.auth.schemas import CodeVerification, Membership, SetupRequired, SignedIn
-from shiftmark.auth.sessions import create_auth_session
+from shiftmark.auth.sessions import create_auth_session, has_exited
 from shiftmark.auth.tokens import SetupClaims, encode_setup_token
 from shiftmark.companies.models import Company
 from shiftmark.config import Settings
-from shiftmark.employees.models import Employee, EmployeeStatus, Role
+from shiftmark.employees.models import Employee, Role
 from shiftmark.errors import NotFoundError
 
 
@@ -28,7 +28,9 @@ async def verify_code(
         .order_by(Company.name)
     )
     company_names = {row.Employee: row.name for row in result}
-    employees = [employee for employee in company_names if employee.status is EmployeeStatus.ACTIVE]
+    employees = [
+        employee for employee in company_names if not await has_exited(session, employee, now=now)
+    ]
     if company_names and not employees:
         raise EmployeeExitedError
     if not employees and body.role is Role.EMPLOYEE:

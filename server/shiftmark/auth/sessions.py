@@ -15,6 +15,7 @@ from shiftmark.auth.tokens import decode_session_token, encode_session_token
 from shiftmark.companies.models import Company
 from shiftmark.config import Settings
 from shiftmark.employees.models import Employee, EmployeeStatus
+from shiftmark.employment.access import is_exit_due
 from shiftmark.errors import InvalidTokenError
 from shiftmark.live.service import publish_account_change
 
@@ -27,6 +28,7 @@ ACTOR_STATEMENT = (
         Employee.company_id,
         Employee.role,
         Employee.status,
+        Employee.exit_date,
         Employee.full_name,
         Employee.department_id,
         Employee.title_id,
@@ -50,7 +52,10 @@ async def authenticate_token(
     row = result.one_or_none()
     if row is None:
         raise InvalidTokenError
-    if row.status is EmployeeStatus.EXITED:
+    time_zone = ZoneInfo(row.time_zone)
+    if row.status is EmployeeStatus.EXITED or await is_exit_due(
+        session, employee_id=row.id, exit_date=row.exit_date, time_zone=time_zone, now=now
+    ):
         raise EmployeeExitedError
     return Actor(
         auth_session_id=auth_session_id,
@@ -60,7 +65,18 @@ async def authenticate_token(
         full_name=row.full_name,
         department_id=row.department_id,
         title_id=row.title_id,
-        time_zone=ZoneInfo(row.time_zone),
+        time_zone=time_zone,
+    )
+
+
+async def has_exited(session: AsyncSession, employee: Employee, *, now: datetime) -> bool:
+    company = await session.get_one(Company, employee.company_id)
+    return employee.status is EmployeeStatus.EXITED or await is_exit_due(
+        session,
+        employee_id=employee.id,
+        exit_date=employee.exit_date,
+        time_zone=ZoneInfo(company.time_zone),
+        now=now,
     )
 
 
@@ -82,7 +98,7 @@ async def get_account(session: AsyncSession, *, employee_id: UUID) -> Account:
 async def create_auth_session(
     session: AsyncSession, *, employee: Employee, settings: Settings, now: datetime
 ) -> SignedIn:
-    if employee.status is EmployeeStatus.EXITED:
+    if await has_exited(session, employee, now=now):
         raise EmployeeExitedError
     auth_session = AuthSession(
         id=uuid4(),

@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
-from shiftmark.auth.dependencies import CurrentActor, CurrentSetupClaims
+from shiftmark.auth.dependencies import CurrentActor, CurrentManager, CurrentSetupClaims
 from shiftmark.auth.schemas import SignedIn
 from shiftmark.clock import Now
 from shiftmark.companies import service
-from shiftmark.companies.schemas import CompanyCreate, CompanyDetail, Regions
+from shiftmark.companies.schemas import CompanyCreate, CompanyDetail, CompanyPatch, Regions
 from shiftmark.config import AppSettings
 from shiftmark.database import Session
 
@@ -28,6 +28,14 @@ async def create_company(
 @router.get("/company")
 async def get_company(actor: CurrentActor, session: Session) -> CompanyDetail:
     return await service.get_company(session, actor=actor)
+
+
+@router.patch("/company")
+async def update_company(
+    body: CompanyPatch, actor: CurrentManager, session: Session, now: Now
+) -> CompanyDetail:
+    """The currency follows the country. Upcoming shifts keep their clock times in a new zone."""
+    return await service.update_company(session, actor=actor, body=body, now=now)
 
 
 @router.get("/regions")

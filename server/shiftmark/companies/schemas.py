@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator
 
 from shiftmark.companies.regions import get_country_names, get_time_zone_names
-from shiftmark.schemas import Instant, Name, RequestModel, ResponseModel
+from shiftmark.schemas import UNSET, Instant, Name, RequestModel, ResponseModel
 
 
 def validate_country(country: str) -> str:
@@ -29,6 +29,12 @@ class CompanyCreate(RequestModel):
     country: CountryCode
     time_zone: TimeZoneName
     manager_name: Name
+
+
+class CompanyPatch(RequestModel):
+    name: Name = UNSET
+    country: CountryCode = UNSET
+    time_zone: TimeZoneName = UNSET
 
 
 class CompanyDetail(ResponseModel):

@@ -12,11 +12,15 @@ from shiftmark.auth.tokens import SetupClaims
 from shiftmark.clock import get_local_date
 from shiftmark.companies.models import Company
 from shiftmark.companies.regions import get_country_currency, get_country_names, get_time_zone_names
-from shiftmark.companies.schemas import CompanyCreate, CompanyDetail, Country, Regions
+from shiftmark.companies.schemas import CompanyCreate, CompanyDetail, CompanyPatch, Country, Regions
+from shiftmark.companies.time_zone import move_upcoming_shifts
 from shiftmark.config import Settings
 from shiftmark.employees.models import Employee, Role
+from shiftmark.employment.hiring import record_hires
 from shiftmark.errors import ForbiddenError, IdConflictError
-from shiftmark.records import lock_key
+from shiftmark.live.schemas import Collection
+from shiftmark.live.service import publish_change
+from shiftmark.records import apply_patch, lock_key
 
 
 async def _find_replayed_founder(
@@ -61,7 +65,7 @@ async def _insert_company(
         hire_date=get_local_date(now, ZoneInfo(body.time_zone)),
     )
     session.add(founder)
-    await session.flush()
+    await record_hires(session, company_id=body.id, employees=Employee.id == founder_id)
     return founder
 
 
@@ -83,6 +87,26 @@ async def create_company(
 
 async def get_company(session: AsyncSession, *, actor: Actor) -> CompanyDetail:
     return CompanyDetail.model_validate(await session.get_one(Company, actor.company_id))
+
+
+async def update_company(
+    session: AsyncSession, *, actor: Actor, body: CompanyPatch, now: datetime
+) -> CompanyDetail:
+    company = await session.get_one(Company, actor.company_id, with_for_update={"key_share": True})
+    if body.time_zone and body.time_zone != company.time_zone:
+        await move_upcoming_shifts(
+            session,
+            company_id=company.id,
+            old_zone=ZoneInfo(company.time_zone),
+            new_zone=ZoneInfo(body.time_zone),
+            now=now,
+        )
+    if body.country and body.country != company.country:
+        company.currency = get_country_currency(body.country)
+    apply_patch(company, body)
+    for collection in (Collection.ACCOUNT, Collection.COMPANY, Collection.SHIFTS):
+        await publish_change(session, collection, company_id=company.id, to_everyone=True)
+    return CompanyDetail.model_validate(company)
 
 
 def get_regions() -> Regions:

@@ -42,12 +42,14 @@ class Employee(AuthoredRecord):
         ForeignKey("titles.id", use_alter=True), index=True
     )
     hire_date: Mapped[date]
+    # The last working day. It is set from the moment that an exit is scheduled.
     exit_date: Mapped[date | None]
     annual_leave_days: Mapped[Decimal] = mapped_column(Numeric(4, 1), default=Decimal(0))
     working_days: Mapped[list[int]] = mapped_column(
         ARRAY(SmallInteger), default=lambda: list(DEFAULT_WORKING_DAYS)
     )
     works_on_holidays: Mapped[bool] = mapped_column(default=False)
+    iban: Mapped[str | None]
 
     @validates("full_name")
     def update_folded_name(self, _: str, full_name: str) -> str:

@@ -5,8 +5,10 @@ from fastapi import APIRouter, Query
 from shiftmark.auth.dependencies import CurrentActor, CurrentManager
 from shiftmark.clock import Now
 from shiftmark.database import Session
-from shiftmark.employees import queries, service
+from shiftmark.employees import iban, queries, service
 from shiftmark.employees.schemas import (
+    BankAccount,
+    BankAccountUpdate,
     Colleague,
     ColleagueQuery,
     EmployeeCreate,
@@ -44,9 +46,30 @@ async def get_employee(
 
 @router.patch("/employees/{id}")
 async def update_employee(
-    employee_id: PathId, body: EmployeePatch, actor: CurrentManager, session: Session
+    employee_id: PathId, body: EmployeePatch, actor: CurrentManager, session: Session, now: Now
 ) -> EmployeeDetail:
-    return await service.update_employee(session, actor=actor, employee_id=employee_id, body=body)
+    """After the first day of work, a new department or title is recorded as a transfer today."""
+    return await service.update_employee(
+        session, actor=actor, employee_id=employee_id, body=body, now=now
+    )
+
+
+@router.get("/employees/{id}/iban")
+async def get_bank_account(
+    employee_id: PathId, actor: CurrentActor, session: Session
+) -> BankAccount:
+    """For its owner and managers."""
+    return await iban.get_bank_account(session, actor=actor, employee_id=employee_id)
+
+
+@router.put("/employees/{id}/iban")
+async def update_bank_account(
+    employee_id: PathId, body: BankAccountUpdate, actor: CurrentActor, session: Session, now: Now
+) -> BankAccount:
+    """For its owner only, who gets an e-mail about the change."""
+    return await iban.update_bank_account(
+        session, actor=actor, employee_id=employee_id, body=body, now=now
+    )
 
 
 @router.get("/colleagues")

@@ -42,6 +42,7 @@ class EmployeeCreate(RequestModel):
     annual_leave_days: AnnualLeaveDays
     working_days: Weekdays = Field(default=list(DEFAULT_WORKING_DAYS))
     works_on_holidays: bool = False
+    send_invitation: bool = False
 
 
 class EmployeePatch(RequestModel):
@@ -78,13 +79,23 @@ class EmployeeSummary(Colleague):
     role: Role
     status: EmployeeStatus
     department_name: str | None
+    hire_date: date
+    exit_date: date | None
 
 
 class EmployeeDetail(EmployeeSummary):
     department_id: UUID | None
     title_id: UUID | None
-    hire_date: date
-    exit_date: date | None
     annual_leave_days: DayCount
     working_days: list[int]
     works_on_holidays: bool
+
+
+class BankAccountUpdate(RequestModel):
+    iban: Annotated[str, Field(max_length=100)] | None = Field(
+        description="Spaces and lower case are accepted. Null removes the IBAN."
+    )
+
+
+class BankAccount(ResponseModel):
+    iban: str | None

@@ -1,32 +1,22 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.auth.sessions import revoke_all_auth_sessions
-from shiftmark.employees.errors import LastManagerError
-from shiftmark.employees.models import Employee, EmployeeStatus, Role
+from shiftmark.employees.changes import publish_employee_change
+from shiftmark.employees.managers import validate_other_manager_remains
+from shiftmark.employees.models import Employee, Role
 from shiftmark.employees.queries import get_employee
 from shiftmark.employees.schemas import EmployeeCreate, EmployeeDetail, EmployeePatch
+from shiftmark.employment.corrections import change_placement, correct_hire_date
+from shiftmark.employment.hiring import queue_invitations, record_hires
+from shiftmark.employment.transitions import lock_current_employee
 from shiftmark.live.schemas import Collection
-from shiftmark.live.service import publish_account_change, publish_change
+from shiftmark.live.service import publish_change
 from shiftmark.organization.service import lock_units
-from shiftmark.records import apply_patch, find_replayed_record, get_record, lock_key
-
-
-async def validate_other_manager_exists(session: AsyncSession, *, employee: Employee) -> None:
-    # Two managers who demote each other at the same moment must not both succeed.
-    await lock_key(session, employee.company_id)
-    other_manager = exists().where(
-        Employee.company_id == employee.company_id,
-        Employee.role == Role.MANAGER,
-        Employee.status == EmployeeStatus.ACTIVE,
-        Employee.id != employee.id,
-    )
-    if not await session.scalar(select(other_manager)):
-        raise LastManagerError(employee_id=str(employee.id))
+from shiftmark.records import apply_patch, find_replayed_record
 
 
 async def create_employee(
@@ -38,29 +28,43 @@ async def create_employee(
         )
         session.add(
             Employee(
-                **body.model_dump(),
+                **body.model_dump(exclude={"send_invitation"}),
                 company_id=actor.company_id,
                 created_by=actor.employee_id,
                 created_at=now,
             )
         )
+        newcomer = Employee.id == body.id
+        await record_hires(session, company_id=actor.company_id, employees=newcomer)
+        if body.send_invitation:
+            await queue_invitations(
+                session, company_id=actor.company_id, employees=newcomer, now=now
+            )
         await publish_change(session, Collection.EMPLOYEES, company_id=actor.company_id)
     return await get_employee(session, actor=actor, employee_id=body.id)
 
 
 async def update_employee(
-    session: AsyncSession, *, actor: Actor, employee_id: UUID, body: EmployeePatch
+    session: AsyncSession, *, actor: Actor, employee_id: UUID, body: EmployeePatch, now: datetime
 ) -> EmployeeDetail:
-    employee = await get_record(session, Employee, employee_id, actor=actor, lock=True)
+    employee = await lock_current_employee(session, actor=actor, employee_id=employee_id, now=now)
     await lock_units(session, actor=actor, department_id=body.department_id, title_id=body.title_id)
-    if employee.role is Role.MANAGER and body.role is Role.EMPLOYEE:
-        await validate_other_manager_exists(session, employee=employee)
+    if body.role is Role.EMPLOYEE:
+        await validate_other_manager_remains(session, employee)
     if body.email and body.email != employee.email:
         await revoke_all_auth_sessions(session, employee=employee)
+    if body.hire_date:
+        await correct_hire_date(session, employee, body.hire_date)
+    changes = body.model_dump(exclude_unset=True)
+    await change_placement(
+        session,
+        employee,
+        actor=actor,
+        department_id=changes.get("department_id", employee.department_id),
+        title_id=changes.get("title_id", employee.title_id),
+        now=now,
+    )
     apply_patch(employee, body)
 
-    await publish_account_change(session, company_id=actor.company_id, employee_id=employee_id)
-    await publish_change(
-        session, Collection.EMPLOYEES, company_id=actor.company_id, employee_ids=[employee_id]
-    )
+    await publish_employee_change(session, employee)
     return await get_employee(session, actor=actor, employee_id=employee_id)

@@ -1,0 +1,26 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shiftmark.database import AuthoredRecord
+
+
+class Asset(AuthoredRecord):
+    """One handover of company property to an employee."""
+
+    __tablename__ = "assets"
+    __table_args__ = (
+        CheckConstraint("returned_at >= given_at", name="returned_after_given"),
+        Index(None, "company_id", "given_at", "id"),
+        Index(None, "employee_id", "given_at", "id"),
+    )
+
+    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
+    item: Mapped[str]
+    serial: Mapped[str | None]
+    # `fold_text` of the item and the serial.
+    folded_text: Mapped[str]
+    given_at: Mapped[date]
+    returned_at: Mapped[date | None]

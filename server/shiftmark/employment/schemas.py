@@ -1,0 +1,43 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import StringConstraints
+
+from shiftmark.employment.models import EmploymentEntryKind
+from shiftmark.pagination import PageQuery
+from shiftmark.schemas import FreeText, LocalDate, RequestModel, ResponseModel
+
+
+class EmploymentEntryCreate(RequestModel):
+    id: UUID
+    employee_id: UUID
+    effective_date: LocalDate
+
+
+class PlacementCreate(EmploymentEntryCreate):
+    """A transfer or a rehire. Null means no department, or no title."""
+
+    department_id: UUID | None
+    title_id: UUID | None
+
+
+class ExitCreate(EmploymentEntryCreate):
+    reason: Annotated[FreeText, StringConstraints(min_length=1)]
+
+
+class EmploymentEntryQuery(PageQuery):
+    employee_id: UUID
+
+
+class EmploymentEntrySummary(ResponseModel):
+    id: UUID
+    employee_id: UUID
+    kind: EmploymentEntryKind
+    effective_date: date
+    is_upcoming: bool
+    department_name: str | None
+    title_name: str | None
+    previous_department_name: str | None
+    previous_title_name: str | None
+    reason: str
