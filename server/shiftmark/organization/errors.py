@@ -18,3 +18,18 @@ class DuplicateTitleError(ConflictError):
 class UsedByStaffError(ConflictError):
     code = "used_by_staff"
     template = "name={name} is held by count={count} active employees"
+
+
+class UsedByWorkflowError(ConflictError):
+    code = "used_by_workflow"
+    template = "name={name} is a step of count={count} approval workflows"
+
+
+class UsedByRequestError(ConflictError):
+    code = "used_by_request"
+    template = "name={name} is a step of count={count} pending requests"
+
+
+class UsedByTransferError(ConflictError):
+    code = "used_by_transfer"
+    template = "name={name} is the target of count={count} pending transfers"

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -12,11 +12,13 @@ from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
-from shiftmark.organization.errors import UsedByStaffError
+from shiftmark.organization.errors import UsedByRequestError, UsedByStaffError, UsedByWorkflowError
 from shiftmark.organization.models import Department, OrganizationUnit, Title
 from shiftmark.organization.schemas import UnitCreate, UnitPatch, UnitSummary
 from shiftmark.pagination import Page, PageQuery, fetch_page
 from shiftmark.records import apply_patch, find_replayed_record, get_record
+from shiftmark.requests.models import RequestStatus, StaffRequest
+from shiftmark.workflows.models import ApprovalWorkflow
 
 
 @dataclass(frozen=True)
@@ -87,15 +89,33 @@ async def update_unit(
     return await _load_summary(session, kind, unit_id)
 
 
+def _has_step_with(
+    model: type[ApprovalWorkflow | StaffRequest], unit: OrganizationUnit
+) -> ColumnElement[bool]:
+    step_unit_ids = model.step_department_ids + model.step_title_ids
+    return (model.company_id == unit.company_id) & step_unit_ids.contains([unit.id])
+
+
+async def _validate_unused(session: AsyncSession, kind: UnitKind, unit: OrganizationUnit) -> None:
+    is_held = (kind.employee_column == unit.id) & (Employee.status == EmployeeStatus.ACTIVE)
+    is_pending = StaffRequest.status == RequestStatus.PENDING
+    uses = [
+        (UsedByStaffError, is_held),
+        (UsedByWorkflowError, _has_step_with(ApprovalWorkflow, unit)),
+        (UsedByRequestError, _has_step_with(StaffRequest, unit) & is_pending),
+    ]
+    for error_class, condition in uses:
+        if count := await session.scalar(select(func.count()).where(condition)):
+            raise error_class(name=unit.name, count=count)
+
+
 async def archive_unit(
     session: AsyncSession, kind: UnitKind, *, actor: Actor, unit_id: UUID, now: datetime
 ) -> None:
     unit = await get_record(
         session, kind.model, unit_id, actor=actor, lock=True, include_archived=True
     )
-    summary = await _load_summary(session, kind, unit_id)
-    if summary.employee_count:
-        raise UsedByStaffError(name=unit.name, count=summary.employee_count)
+    await _validate_unused(session, kind, unit)
     unit.archived_at = unit.archived_at or now
     await publish_change(session, kind.collection, company_id=actor.company_id)
 

@@ -40,4 +40,16 @@ export const organizationErrors = {
     one: '%{name} is in use by 1 person. Move them first.',
     other: '%{name} is in use by %{count} people. Move them first.',
   },
+  used_by_request: {
+    one: '%{name} is an approval step of 1 pending request. Decide or cancel it first.',
+    other: '%{name} is an approval step of %{count} pending requests. Decide or cancel them first.',
+  },
+  used_by_transfer: {
+    one: '1 planned transfer goes to %{name}. Cancel it first.',
+    other: '%{count} planned transfers go to %{name}. Cancel them first.',
+  },
+  used_by_workflow: {
+    one: '%{name} is a step in 1 approval workflow. Change it first.',
+    other: '%{name} is a step in %{count} approval workflows. Change them first.',
+  },
 };

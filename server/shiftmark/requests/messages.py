@@ -1,0 +1,91 @@
+"""Notifications and e-mails about requests. An e-mail has no free text and no medical detail."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.auth.actor import Actor
+from shiftmark.employees.models import Employee
+from shiftmark.live.schemas import Collection
+from shiftmark.live.service import publish_change
+from shiftmark.notifications.models import NotificationKind
+from shiftmark.notifications.sending import EmailText, send_notification
+from shiftmark.requests.models import RequestStatus, StaffRequest
+from shiftmark.workflows.models import RequestType
+
+REQUEST_NOUNS = {
+    RequestType.LEAVE: "leave request",
+    RequestType.ADVANCE: "salary advance request",
+    RequestType.OVERTIME: "overtime request",
+    RequestType.VISIT: "request",
+    RequestType.RESIGNATION: "resignation",
+}
+OUTCOME_KINDS = {
+    RequestStatus.APPROVED: NotificationKind.REQUEST_APPROVED,
+    RequestStatus.REJECTED: NotificationKind.REQUEST_REJECTED,
+    RequestStatus.CANCELLED: NotificationKind.REQUEST_CANCELLED,
+}
+
+
+async def publish_request_change(
+    session: AsyncSession, request: StaffRequest, *, approver_ids: Iterable[UUID]
+) -> None:
+    await publish_change(
+        session,
+        Collection.REQUESTS,
+        company_id=request.company_id,
+        employee_ids=[request.employee_id, *approver_ids],
+    )
+
+
+async def notify_approvers(
+    session: AsyncSession,
+    request: StaffRequest,
+    *,
+    approver_ids: Iterable[UUID],
+    requester_name: str,
+    now: datetime,
+) -> None:
+    noun = REQUEST_NOUNS[request.type]
+    await send_notification(
+        session,
+        NotificationKind.REQUEST_AWAITING,
+        company_id=request.company_id,
+        recipients=Employee.id.in_(approver_ids),
+        now=now,
+        record_id=request.id,
+        params={"requestType": request.type, "personName": requester_name},
+        email=EmailText(
+            subject=f"{requester_name}'s {noun} is waiting for you",
+            body=f"{requester_name}'s {noun} needs your decision. Open Shiftmark to review it.",
+        ),
+    )
+
+
+async def notify_outcome(
+    session: AsyncSession,
+    request: StaffRequest,
+    *,
+    approver_ids: Iterable[UUID] = (),
+    actor: Actor,
+    now: datetime,
+) -> None:
+    """Tells the requester and `approver_ids` of the request's status, except whoever set it."""
+    noun = REQUEST_NOUNS[request.type]
+    requester_email = EmailText(
+        subject=f"Your {noun} was {request.status}",
+        body=f"{actor.full_name} {request.status} your {noun}. Open Shiftmark for the details.",
+    )
+    for recipient_ids, email in [({request.employee_id}, requester_email), (approver_ids, None)]:
+        await send_notification(
+            session,
+            OUTCOME_KINDS[request.status],
+            company_id=request.company_id,
+            recipients=Employee.id.in_(set(recipient_ids) - {actor.employee_id}),
+            now=now,
+            record_id=request.id,
+            params={"requestType": request.type, "personName": actor.full_name},
+            email=email,
+        )

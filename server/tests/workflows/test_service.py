@@ -1,0 +1,55 @@
+import pytest
+
+from tests.factories.company import get_refusal
+from tests.factories.requests import build_leave, create_request, create_step, save_workflow
+
+
+@pytest.fixture
+async def step(manager):
+    return await create_step(manager, "HR Manager")
+
+
+async def test_workflow_reports_a_step_that_nobody_holds(manager, step):
+    assert (await save_workflow(manager, step))["hasVacantStep"] is True
+
+
+async def test_holders_are_the_active_employees_with_the_department_and_title(
+    company, manager, step
+):
+    await company.create_employee(fullName="Priya Nair", **step)
+    await company.create_employee(titleId=step["titleId"])
+    await company.mark_exited(await company.create_employee(**step))
+
+    holders = await manager.get_record("/step-holders", **step)
+
+    assert holders == {"count": 1, "names": ["Priya Nair"]}
+
+
+async def test_step_with_another_companys_title_is_refused(other_company, step):
+    response = await other_company.manager.put("/workflows/leave", json={"steps": [step]})
+
+    assert get_refusal(response) == (404, "not_found")
+
+
+async def test_employee_cannot_change_a_workflow(employee):
+    response = await employee.put("/workflows/leave", json={"steps": []})
+
+    assert get_refusal(response) == (403, "forbidden")
+
+
+async def test_title_in_a_workflow_cannot_be_deleted(manager, step):
+    await save_workflow(manager, step)
+
+    response = await manager.delete(f"/titles/{step['titleId']}")
+
+    assert get_refusal(response) == (409, "used_by_workflow")
+
+
+async def test_department_in_a_pending_request_cannot_be_deleted(manager, employee, step):
+    await save_workflow(manager, step)
+    await create_request(employee, build_leave())
+    await save_workflow(manager)
+
+    response = await manager.delete(f"/departments/{step['departmentId']}")
+
+    assert get_refusal(response) == (409, "used_by_request")
