@@ -20,10 +20,13 @@ from shiftmark.organization.router import router as organization_router
 from shiftmark.patrols.router import router as patrols_router
 from shiftmark.points.router import router as points_router
 from shiftmark.punches.router import router as punches_router
+from shiftmark.reports.router import router as reports_router
 from shiftmark.requests.router import router as requests_router
+from shiftmark.scheduling.router import router as scheduling_router
 from shiftmark.shift_reviews.router import router as shift_reviews_router
 from shiftmark.shifts.router import router as shifts_router
 from shiftmark.tasks.router import router as tasks_router
+from shiftmark.timesheets.router import router as timesheets_router
 from shiftmark.workflows.router import router as workflows_router
 
 api_router = APIRouter(
@@ -49,8 +52,11 @@ api_router.include_router(organization_router)
 api_router.include_router(patrols_router)
 api_router.include_router(points_router)
 api_router.include_router(punches_router)
+api_router.include_router(reports_router)
 api_router.include_router(requests_router)
+api_router.include_router(scheduling_router)
 api_router.include_router(shift_reviews_router)
 api_router.include_router(shifts_router)
 api_router.include_router(tasks_router)
+api_router.include_router(timesheets_router)
 api_router.include_router(workflows_router)

@@ -21,6 +21,7 @@ import { shiftReviewRoutes } from '@/screens/shiftReviews/routes';
 import { shiftRoutes } from '@/screens/shifts/routes';
 import { staffRoutes } from '@/screens/staff/routes';
 import { taskRoutes } from '@/screens/tasks/routes';
+import { timesheetRoutes } from '@/screens/timesheets/routes';
 import { workflowRoutes } from '@/screens/workflows/routes';
 
 import { Tabs } from './Tabs';
@@ -50,6 +51,7 @@ export const RootStack = createNativeStackNavigator({
     ...shiftRoutes,
     ...staffRoutes,
     ...taskRoutes,
+    ...timesheetRoutes,
     ...workflowRoutes,
   },
 });

@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { RequestListScreen } from '@/screens/requests/RequestListScreen';
 import { StaffListScreen } from '@/screens/staff/StaffListScreen';
 import { WorkScreen } from '@/screens/work/WorkScreen';
@@ -36,6 +37,11 @@ export const Tabs = createBottomTabNavigator({
     WorkTab: {
       screen: WorkScreen,
       options: { title: t('tabs.work'), tabBarIcon: createTabIcon('briefcase') },
+    },
+    ReportsTab: {
+      if: useIsManager,
+      screen: ReportsScreen,
+      options: { title: t('tabs.reports'), tabBarIcon: createTabIcon('stats-chart') },
     },
     ProfileTab: {
       if: useIsEmployee,

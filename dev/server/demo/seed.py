@@ -9,6 +9,7 @@ from demo.assets import seed_assets
 from demo.companies import seed_companies
 from demo.current_shifts import seed_current_shifts
 from demo.employment import seed_employment
+from demo.history import seed_history
 from demo.inspections import seed_inspections
 from demo.patrols import seed_patrols
 from demo.people import seed_people
@@ -35,6 +36,7 @@ STEPS = [
     seed_tasks,
     seed_inspections,
     seed_announcements,
+    seed_history,
 ]
 
 

@@ -2,6 +2,7 @@ export const tabs = {
   approvals: 'Approvals',
   home: 'Home',
   profile: 'Profile',
+  reports: 'Reports',
   requests: 'Requests',
   staff: 'Staff',
   work: 'Work',

@@ -22,6 +22,7 @@ import { outbox } from './outbox';
 import { patrols } from './patrols';
 import { points } from './points';
 import { profile } from './profile';
+import { reports } from './reports';
 import { requests } from './requests';
 import { schedule } from './schedule';
 import { shiftReviews } from './shiftReviews';
@@ -29,6 +30,7 @@ import { shifts } from './shifts';
 import { signIn } from './signIn';
 import { staff } from './staff';
 import { tasks } from './tasks';
+import { timesheets } from './timesheets';
 import { welcome } from './welcome';
 import { work } from './work';
 import { workflows } from './workflows';
@@ -59,6 +61,7 @@ export const en = {
   patrols,
   points,
   profile,
+  reports,
   requests,
   schedule,
   shiftReviews,
@@ -67,6 +70,7 @@ export const en = {
   staff,
   tabs,
   tasks,
+  timesheets,
   welcome,
   work,
   workflows,

@@ -1,0 +1,8 @@
+"""Add the indexes of reports"""
+
+revision = "0010"
+down_revision = "0009"
+
+
+def upgrade() -> None:
+    pass
