@@ -63,7 +63,7 @@ export const clock = {
   verifiedBy: 'Verified by %{method}',
   savedOffline: 'Saved on this phone. Will send when online.',
   endEarlyTitle: 'End your shift early?',
-  endEarlyMessage: 'It is planned until %{time}, another %{duration}.',
+  endEarlyMessage: 'You have %{duration} left, until %{time}.',
   endNow: 'End now',
   openSettings: 'Settings for %{method}',
   savedWhileSending: 'It is safe on this phone if the signal drops.',
