@@ -1,3 +1,3 @@
 import type { AccidentsHome } from '@/services/generated/api';
 
-export const emptyAccidentsHome: AccidentsHome = {};
+export const emptyAccidentsHome: AccidentsHome = { openCount: 0 };

@@ -1,3 +1,3 @@
 import type { ShiftReviewsHome } from '@/services/generated/api';
 
-export const emptyShiftReviewsHome: ShiftReviewsHome = {};
+export const emptyShiftReviewsHome: ShiftReviewsHome = { pendingCount: 0 };

@@ -35,7 +35,9 @@ async def list_own_shifts(
 async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) -> Attendance:
     today = get_local_date(now, actor.time_zone)
     is_active = Shift.status == ShiftStatus.ACTIVE
-    is_pending = (Shift.status == ShiftStatus.PLANNED) & (Shift.planned_end > now)
+    is_pending = (
+        (Shift.status == ShiftStatus.PLANNED) & (Shift.planned_end > now) & ~Shift.needs_cover
+    )
     is_not_in = is_pending & (Shift.planned_start <= now)
     is_today = (
         (Shift.company_id == actor.company_id)

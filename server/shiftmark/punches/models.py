@@ -32,3 +32,11 @@ class Punch(CompanyRecord):
     method: Mapped[VerificationMethod]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+
+
+class RefusedPunch(CompanyRecord):
+    """The id of a queued punch that the managers were notified of, so that a retry is silent."""
+
+    __tablename__ = "refused_punches"
+
+    received_at: Mapped[datetime]

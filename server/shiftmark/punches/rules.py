@@ -1,5 +1,6 @@
 """When a punch counts, which kind may come next, and what it does to the shift."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from math import ceil
 
@@ -59,22 +60,39 @@ def validate_punch_order(shift: Shift, kind: PunchKind) -> None:
         raise BreakOpenError(kind=kind)
 
 
-def is_late(planned_start: datetime, clock_in_at: datetime) -> bool:
-    return clock_in_at - planned_start > LATE_GRACE
+def is_late(shift: Shift, clock_in_at: datetime) -> bool:
+    return not shift.needs_cover and clock_in_at - shift.planned_start > LATE_GRACE
+
+
+def count_seconds(start: datetime, end: datetime) -> int:
+    return int((end - start).total_seconds())
+
+
+def end_break(shift: Shift, ended_at: datetime) -> None:
+    if shift.break_started_at:
+        shift.break_seconds += count_seconds(shift.break_started_at, ended_at)
+        shift.break_started_at = None
+
+
+def find_last_activity(shift: Shift, punches: Sequence[Punch]) -> datetime | None:
+    """The time of the last punch, or of a clock-in that a correction recorded after it."""
+    times = [punch.at for punch in punches]
+    return max([*times, shift.clock_in_at]) if shift.clock_in_at else None
 
 
 def apply_punch(shift: Shift, punch: Punch) -> None:
     shift.recorded_offline = shift.recorded_offline or punch.recorded_offline
+    shift.needs_review = shift.needs_review or punch.recorded_offline
     match punch.kind:
         case PunchKind.IN:
             shift.status = ShiftStatus.ACTIVE
             shift.clock_in_at = punch.at
-            shift.late = is_late(shift.planned_start, punch.at)
+            shift.late = is_late(shift, punch.at)
+            shift.needs_review = shift.needs_review or shift.late
         case PunchKind.BREAK_IN:
             shift.break_started_at = punch.at
-        case PunchKind.BREAK_OUT if shift.break_started_at:
-            shift.break_seconds += int((punch.at - shift.break_started_at).total_seconds())
-            shift.break_started_at = None
+        case PunchKind.BREAK_OUT:
+            end_break(shift, punch.at)
         case PunchKind.OUT:
             shift.status = ShiftStatus.COMPLETED
             shift.clock_out_at = punch.at

@@ -17,3 +17,8 @@ class ShiftDurationError(RuleError):
 class ShiftAlreadyStartedError(ConflictError):
     code = "shift_already_started"
     template = "shift_id={shift_id} has a clock-in"
+
+
+class CorrectionPendingError(ConflictError):
+    code = "correction_pending"
+    template = "shift_id={shift_id} has an undecided correction request"

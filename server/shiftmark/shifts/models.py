@@ -33,6 +33,18 @@ class Shift(AuthoredRecord):
         ),
         Index(None, "company_id", "date", "planned_start", "id"),
         Index(None, "employee_id", "date", "planned_start", "id"),
+        Index(
+            "ix_shifts_awaiting_clock_in",
+            "planned_start",
+            postgresql_where=text("status = 'planned' AND NOT needs_cover"),
+        ),
+        Index(
+            "ix_shifts_needs_review",
+            "company_id",
+            "planned_start",
+            "id",
+            postgresql_where=text("needs_review"),
+        ),
     )
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
@@ -43,8 +55,17 @@ class Shift(AuthoredRecord):
     planned_end: Mapped[dt.datetime]
     # Set while the employee is away on approved leave. Such a shift is never late or missed.
     needs_cover: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Set once the managers have been told that the clock-in is missing.
+    absence_alerted: Mapped[bool] = mapped_column(default=False, server_default="false")
 
-    # The rest summarizes the punches, so that lists and reports need not read them.
+    # Set by a late, offline or automatic punch or a correction request, until a manager decides.
+    needs_review: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Set while clock_out_at comes from neither a punch nor a correction.
+    auto_closed: Mapped[bool] = mapped_column(default=False, server_default="false")
+    correction_requested: Mapped[bool] = mapped_column(default=False, server_default="false")
+    corrected: Mapped[bool] = mapped_column(default=False, server_default="false")
+
+    # The rest summarizes the punches and corrections, so that lists and reports need not read them.
     status: Mapped[ShiftStatus] = mapped_column(default=ShiftStatus.PLANNED)
     late: Mapped[bool] = mapped_column(default=False)
     recorded_offline: Mapped[bool] = mapped_column(default=False)

@@ -21,6 +21,9 @@ SHIFT_ORDER = (Shift.date, Shift.planned_start, Shift.id)
 SUMMARY_COLUMNS = [
     column for column in Shift.__table__.columns if column.key in ShiftSummary.model_fields
 ]
+DETAIL_COLUMNS = [
+    column for column in Shift.__table__.columns if column.key in ShiftDetail.model_fields
+]
 
 SHIFT_SUMMARIES: Select[*tuple[Any, ...]] = (
     select(
@@ -43,7 +46,7 @@ def build_shift_detail(
     shift: Shift, point: VerificationPoint, employee_name: str, punches: Sequence[Punch]
 ) -> ShiftDetail:
     return ShiftDetail(
-        **{column.key: getattr(shift, column.key) for column in SUMMARY_COLUMNS},
+        **{column.key: getattr(shift, column.key) for column in DETAIL_COLUMNS},
         employee_name=employee_name,
         point_name=point.name,
         worked_minutes=count_worked_minutes(

@@ -35,11 +35,11 @@ async def get_shift(shift_id: PathId, actor: CurrentActor, session: Session) -> 
 
 @router.patch("/{id}")
 async def update_shift(
-    shift_id: PathId, body: ShiftPatch, actor: CurrentManager, session: Session
+    shift_id: PathId, body: ShiftPatch, actor: CurrentManager, session: Session, now: Now
 ) -> ShiftDetail:
-    return await service.update_shift(session, actor=actor, shift_id=shift_id, body=body)
+    return await service.update_shift(session, actor=actor, shift_id=shift_id, body=body, now=now)
 
 
 @router.delete("/{id}", status_code=204)
-async def delete_shift(shift_id: PathId, actor: CurrentManager, session: Session) -> None:
-    await service.delete_shift(session, actor=actor, shift_id=shift_id)
+async def delete_shift(shift_id: PathId, actor: CurrentManager, session: Session, now: Now) -> None:
+    await service.delete_shift(session, actor=actor, shift_id=shift_id, now=now)

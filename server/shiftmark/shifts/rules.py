@@ -2,7 +2,11 @@ from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from shiftmark.clock import convert_to_utc
-from shiftmark.shifts.errors import ShiftAlreadyStartedError, ShiftDurationError
+from shiftmark.shifts.errors import (
+    CorrectionPendingError,
+    ShiftAlreadyStartedError,
+    ShiftDurationError,
+)
 from shiftmark.shifts.models import Shift
 
 MAX_SHIFT_DURATION = timedelta(hours=24)
@@ -24,6 +28,8 @@ def compute_planned_period(
 def validate_not_started(shift: Shift) -> None:
     if shift.clock_in_at is not None:
         raise ShiftAlreadyStartedError(shift_id=str(shift.id))
+    if shift.correction_requested:
+        raise CorrectionPendingError(shift_id=str(shift.id))
 
 
 def count_worked_minutes(

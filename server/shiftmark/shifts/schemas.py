@@ -54,7 +54,14 @@ class ShiftSummary(ResponseModel):
     break_seconds: int
 
 
-class ShiftDetail(ShiftSummary):
+class FlaggedShift(ShiftSummary):
+    needs_review: bool
+    auto_closed: bool
+    correction_requested: bool
+    corrected: bool
+
+
+class ShiftDetail(FlaggedShift):
     worked_minutes: int | None
     point: PointCheck
     punches: list[PunchSummary]

@@ -1,12 +1,16 @@
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
+from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import get_active_employee
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
+from shiftmark.notifications.models import NotificationKind
+from shiftmark.notifications.sending import send_notification
 from shiftmark.points.models import VerificationPoint
 from shiftmark.records import find_replayed_record, get_record, lock_key
 from shiftmark.shifts.models import Shift, ShiftStatus
@@ -23,37 +27,77 @@ async def _lock_assignment(
     await get_record(session, VerificationPoint, point_id, actor=actor, lock=True)
 
 
+async def _notify_employee(
+    session: AsyncSession,
+    kind: NotificationKind,
+    *,
+    actor: Actor,
+    shift: ShiftDetail,
+    now: datetime,
+) -> None:
+    """Nobody is notified of their own action, or of a shift that is over."""
+    if shift.employee_id == actor.employee_id or shift.planned_end <= now:
+        return
+    await send_notification(
+        session,
+        kind,
+        company_id=actor.company_id,
+        recipients=Employee.id == shift.employee_id,
+        now=now,
+        record_id=None if kind is NotificationKind.SHIFT_REMOVED else shift.id,
+        at=shift.planned_start,
+        params={"pointName": shift.point_name},
+    )
+
+
+async def _notify_of_update(
+    session: AsyncSession, *, actor: Actor, before: ShiftDetail, after: ShiftDetail, now: datetime
+) -> None:
+    notify = partial(_notify_employee, session, actor=actor, now=now)
+    if after.employee_id != before.employee_id:
+        await notify(NotificationKind.SHIFT_REMOVED, shift=before)
+        await notify(NotificationKind.SHIFT_ASSIGNED, shift=after)
+    elif after != before:
+        await notify(NotificationKind.SHIFT_CHANGED, shift=after)
+
+
 async def create_shift(
     session: AsyncSession, *, actor: Actor, body: ShiftCreate, now: datetime
 ) -> ShiftDetail:
-    if await find_replayed_record(session, Shift, body.id, actor=actor) is None:
-        await _lock_assignment(
-            session, actor=actor, employee_id=body.employee_id, point_id=body.point_id
+    if await find_replayed_record(session, Shift, body.id, actor=actor):
+        return await get_shift(session, actor=actor, shift_id=body.id)
+    await _lock_assignment(
+        session, actor=actor, employee_id=body.employee_id, point_id=body.point_id
+    )
+    planned_start, planned_end = compute_planned_period(
+        body.date, body.start_time, body.end_time, actor.time_zone
+    )
+    session.add(
+        Shift(
+            **body.model_dump(exclude={"start_time", "end_time"}),
+            company_id=actor.company_id,
+            created_by=actor.employee_id,
+            created_at=now,
+            planned_start=planned_start,
+            planned_end=planned_end,
         )
-        planned_start, planned_end = compute_planned_period(
-            body.date, body.start_time, body.end_time, actor.time_zone
-        )
-        session.add(
-            Shift(
-                **body.model_dump(exclude={"start_time", "end_time"}),
-                company_id=actor.company_id,
-                created_by=actor.employee_id,
-                created_at=now,
-                planned_start=planned_start,
-                planned_end=planned_end,
-            )
-        )
-        await publish_change(
-            session, Collection.SHIFTS, company_id=actor.company_id, employee_ids=[body.employee_id]
-        )
-    return await get_shift(session, actor=actor, shift_id=body.id)
+    )
+    await publish_change(
+        session, Collection.SHIFTS, company_id=actor.company_id, employee_ids=[body.employee_id]
+    )
+    detail = await get_shift(session, actor=actor, shift_id=body.id)
+    await _notify_employee(
+        session, NotificationKind.SHIFT_ASSIGNED, actor=actor, shift=detail, now=now
+    )
+    return detail
 
 
 async def update_shift(
-    session: AsyncSession, *, actor: Actor, shift_id: UUID, body: ShiftPatch
+    session: AsyncSession, *, actor: Actor, shift_id: UUID, body: ShiftPatch, now: datetime
 ) -> ShiftDetail:
     shift = await get_record(session, Shift, shift_id, actor=actor, lock=True)
     validate_not_started(shift)
+    before = await get_shift(session, actor=actor, shift_id=shift_id)
     employee_id = body.employee_id or shift.employee_id
     point_id = body.point_id or shift.point_id
     await _lock_assignment(session, actor=actor, employee_id=employee_id, point_id=point_id)
@@ -74,17 +118,28 @@ async def update_shift(
         body.end_time or shift.planned_end.astimezone(actor.time_zone).time(),
         actor.time_zone,
     )
-    return await get_shift(session, actor=actor, shift_id=shift_id)
+    if (employee_id, shift.planned_start) != (before.employee_id, before.planned_start):
+        shift.absence_alerted = False
+
+    after = await get_shift(session, actor=actor, shift_id=shift_id)
+    await _notify_of_update(session, actor=actor, before=before, after=after, now=now)
+    return after
 
 
-async def delete_shift(session: AsyncSession, *, actor: Actor, shift_id: UUID) -> None:
+async def delete_shift(
+    session: AsyncSession, *, actor: Actor, shift_id: UUID, now: datetime
+) -> None:
     """A shift that is already gone is not an error, so the request can be repeated."""
     await lock_key(session, shift_id)
     if await session.get(Shift, shift_id) is None:
         return
     shift = await get_record(session, Shift, shift_id, actor=actor, lock=True)
     validate_not_started(shift)
+    detail = await get_shift(session, actor=actor, shift_id=shift_id)
     await session.delete(shift)
     await publish_change(
         session, Collection.SHIFTS, company_id=actor.company_id, employee_ids=[shift.employee_id]
+    )
+    await _notify_employee(
+        session, NotificationKind.SHIFT_REMOVED, actor=actor, shift=detail, now=now
     )

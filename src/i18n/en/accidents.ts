@@ -1,3 +1,50 @@
-export const accidents = {};
+export const accidents = {
+  title: 'Accidents',
+  ownTitle: 'My accident reports',
+  detailTitle: 'Accident report',
+  openTile: { one: 'Open accident', other: 'Open accidents' },
+  report: 'Report an accident',
+  reportHint: 'Managers are notified at once',
+  emergency: 'If someone needs help now, call the emergency services first.',
+  send: 'Send report',
+  sent: 'Accident reported',
+  filter: 'Show',
+  filters: { open: 'Open', closed: 'Closed' },
+  empty: {
+    open: { title: 'No open accidents', message: 'New reports appear here at once.' },
+    closed: { title: 'No closed accidents', message: 'Reports that you close are kept here.' },
+    own: { title: 'No reports', message: 'Accidents that you report or are hurt in appear here.' },
+  },
+  statuses: { open: 'Open', investigating: 'Investigating', closed: 'Closed' },
+  severities: { minor: 'Minor', lostTime: 'Lost time', serious: 'Serious' },
+  severityHints: {
+    minor: 'First aid at most, and back to work.',
+    lostTime: 'Unable to work the next shift or longer.',
+    serious: 'Hospital treatment or lasting harm.',
+  },
+  injured: 'Injured employee',
+  date: 'Date',
+  time: 'Time',
+  when: 'When',
+  location: 'Location',
+  locationPlaceholder: 'Such as Warehouse B, loading dock',
+  description: 'What happened',
+  severity: 'Severity',
+  witnesses: 'Witnesses',
+  witnessesField: 'Witnesses (optional)',
+  witnessesHint: 'One name per line.',
+  tooManyWitnesses: 'List up to %{max} witnesses.',
+  noWitnesses: 'None',
+  history: 'History',
+  reportedBy: 'Reported by %{name}',
+  updateTitle: '%{status} · %{name}',
+  update: 'Update status',
+  status: 'Status',
+  note: 'Note (optional)',
+  noteHint: 'Only managers can read it.',
+  updated: 'Status updated',
+};
 
-export const accidentErrors = {};
+export const accidentErrors = {
+  accident_in_future: "This time hasn't come yet.",
+};
