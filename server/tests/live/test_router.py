@@ -101,7 +101,7 @@ async def test_reassignment_reaches_the_previous_employee(
 
     await manager.update_record(f"/shifts/{shift['id']}", employeeId=manager.id)
 
-    assert await collect_changes(company, employee, websocket) == {"shifts"}
+    assert await collect_changes(company, employee, websocket) == {"notifications", "shifts"}
 
 
 async def test_change_does_not_reach_another_company(company, other_company, subscribe):
