@@ -10,7 +10,8 @@ from fastapi.middleware.trustedhost import TrustedHostMiddleware
 from demo.people import PEOPLE
 from devtools.late_shift import plan_late_shift
 from devtools.mailbox import Mail, Mailbox
-from devtools.signals import Signal, list_point_signals
+from devtools.patrol_windows import close_patrol_windows
+from devtools.signals import Signal, list_checkpoint_signals, list_point_signals
 from shiftmark.auth.dependencies import CurrentActor
 from shiftmark.clock import Now
 from shiftmark.config import Settings
@@ -60,12 +61,18 @@ async def list_codes(request: Request, email: str | None = None) -> list[MailedC
 
 @router.get("/signals")
 async def list_signals(actor: CurrentActor, session: Session) -> list[Signal]:
-    return await list_point_signals(session, company_id=actor.company_id)
+    points = await list_point_signals(session, company_id=actor.company_id)
+    return points + await list_checkpoint_signals(session, company_id=actor.company_id)
 
 
 @router.post("/late-shift", status_code=204)
 async def create_late_shift(actor: CurrentActor, session: Session, now: Now) -> None:
     await plan_late_shift(session, actor=actor, now=now)
+
+
+@router.post("/close-patrol-windows", status_code=204)
+async def end_patrol_windows(actor: CurrentActor, session: Session, now: Now) -> None:
+    await close_patrol_windows(session, company_id=actor.company_id, now=now)
 
 
 def create_panel_app(settings: Settings, mailbox: Mailbox) -> FastAPI:

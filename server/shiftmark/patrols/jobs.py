@@ -1,5 +1,102 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.companies.models import Company
 from shiftmark.job import Job
+from shiftmark.live.schemas import Collection
+from shiftmark.live.service import publish_change
+from shiftmark.notifications.models import NotificationKind
+from shiftmark.notifications.sending import MANAGERS, EmailText, send_notification
+from shiftmark.patrols.models import (
+    PatrolRoute,
+    PatrolRun,
+    PatrolRunStatus,
+    ScheduledPatrol,
+    ScheduledPatrolStatus,
+)
+from shiftmark.patrols.rules import resolve_run_status
+from shiftmark.patrols.scheduling import SCHEDULE_HORIZON, extend_schedule
 
-PATROLS_JOBS: dict[Job, timedelta] = {}
+EXTENSION_STEP = timedelta(days=1)
+ABANDONED_RUN_TIMEOUT = timedelta(hours=12)
+
+
+async def extend_patrol_schedules(session: AsyncSession, *, now: datetime) -> None:
+    rows = await session.execute(
+        select(PatrolRoute, Company.time_zone)
+        .join(Company, PatrolRoute.company_id == Company.id)
+        .where(PatrolRoute.scheduled_until < now + SCHEDULE_HORIZON - EXTENSION_STEP)
+        .with_for_update(of=PatrolRoute, key_share=True, skip_locked=True)
+    )
+    for route, time_zone in rows.all():
+        await extend_schedule(session, route, time_zone=ZoneInfo(time_zone), now=now)
+
+
+def _build_missed_email(patrol: ScheduledPatrol, route_name: str, time_zone: ZoneInfo) -> EmailText:
+    start, end = patrol.starts_at.astimezone(time_zone), patrol.ends_at.astimezone(time_zone)
+    return EmailText(
+        subject=f"Missed patrol: {route_name}",
+        body=(
+            f"No patrol of {route_name} was recorded between {start:%H:%M} and {end:%H:%M} "
+            f"on {start:%A} {start.day} {start:%B}.\n\n"
+            "If a guard walked it without signal, Shiftmark clears this once their phone syncs."
+        ),
+    )
+
+
+async def mark_missed_patrols(session: AsyncSession, *, now: datetime) -> None:
+    rows = await session.execute(
+        select(ScheduledPatrol, PatrolRoute.name, Company.time_zone)
+        .join(PatrolRoute, ScheduledPatrol.route_id == PatrolRoute.id)
+        .join(Company, ScheduledPatrol.company_id == Company.id)
+        .where(
+            ScheduledPatrol.status == ScheduledPatrolStatus.PENDING, ScheduledPatrol.ends_at <= now
+        )
+        .with_for_update(of=ScheduledPatrol, skip_locked=True)
+    )
+    for patrol, route_name, time_zone in rows.all():
+        patrol.status = ScheduledPatrolStatus.MISSED
+        await send_notification(
+            session,
+            NotificationKind.PATROL_MISSED,
+            company_id=patrol.company_id,
+            recipients=MANAGERS,
+            now=now,
+            record_id=patrol.id,
+            at=patrol.starts_at,
+            params={"routeName": route_name},
+            email=_build_missed_email(patrol, route_name, ZoneInfo(time_zone)),
+        )
+        await publish_change(session, Collection.PATROL_RUNS, company_id=patrol.company_id)
+
+
+async def close_abandoned_patrol_runs(session: AsyncSession, *, now: datetime) -> None:
+    """`ended_at` stays empty, so a copy that arrives later still completes the run."""
+    runs = await session.scalars(
+        select(PatrolRun)
+        .where(
+            PatrolRun.status == PatrolRunStatus.IN_PROGRESS,
+            PatrolRun.synced_at < now - ABANDONED_RUN_TIMEOUT,
+        )
+        .with_for_update(skip_locked=True)
+    )
+    for run in runs.all():
+        run.status = resolve_run_status(
+            is_ended=True, scanned_count=run.scanned_count, checkpoint_count=run.checkpoint_count
+        )
+        await publish_change(
+            session,
+            Collection.PATROL_RUNS,
+            company_id=run.company_id,
+            employee_ids=[run.created_by],
+        )
+
+
+PATROLS_JOBS: dict[Job, timedelta] = {
+    close_abandoned_patrol_runs: timedelta(minutes=30),
+    extend_patrol_schedules: timedelta(minutes=10),
+    mark_missed_patrols: timedelta(minutes=1),
+}
