@@ -1,6 +1,7 @@
 import type { LocalFile } from '@/device';
 
 import { readData } from './api';
+import { createLocalRefusal } from './errors';
 import type { FileKind, UploadedFile } from './generated/api';
 import type { SendContext } from './outbox/types';
 
@@ -15,10 +16,13 @@ export async function uploadFile(
   kind: FileKind,
   { api, fileStore }: Pick<SendContext, 'api' | 'fileStore'>,
 ): Promise<UploadedFile> {
+  const content = await fileStore.openFile(attachment).catch(() => null);
+  // A missing file has size 0. Without a refusal, the outbox would repeat the upload forever.
+  if (!content?.size) throw createLocalRefusal(kind === 'photo' ? 'not_a_photo' : 'damaged_pdf');
   const form = new FormData();
   form.append('id', attachment.id);
   form.append('kind', kind);
-  form.append('file', await fileStore.openFile(attachment));
+  form.append('file', content);
   const body = { id: attachment.id, kind, file: attachment.name };
   return readData(api.POST('/files', { body, bodySerializer: () => form }));
 }

@@ -7,7 +7,7 @@ import { DeviceError, useDevice } from '@/device';
 import { t } from '@/i18n';
 import { describeError } from '@/services/errors';
 import type { Attachment } from '@/services/files';
-import { radii, sizes, spacing, useTheme } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -27,9 +27,22 @@ interface PhotoPickerProps {
   onChange(photo: Attachment | null): void;
 }
 
+/** iOS changes the URI of a stored file on an app update. The file itself is still uploaded. */
+function Thumbnail({ uri }: { uri: string }): ReactElement {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return <IconSquare icon="image-outline" />;
+  return (
+    <Image
+      source={uri}
+      alt={t('files.photo')}
+      onError={() => setHasFailed(true)}
+      style={styles.thumbnail}
+    />
+  );
+}
+
 export function PhotoPicker({ value, onChange }: PhotoPickerProps): ReactElement {
   const { filePicker, fileStore } = useDevice();
-  const { colors } = useTheme();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const chosenSource = useRef<PhotoSource>(null);
 
@@ -61,11 +74,7 @@ export function PhotoPicker({ value, onChange }: PhotoPickerProps): ReactElement
   if (value) {
     return (
       <View style={styles.attached}>
-        <Image
-          source={value.uri}
-          alt={t('files.photo')}
-          style={[styles.thumbnail, { backgroundColor: colors.mutedSurface }]}
-        />
+        <Thumbnail key={value.id} uri={value.uri} />
         <Text variant="rowTitle" style={pageStyles.fill}>
           {t('files.photoAttached')}
         </Text>

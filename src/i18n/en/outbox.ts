@@ -4,6 +4,10 @@ export const outbox = {
   willSend: 'Will send when online',
   failedToast: '%{title} was not accepted. %{reason}',
   states: { local: 'Local', syncing: 'Syncing', synced: 'Synced', failed: 'Failed' },
+  sections: { runs: 'Patrols and inspections', others: 'Other records' },
+  totals: { waiting: 'Waiting', failed: 'Refused', synced: 'Sent' },
+  view: 'View',
+  seeAll: 'See all %{count} in Pending records',
   waitingBanner: {
     one: '1 record is waiting to be sent',
     other: '%{count} records are waiting to be sent',

@@ -1,1 +1,6 @@
-export const work = {};
+export const work = {
+  title: 'Work',
+  subtitle: 'Works with or without signal',
+  segmentsLabel: 'Kind of work',
+  segments: { tasks: 'Tasks', patrols: 'Patrols', inspections: 'Inspections' },
+};

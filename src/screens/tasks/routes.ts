@@ -1,1 +1,4 @@
-export const taskRoutes = {};
+import { TaskDetailScreen } from './TaskDetailScreen';
+import { TaskFormScreen } from './TaskFormScreen';
+
+export const taskRoutes = { TaskDetail: TaskDetailScreen, TaskForm: TaskFormScreen };

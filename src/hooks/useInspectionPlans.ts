@@ -1,0 +1,56 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { InspectionPlanDetail, InspectionPlanPage } from '@/services/generated/api';
+import { pickNewerData, replaceQueryData } from '@/utils/cachedQuery';
+
+import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
+import { useHome } from './useHome';
+
+/** The largest page that the server allows. The first page is what works offline. */
+const PAGE_SIZE = 200;
+const NO_PLANS: InspectionPlanPage = { items: [], nextCursor: null, version: 0 };
+
+function usePlanPages({ isEnabled }: { isEnabled: boolean }): PagedQuery<InspectionPlanPage> {
+  return usePagedQuery({
+    queryKey: ['inspectionPlans'],
+    collections: ['inspection_plans'],
+    isPersisted: true,
+    isEnabled,
+    fetchPage: (api, cursor) =>
+      api.GET('/inspection-plans', { params: { query: { cursor, limit: PAGE_SIZE } } }),
+  });
+}
+
+export function useInspectionPlans(): PagedQuery<InspectionPlanPage> {
+  const query = usePlanPages({ isEnabled: true });
+  const hasNoPlans = useHome().data?.tasks.inspectionPlansVersion === NO_PLANS.version;
+  const emptyData = hasNoPlans ? { pages: [NO_PLANS], pageParams: [null] } : undefined;
+  return replaceQueryData(query, query.data ?? emptyData);
+}
+
+/** Keeps the plans on the phone. It makes a request only when Home reports a newer version. */
+export function useInspectionPlanPrefetch(): void {
+  const { data: home, dataUpdatedAt: homeUpdatedAt } = useHome();
+  const { data, refetch } = usePlanPages({ isEnabled: false });
+  const storedVersion = (data?.pages[0] ?? NO_PLANS).version;
+  const isOutdated = home !== undefined && home.tasks.inspectionPlansVersion > storedVersion;
+  // Each refresh of Home repeats a prefetch that failed.
+  useEffect(() => {
+    if (isOutdated) void refetch({ cancelRefetch: false });
+  }, [isOutdated, homeUpdatedAt, refetch]);
+}
+
+export function useInspectionPlan(planId: string): UseQueryResult<InspectionPlanDetail> {
+  const list = usePlanPages({ isEnabled: false });
+  const query = useApiQuery({
+    queryKey: ['inspectionPlan', planId],
+    collections: ['inspection_plans'],
+    fetchData: (api) => api.GET('/inspection-plans/{id}', { params: { path: { id: planId } } }),
+  });
+  const plan = pickNewerData(query, {
+    data: list.data?.pages.flatMap((page) => page.items).find(({ id }) => id === planId),
+    dataUpdatedAt: list.dataUpdatedAt,
+  });
+  return replaceQueryData(query, plan);
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconSquare } from '@/components/IconSquare';
+import { ListRow } from '@/components/ListRow';
+import { StatusPill } from '@/components/StatusPill';
+import { useNow } from '@/hooks/useNow';
+import { useAccount } from '@/hooks/useServices';
+import { t } from '@/i18n';
+import type { TaskDetail } from '@/services/generated/api';
+import { formatDateTime } from '@/utils/dates';
+import { getTaskPhase } from '@/utils/taskState';
+
+import { PHASE_STYLES } from './phaseStyles';
+
+/** Names the place of one's own task, and the assignee of someone else's. */
+export function TaskRow({ task }: { task: TaskDetail }): ReactElement {
+  const navigation = useNavigation();
+  const isOwn = useAccount().employeeId === task.assigneeId;
+  const { icon, tone, status } = PHASE_STYLES[getTaskPhase(task, useNow())];
+  const details = [formatDateTime(task.dueAt), isOwn ? task.locationName : task.assigneeName];
+  return (
+    <ListRow
+      leading={<IconSquare icon={icon} tone={tone} />}
+      title={task.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={
+        status !== 'open' && <StatusPill label={t(`tasks.statuses.${status}`)} tone={tone} />
+      }
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    />
+  );
+}
