@@ -1,0 +1,107 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+
+import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
+import { buildAccount } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../dev/testing/userActions';
+import { buildInspectionPlan, buildTask } from '../../../dev/testing/workFactories';
+
+/** Starts the app with one open task and one plan. */
+async function renderWork(account = buildAccount()) {
+  const task = buildTask({ assigneeId: account.employeeId });
+  const server = new InMemoryServer();
+  const plans = { items: [buildInspectionPlan()], nextCursor: null, version: 1 };
+  server.setResponse('get', '/inspection-plans', plans);
+  const tasks = { openTasks: { items: [task], nextCursor: null }, inspectionPlansVersion: 1 };
+  return { ...(await renderApp({ account, server, home: { tasks } })), task };
+}
+
+async function openInspections() {
+  await pressControl('tab', 'Work');
+  await pressControl('radio', 'Inspections');
+}
+
+async function startPlan() {
+  await openInspections();
+  await pressButton(/Fire safety/);
+  await pressButton('Start inspection');
+}
+
+test('a launch with unchanged plans requests only Home', async () => {
+  const { server, restartApp } = await renderWork();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  server.requests.length = 0;
+
+  await restartApp();
+
+  expect(server.requests.map(({ path }) => path)).toEqual(['/home']);
+});
+
+test('a plan that was never opened starts offline after a restart', async () => {
+  const { device, restartApp } = await renderWork();
+  act(() => device.setAirplaneMode(true));
+  await restartApp();
+
+  await startPlan();
+
+  expect(screen.getByText('0 of 1 answered')).toBeOnTheScreen();
+});
+
+test('a task marked done offline leaves Home at once', async () => {
+  const { device } = await renderWork();
+  act(() => device.setAirplaneMode(true));
+  await pressButton(/Check fire doors/);
+
+  await pressButton('Mark done');
+  await pressButton('Back');
+
+  expect(screen.getByText('No open tasks')).toBeOnTheScreen();
+});
+
+test('own tasks are listed offline without an earlier visit', async () => {
+  const { device } = await renderWork();
+  act(() => device.setAirplaneMode(true));
+
+  await pressControl('tab', 'Work');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('an inspection with an unanswered item is not sent', async () => {
+  const { server } = await renderWork();
+  await startPlan();
+
+  await pressButton('Finish inspection');
+
+  expect(screen.getByText('Item 1 still needs an answer.')).toBeOnTheScreen();
+  expect(server.getBodies('post', '/sync/inspections')).toEqual([]);
+});
+
+test('a failed write of an answer is shown', async () => {
+  await renderWork();
+  await startPlan();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+
+  await pressControl('radio', 'Pass');
+
+  expect(screen.getByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
+});
+
+test('an inspection with a refused photo can be sent without it', async () => {
+  const { server, device } = await renderWork();
+  server.setRefusal('post', '/files', { code: 'not_a_photo' });
+  device.presentFile(new File(['damaged'], 'photo.jpg'));
+  await startPlan();
+  await pressControl('radio', 'Fail');
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  await pressButton('Finish inspection');
+
+  await pressButton('Send without photos');
+  await pressButton('Continue');
+
+  expect(server.getBodies('post', '/sync/inspections')).toMatchObject([
+    { items: [{ label: 'Exit signs are lit', result: 'fail' }] },
+  ]);
+});
