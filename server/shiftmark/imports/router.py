@@ -1,3 +1,47 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["imports"])
+from fastapi import APIRouter, Form, Response, UploadFile
+
+from shiftmark.auth.dependencies import CurrentManager
+from shiftmark.clock import Now
+from shiftmark.database import Session
+from shiftmark.imports import service
+from shiftmark.imports.schemas import DateOrder, StaffImportPreview, StaffImportResult
+from shiftmark.imports.template import XLSX_MEDIA_TYPE, build_staff_template
+
+router = APIRouter(prefix="/imports/staff", tags=["imports"])
+
+DateOrderField = Annotated[DateOrder | None, Form(alias="dateOrder")]
+
+
+@router.get("/template", response_class=Response)
+async def download_staff_template(_: CurrentManager) -> Response:
+    return Response(build_staff_template(), media_type=XLSX_MEDIA_TYPE)
+
+
+@router.post("/preview")
+async def preview_staff_import(
+    file: UploadFile,
+    actor: CurrentManager,
+    session: Session,
+    now: Now,
+    date_order: DateOrderField = None,
+) -> StaffImportPreview:
+    """Writes nothing. `import_ambiguous_dates` asks for `dateOrder`."""
+    return await service.preview_staff_import(
+        session, actor=actor, content=await file.read(), date_order=date_order, now=now
+    )
+
+
+@router.post("")
+async def import_staff(
+    file: UploadFile,
+    actor: CurrentManager,
+    session: Session,
+    now: Now,
+    date_order: DateOrderField = None,
+) -> StaffImportResult:
+    """Hires the preview's new people in one transaction. Repeating it changes nothing."""
+    return await service.import_staff(
+        session, actor=actor, content=await file.read(), date_order=date_order, now=now
+    )

@@ -1,3 +1,112 @@
-export const imports = {};
+export const imports = {
+  title: 'Import staff',
+  subtitle: 'From an Excel or CSV file',
+  chooseFile: 'Choose a file',
+  chooseAnotherFile: 'Choose another file',
+  columns: {
+    full_name: 'Name',
+    email: 'E-mail',
+    department: 'Department',
+    title: 'Title',
+    hire_date: 'Hire date',
+    annual_leave_days: 'Annual leave days',
+    role: 'Role',
+    used_leave_days: 'Leave already used',
+  },
+  start: {
+    heading: 'Add everyone at once',
+    message: 'Use your own staff list or our template. You check the result before it is saved.',
+    columns: 'Columns, in any order',
+    required: 'Required',
+    optional: 'Optional',
+    limits: 'One person a row, up to 10,000 rows and %{limitMb} MB.',
+    template: 'Get the template',
+    templateHint: 'An Excel file with these columns',
+    templateFileName: 'Shiftmark staff template.xlsx',
+    missingColumns: 'Add these columns to the header row: %{columns}.',
+  },
+  progress: {
+    checking: 'Step 1 of 2: checking your file',
+    checkingMessage: 'Nothing is saved yet. A long list takes a few seconds.',
+    importing: {
+      one: 'Step 2 of 2: adding 1 person',
+      other: 'Step 2 of 2: adding %{number} people',
+    },
+    importingMessage: 'They are added together, or not at all.',
+  },
+  dates: {
+    question: 'Which date is %{value}?',
+    message: 'The hire date in row %{rowNumber} reads both ways. Your answer applies to every row.',
+    day_first: 'Day first',
+    month_first: 'Month first',
+    answer: { day_first: 'Dates are read day first.', month_first: 'Dates are read month first.' },
+    change: 'Change',
+  },
+  preview: {
+    tabs: { new: 'New', existing: 'Existing', bad: 'To fix' },
+    newDepartments: { one: '1 new department', other: '%{number} new departments' },
+    newTitles: { one: '1 new title', other: '%{number} new titles' },
+    ignoredHeadings: { one: '1 column is not used', other: '%{number} columns are not used' },
+    andMore: '%{names} and %{number} more',
+    sections: {
+      new: 'Will be added and invited by e-mail',
+      existing: 'Already in Shiftmark, left as they are',
+      bad: 'Left out until you fix them in the file',
+    },
+    empty: {
+      new: 'Nobody new in this file',
+      existing: 'Nobody in this file is in Shiftmark yet',
+      bad: 'Every row is fine',
+    },
+    row: 'Row %{rowNumber}',
+    hired: 'Hired %{date}',
+    leaveDays: { one: '1 leave day', other: '%{count} leave days' },
+    usedDays: '%{days} used',
+    manager: 'Manager',
+    exited: 'Exited',
+    showMore: 'Show more (%{number} left)',
+    leftOut: {
+      one: '1 row has a problem and will be left out.',
+      other: '%{number} rows have problems and will be left out.',
+    },
+    confirm: { one: 'Add 1 person', other: 'Add %{number} people' },
+  },
+  problems: {
+    missing: '%{column} is empty.',
+    duplicate_email: '%{value} is already in row %{firstRowNumber}.',
+    extra_cells: 'It has more values than there are columns. Look for a stray comma.',
+    invalid: {
+      full_name: 'The name is over 200 characters or has hidden symbols.',
+      email: '“%{value}” is not an e-mail address.',
+      department: 'The department is over 200 characters or has hidden symbols.',
+      title: 'The title is over 200 characters or has hidden symbols.',
+      hire_date: '“%{value}” is not a hire date. Write it like 25 Feb 2024.',
+      annual_leave_days: 'Annual leave “%{value}” must be whole or half days, from 0 to 366.',
+      role: 'Role “%{value}” must be employee or manager.',
+      used_leave_days: 'Leave used “%{value}” must be whole or half days, from 0 to 366.',
+    },
+  },
+  result: {
+    title: { zero: 'Nobody was added', one: '1 person added', other: '%{number} people added' },
+    message: 'Each new person gets an invitation by e-mail and can sign in now.',
+    unchanged: 'Everyone in the file is already in Shiftmark.',
+    leftOut: {
+      one: '1 row was left out. Fix it and import the file again: nobody is added twice.',
+      other:
+        '%{number} rows were left out. Fix them and import the file again: nobody is added twice.',
+    },
+  },
+};
 
-export const importErrors = {};
+export const importErrors = {
+  import_ambiguous_dates: 'The date %{value} in row %{rowNumber} reads both ways.',
+  import_duplicate_column: 'Two columns are named %{heading}. Remove or rename one.',
+  import_malformed_csv: 'Row %{rowNumber} has a quotation mark out of place. Fix it and try again.',
+  import_missing_columns: 'The header row lacks a required column.',
+  import_no_rows: 'There is nobody in this file. Put one person in each row under the header.',
+  import_too_many_rows: 'This file has more than 10,000 rows. Split it and import each part.',
+  import_unreadable:
+    "This isn't a staff list that we can read. Save it as .xlsx or .csv, without a password.",
+  import_workbook_too_large:
+    'This workbook is too large. Copy just the staff list, up to 10,000 rows, into a new one.',
+};
