@@ -1,1 +1,3 @@
-export const importRoutes = {};
+import { StaffImportScreen } from './StaffImportScreen';
+
+export const importRoutes = { StaffImport: StaffImportScreen };
