@@ -22,6 +22,14 @@ from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.records import apply_patch, lock_key
 
+# What shows the company's name, country or time zone.
+DEPENDENT_COLLECTIONS = (
+    Collection.ACCOUNT,
+    Collection.COMPANY,
+    Collection.HOLIDAYS,
+    Collection.SHIFTS,
+)
+
 
 async def _find_replayed_founder(
     session: AsyncSession, *, body: CompanyCreate, email: str
@@ -104,7 +112,7 @@ async def update_company(
     if body.country and body.country != company.country:
         company.currency = get_country_currency(body.country)
     apply_patch(company, body)
-    for collection in (Collection.ACCOUNT, Collection.COMPANY, Collection.SHIFTS):
+    for collection in DEPENDENT_COLLECTIONS:
         await publish_change(session, collection, company_id=company.id, to_everyone=True)
     return CompanyDetail.model_validate(company)
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.auth.sessions import revoke_all_auth_sessions
+from shiftmark.clock import get_local_date
 from shiftmark.employees.changes import publish_employee_change
 from shiftmark.employees.managers import validate_other_manager_remains
 from shiftmark.employees.models import Employee, Role
@@ -13,6 +14,7 @@ from shiftmark.employees.schemas import EmployeeCreate, EmployeeDetail, Employee
 from shiftmark.employment.corrections import change_placement, correct_hire_date
 from shiftmark.employment.hiring import queue_invitations, record_hires
 from shiftmark.employment.transitions import lock_current_employee
+from shiftmark.leave.allowances import preserve_past_allowances
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.organization.service import lock_units
@@ -53,6 +55,15 @@ async def update_employee(
         await validate_other_manager_remains(session, employee)
     if body.email and body.email != employee.email:
         await revoke_all_auth_sessions(session, employee=employee)
+    if body.annual_leave_days is not None:
+        today = get_local_date(now, actor.time_zone)
+        await preserve_past_allowances(session, employee=employee, today=today)
+        await publish_change(
+            session,
+            Collection.LEAVE_BALANCES,
+            company_id=actor.company_id,
+            employee_ids=[employee_id],
+        )
     if body.hire_date:
         await correct_hire_date(session, employee, body.hire_date)
     changes = body.model_dump(exclude_unset=True)

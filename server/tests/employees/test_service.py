@@ -4,6 +4,7 @@ import pytest
 
 from tests.factories.company import get_json, get_refusal
 from tests.factories.records import post_record
+from tests.factories.requests import get_balance
 
 
 async def post_demotion(user, target):
@@ -50,6 +51,12 @@ async def test_null_clears_an_optional_field(company, manager, unit):
 
     stored = await manager.get_record(f"/employees/{employee.id}")
     assert (stored[f"{unit}Id"], stored[f"{unit}Name"]) == (None, None)
+
+
+async def test_new_allowance_leaves_past_years_alone(manager, employee):
+    await manager.update_record(f"/employees/{employee.id}", annualLeaveDays=20)
+
+    assert [(await get_balance(employee, year))["earned"] for year in (2026, 2027)] == [14, 20]
 
 
 async def test_last_active_manager_cannot_be_demoted(company, manager, other_company):

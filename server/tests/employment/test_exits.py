@@ -14,6 +14,7 @@ from tests.factories.employment import (
     post_exit,
     post_transfer,
 )
+from tests.factories.requests import build_advance, create_request, get_request
 from tests.factories.shifts import create_point, create_shift, post_punch
 from tests.factories.time import TODAY, parse_local
 
@@ -121,6 +122,14 @@ async def test_exit_cancels_the_pending_transfer(manager, employee, cleaning):
     await post_exit(manager, employee)
 
     assert [kind for kind, _, _ in await list_history(manager, employee)] == ["hire", "exit"]
+
+
+async def test_exit_cancels_pending_requests(manager, employee):
+    request = await create_request(employee, build_advance())
+
+    await post_exit(manager, employee)
+
+    assert (await get_request(manager, request))["status"] == "cancelled"
 
 
 async def test_cancelled_exit_keeps_access_and_shifts(manager, employee, run_job_at):
