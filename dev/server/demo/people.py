@@ -6,9 +6,10 @@ from decimal import Decimal
 from random import Random
 from uuid import UUID
 
+from schwifty import IBAN
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from demo.companies import CREATED_AT, MAIN_COMPANY, SMALL_COMPANY, DemoCompany
+from demo.companies import COUNTRY, CREATED_AT, MAIN_COMPANY, SMALL_COMPANY, DemoCompany
 from demo.records import insert_missing
 from shiftmark.employees.models import DEFAULT_WORKING_DAYS, Employee, EmployeeStatus, Role
 from shiftmark.organization.models import Department, Title
@@ -129,6 +130,14 @@ def _choose_hire_date(person: Person) -> date:
     return date(random.randint(2020, 2024), random.randint(1, 12), random.choice([1, 15]))
 
 
+def _generate_iban(person: Person) -> str | None:
+    """The bank code is made up. Maya has no IBAN, for trying the form."""
+    if person.full_name == "Maya Demir":
+        return None
+    account_code = str(Random(person.full_name).randrange(10**9, 10**10))
+    return IBAN.generate(COUNTRY, bank_code="12345678", account_code=account_code).compact
+
+
 def _build_employee(person: Person, now: datetime) -> Employee:
     return Employee(
         **person.company.build_author_fields(),
@@ -141,6 +150,7 @@ def _build_employee(person: Person, now: datetime) -> Employee:
         exit_date=now.date() - timedelta(days=40) if person.has_exited else None,
         annual_leave_days=Decimal(person.annual_leave_days),
         working_days=list(person.working_days),
+        iban=_generate_iban(person),
     )
 
 
