@@ -19,6 +19,7 @@ export const employeeSchema = z
     ),
     workingDays: z.array(z.number()).min(1, t('staff.workingDaysRequired')),
     worksOnHolidays: z.boolean(),
+    sendInvitation: z.boolean().optional(),
   })
   .transform(({ department, title, ...fields }) => ({
     ...fields,
@@ -41,6 +42,7 @@ export function buildNewEmployeeValues(hireDate: string): EmployeeValues {
     annualLeaveDays: '',
     workingDays: [1, 2, 3, 4, 5],
     worksOnHolidays: false,
+    sendInvitation: true,
   };
 }
 

@@ -1,4 +1,16 @@
-export const company = {};
+export const company = {
+  title: 'Company settings',
+  hint: 'Name, country and time zone',
+  name: 'Company name',
+  country: 'Country',
+  countryHint: 'Sets your currency (now %{currency}) and public holidays.',
+  timeZone: 'Time zone',
+  timeZoneHint: 'Everyone sees shifts and clock-ins in this time zone.',
+  timeZoneChangeTitle: 'Upcoming shifts keep their clock times',
+  timeZoneChangeMessage:
+    "A 09:00 shift will start at 09:00 in the new time zone. Shifts that have begun, or would have begun there, don't move. Those and all other records keep their moment, so their clock times will read differently.",
+  saved: 'Settings saved',
+};
 
 export const companyErrors = {
   time_zone_overlap:

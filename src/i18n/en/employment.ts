@@ -1,4 +1,72 @@
-export const employment = {};
+export const employment = {
+  history: 'Employment history',
+  scheduled: 'Scheduled',
+  noHistory: 'No history yet',
+  applied: { hire: 'Hired', transfer: 'Transferred', exit: 'Left', rehire: 'Rehired' },
+  upcoming: { hire: 'Starts', transfer: 'Transfers', exit: 'Leaves', rehire: 'Returns' },
+  entryTitle: '%{event} · %{date}',
+  previousJob: 'Before: %{job}',
+  noJob: 'No department or title',
+  cancelLabel: {
+    hire: 'Cancel hire',
+    transfer: 'Cancel transfer',
+    exit: 'Cancel exit',
+    rehire: 'Cancel rehire',
+  },
+  cancelTitle: {
+    hire: 'Cancel this hire?',
+    transfer: 'Cancel this transfer?',
+    exit: 'Cancel this exit?',
+    rehire: 'Cancel this rehire?',
+  },
+  cancelMessage: {
+    hire: "%{name} won't be able to sign in, and their planned shifts are removed.",
+    transfer: '%{name} keeps their department and title.',
+    exit: '%{name} stays on your staff.',
+    rehire: "%{name} won't return to your staff.",
+  },
+  keep: 'Keep it',
+  cancelled: 'Cancelled',
+  replaces: 'This replaces the one scheduled for %{date}.',
+  transfer: {
+    title: 'Transfer',
+    department: 'New department',
+    jobTitle: 'New title',
+    date: 'Effective from',
+    submit: 'Save transfer',
+    saved: 'Transfer saved',
+    immediate: 'The transfer applies at once. Reports use the new department from this date on.',
+    scheduled: 'The transfer applies by itself on this date. You can cancel it until then.',
+  },
+  rehire: {
+    title: 'Rehire',
+    department: 'Department',
+    jobTitle: 'Title',
+    date: 'First day back',
+    submit: 'Save rehire',
+    saved: 'Rehire saved',
+    immediate: 'They can sign in again at once, and get an invitation by e-mail.',
+    scheduled: 'On this date they get an invitation and can sign in. You can cancel until then.',
+  },
+  exit: {
+    title: 'Record exit',
+    date: 'Last working day',
+    reason: 'Reason',
+    reasonHint: 'Only managers see this.',
+    submit: 'Save exit',
+    saved: 'Exit saved',
+    confirmTitle: 'Record the exit of %{name}?',
+    confirm: 'Record exit',
+    immediate:
+      'They are signed out at once. Their later shifts are removed and pending requests cancelled. Past records stay in reports.',
+    scheduled:
+      'They keep access until this day ends. Then their later shifts are removed and pending requests cancelled. You can cancel until then.',
+    laterShifts: 'Shifts after the last day',
+    noLaterShifts: 'No shifts to reassign',
+    openTasks: 'Open tasks',
+    noOpenTasks: 'No open tasks',
+  },
+};
 
 export const employmentErrors = {
   employee_still_active: '%{fullName} still works here.',

@@ -1,1 +1,4 @@
-export const assetRoutes = {};
+import { AssetFormScreen } from './AssetFormScreen';
+import { AssetsScreen } from './AssetsScreen';
+
+export const assetRoutes = { AssetForm: AssetFormScreen, Assets: AssetsScreen };

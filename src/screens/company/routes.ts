@@ -1,1 +1,3 @@
-export const companyRoutes = {};
+import { CompanySettingsScreen } from './CompanySettingsScreen';
+
+export const companyRoutes = { CompanySettings: CompanySettingsScreen };

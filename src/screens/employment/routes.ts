@@ -1,1 +1,4 @@
-export const employmentRoutes = {};
+import { ExitFormScreen } from './ExitFormScreen';
+import { PlacementFormScreen } from './PlacementFormScreen';
+
+export const employmentRoutes = { ExitForm: ExitFormScreen, PlacementForm: PlacementFormScreen };

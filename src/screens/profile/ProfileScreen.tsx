@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useEmployee } from '@/hooks/useEmployees';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
 
-import { IdentityCard } from './IdentityCard';
+import { OwnAssetsSection } from '../assets/OwnAssetsSection';
+import { LeaveBalanceSection } from '../leave/LeaveBalanceSection';
+import { BankAccountSection } from '../staff/BankAccountSection';
+import { IdentityCard } from '../staff/IdentityCard';
 import { PersonalDataSection } from './PersonalDataSection';
 import { ShortcutsCard } from './ShortcutsCard';
 import { SignOutButton } from './SignOutButton';
@@ -14,11 +19,17 @@ import { ThemeSection } from './ThemeSection';
 
 /** Each section has its own loading and error state, so theme and sign-out always work. */
 export function ProfileScreen(): ReactElement {
-  const employee = useEmployee(useAccount().employeeId);
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { employeeId } = account;
+  const employee = useEmployee(employeeId);
   return (
-    <Screen header={<ScreenHeader title={t('profile.title')} />} onRefresh={employee.refetch}>
-      <IdentityCard />
+    <Screen header={<ScreenHeader title={t('profile.title')} />} onRefresh={useRefreshAll()}>
+      <IdentityCard person={account} />
+      <LeaveBalanceSection employeeId={employeeId} />
       <PersonalDataSection query={employee} />
+      <BankAccountSection employeeId={employeeId} onEdit={() => navigation.navigate('Iban')} />
+      <OwnAssetsSection />
       <ShortcutsCard />
       <ThemeSection />
       <SignOutButton />

@@ -1,4 +1,5 @@
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
+import { IbanScreen } from './IbanScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-export const profileRoutes = { Profile: ProfileScreen, Welcome: WelcomeScreen };
+export const profileRoutes = { Iban: IbanScreen, Profile: ProfileScreen, Welcome: WelcomeScreen };

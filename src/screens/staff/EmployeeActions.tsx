@@ -1,20 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { IconSquare } from '@/components/IconSquare';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
 import { t } from '@/i18n';
+import type { EmployeeDetail } from '@/services/generated/api';
 
-export function EmployeeActions({ employeeId }: { employeeId: string }): ReactElement {
+export function EmployeeActions({ employee }: { employee: EmployeeDetail }): ReactElement {
   const navigation = useNavigation();
-  return (
-    <ListCard>
-      <ListRow
-        leading={<IconSquare icon="calendar-outline" tone="success" />}
-        title={t('schedule.add')}
-        onPress={() => navigation.navigate('ShiftForm', { employeeId })}
+  const employeeId = employee.id;
+  if (employee.status === 'exited') {
+    return (
+      <Button
+        variant="tinted"
+        size="small"
+        icon="refresh-outline"
+        label={t('employment.rehire.title')}
+        onPress={() => navigation.navigate('PlacementForm', { employeeId, kind: 'rehire' })}
       />
-    </ListCard>
+    );
+  }
+  return (
+    <Row>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="swap-horizontal-outline"
+        label={t('employment.transfer.title')}
+        onPress={() => navigation.navigate('PlacementForm', { employeeId, kind: 'transfer' })}
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="exit-outline"
+        label={t('employment.exit.title')}
+        onPress={() => navigation.navigate('ExitForm', { employeeId })}
+      />
+    </Row>
   );
 }

@@ -6,11 +6,39 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useEmployee } from '@/hooks/useEmployees';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { t } from '@/i18n';
+import type { EmployeeDetail } from '@/services/generated/api';
 
+import { EmployeeAssetsSection } from '../assets/EmployeeAssetsSection';
+import { HistorySection } from '../employment/HistorySection';
+import { UpcomingEntries } from '../employment/UpcomingEntries';
+import { LeaveBalanceSection } from '../leave/LeaveBalanceSection';
+import { EmployeeRequestsSection } from '../requests/EmployeeRequestsSection';
+import { BankAccountSection } from './BankAccountSection';
+import { DetailsSection } from './DetailsSection';
 import { EmployeeActions } from './EmployeeActions';
-import { EmploymentSection } from './EmploymentSection';
 import { IdentityCard } from './IdentityCard';
+import { UpcomingShiftsSection } from './UpcomingShiftsSection';
+
+function EmployeeSections({ employee }: { employee: EmployeeDetail }): ReactElement {
+  const employeeId = employee.id;
+  const isActive = employee.status === 'active';
+  return (
+    <>
+      <IdentityCard person={employee} />
+      <EmployeeActions employee={employee} />
+      <UpcomingEntries employee={employee} />
+      <DetailsSection employee={employee} />
+      <LeaveBalanceSection employeeId={employeeId} />
+      {isActive && <UpcomingShiftsSection employeeId={employeeId} />}
+      <EmployeeRequestsSection employeeId={employeeId} />
+      <EmployeeAssetsSection employee={employee} />
+      <BankAccountSection employeeId={employeeId} />
+      <HistorySection employee={employee} />
+    </>
+  );
+}
 
 export function EmployeeDetailScreen({
   route,
@@ -20,7 +48,7 @@ export function EmployeeDetailScreen({
   const query = useEmployee(employeeId);
   return (
     <Screen
-      onRefresh={query.refetch}
+      onRefresh={useRefreshAll()}
       header={
         <ScreenHeader
           title={t('staff.detailTitle')}
@@ -35,13 +63,7 @@ export function EmployeeDetailScreen({
       }
     >
       <QueryContent query={query}>
-        {(employee) => (
-          <>
-            <IdentityCard employee={employee} />
-            <EmploymentSection employee={employee} />
-            {employee.status === 'active' && <EmployeeActions employeeId={employeeId} />}
-          </>
-        )}
+        {(employee) => <EmployeeSections employee={employee} />}
       </QueryContent>
     </Screen>
   );

@@ -36,6 +36,7 @@ export function EmployeeForm({ employee }: { employee?: EmployeeDetail }): React
     defaultValues: employee ? toEmployeeValues(employee) : buildNewEmployeeValues(getToday()),
   });
   const { control } = form;
+  const hasExited = employee?.status === 'exited';
   const saveEmployee = useSaveRecord<EmployeeFields>({
     create: createEmployee,
     update: updateEmployee,
@@ -79,6 +80,7 @@ export function EmployeeForm({ employee }: { employee?: EmployeeDetail }): React
       />
       <UnitField
         isClearable
+        isDisabled={hasExited}
         control={control}
         name="department"
         kind="department"
@@ -86,10 +88,12 @@ export function EmployeeForm({ employee }: { employee?: EmployeeDetail }): React
       />
       <UnitField
         isClearable
+        isDisabled={hasExited}
         control={control}
         name="title"
         kind="title"
         label={t('staff.optionalJobTitle')}
+        hint={employee?.status === 'active' ? t('staff.jobChangeHint') : undefined}
       />
       <DateField control={control} name="hireDate" label={t('staff.hireDate')} />
       <TextField
@@ -112,6 +116,16 @@ export function EmployeeForm({ employee }: { employee?: EmployeeDetail }): React
           hint={t('staff.worksOnHolidaysHint')}
         />
       </Card>
+      {!employee && (
+        <Card>
+          <SwitchField
+            control={control}
+            name="sendInvitation"
+            label={t('staff.sendInvitation')}
+            hint={t('staff.sendInvitationHint')}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

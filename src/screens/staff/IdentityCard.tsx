@@ -6,28 +6,32 @@ import { Card } from '@/components/Card';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import type { EmployeeSummary } from '@/services/generated/api';
+import type { EmployeeSummary, Role } from '@/services/generated/api';
 import { spacing } from '@/theme';
 
 import { describeJob } from './describeJob';
+import { getEmployeePill } from './getEmployeePill';
 
-export function IdentityCard({ employee }: { employee: EmployeeSummary }): ReactElement {
-  const job = describeJob(employee);
+interface IdentityCardProps {
+  /** The signed-in account is enough for the name and the role, also offline. */
+  person: EmployeeSummary | { fullName: string; role: Role };
+}
+
+export function IdentityCard({ person }: IdentityCardProps): ReactElement {
+  const employee = 'status' in person ? person : null;
+  const job = employee && describeJob(employee);
+  const pill = employee && getEmployeePill(employee);
   return (
     <Card style={styles.card}>
-      <Avatar name={employee.fullName} size="large" />
+      <Avatar name={person.fullName} size="large" />
       <View style={styles.texts}>
-        <Text variant="heading">{employee.fullName}</Text>
+        <Text variant="heading">{person.fullName}</Text>
         {job ? (
           <Text variant="detail" color="secondary">
             {job}
           </Text>
         ) : null}
-        {employee.status === 'exited' ? (
-          <StatusPill label={t('staff.exited')} />
-        ) : (
-          <StatusPill tone="accent" label={t(`staff.roles.${employee.role}`)} />
-        )}
+        <StatusPill tone="accent" label={t(`staff.roles.${person.role}`)} {...pill} />
       </View>
     </Card>
   );

@@ -1,6 +1,9 @@
-import type { EmployeeSummary } from '@/services/generated/api';
+interface Job {
+  titleName: string | null;
+  departmentName: string | null;
+}
 
 /** "Security Officer · Operations". Empty when the employee has neither. */
-export function describeJob({ titleName, departmentName }: EmployeeSummary): string {
+export function describeJob({ titleName, departmentName }: Job): string {
   return [titleName, departmentName].filter(Boolean).join(' · ');
 }

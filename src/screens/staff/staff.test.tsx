@@ -1,14 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { buildEmployee } from '../../../dev/testing/setupFactories';
+import { buildEmployee, buildUnit } from '../../../dev/testing/setupFactories';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/userActions';
 
-async function renderStaff(employees = []) {
+async function renderStaff(employees = [], departments = []) {
   const server = new InMemoryServer();
   server.addRecords('/employees', employees);
+  server.addRecords('/departments', departments);
   const app = await renderApp({ account: buildAccount({ role: 'manager' }), server });
   await pressControl('tab', 'Staff');
   return app;
@@ -83,4 +84,38 @@ test('a department created from the form is saved with what was typed before', a
   expect(server.getBodies('post', '/employees')).toMatchObject([
     { fullName: 'Omar Haddad', departmentId: department.id },
   ]);
+});
+
+test('the list starts with current staff and narrows to a department', async () => {
+  const department = buildUnit({ name: 'Facilities' });
+  const { server } = await renderStaff([], [department]);
+
+  await pressControl('radio', 'Facilities');
+
+  const { query } = server.requests.findLast(({ path }) => path === '/employees');
+  expect([query.get('status'), query.get('departmentId')]).toEqual(['active', department.id]);
+});
+
+test('declining the confirmation records no exit', async () => {
+  const { server } = await renderStaff([buildEmployee()]);
+  await pressButton(/Lena Fischer/);
+  await pressButton('Record exit');
+  await fillField('Reason', 'Moving abroad');
+  await pressButton('Save exit');
+
+  await pressButton('Cancel');
+
+  expect(server.getBodies('post', '/exits')).toEqual([]);
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Moving abroad');
+});
+
+test('a transfer saved offline waits on the page of the person', async () => {
+  const { device } = await renderStaff([buildEmployee()]);
+  await pressButton(/Lena Fischer/);
+  await pressButton('Transfer');
+  act(() => device.setAirplaneMode(true));
+
+  await pressButton('Save transfer');
+
+  expect(screen.getByText('Local')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import type { EmployeeDetail } from '@/services/generated/api';
 import { formatDate } from '@/utils/dates';
 import { formatWeekdays } from '@/utils/weekdays';
 
-export function EmploymentSection({ employee }: { employee: EmployeeDetail }): ReactElement {
+export function DetailsSection({ employee }: { employee: EmployeeDetail }): ReactElement {
   return (
     <Section label={t('staff.details')}>
       <ListCard>

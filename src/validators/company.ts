@@ -1,0 +1,3 @@
+import { companySetupSchema } from './signIn';
+
+export const companySchema = companySetupSchema.omit({ managerName: true });
