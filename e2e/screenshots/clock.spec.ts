@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { planShift, scanAfterPress } from '../clockSteps';
+import { captureWithText, planShift, scanAfterPress } from '../clockSteps';
 import { pressButton } from '../setupSteps';
 import {
   captureScreen,
@@ -13,11 +11,6 @@ import {
 } from '../support';
 
 const MINUTES_PER_DAY = 24 * 60;
-
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('the clock-in sheet', async ({ company, openApp }) => {
   const { employee, point } = await planShift(company, {

@@ -64,3 +64,12 @@ export function useHomeShifts(): ShiftDetail[] {
   const shifts = useHome().data?.shifts ?? [];
   return shifts.map((shift) => applyQueuedPunches(shift, queuedPunches));
 }
+
+/** Prefers Home's copy of the shift, which opens offline and includes queued punches. */
+export function useLatestShift(shiftId: string): {
+  shift: ShiftDetail | undefined;
+  query: UseQueryResult<ShiftDetail>;
+} {
+  const query = useShift(shiftId);
+  return { query, shift: useHomeShifts().find(({ id }) => id === shiftId) ?? query.data };
+}

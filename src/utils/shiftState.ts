@@ -4,7 +4,7 @@ import type { PunchCreate, ShiftDetail, ShiftSummary } from '@/services/generate
 import { countMinutesBetween, MS_PER_MINUTE, toCompanyInstant } from './dates';
 
 export type ShiftPhase =
-  'upcoming' | 'open' | 'overdue' | 'working' | 'onBreak' | 'completed' | 'missed';
+  'upcoming' | 'open' | 'overdue' | 'working' | 'onBreak' | 'completed' | 'missed' | 'needsCover';
 
 const CLOCK_IN_LEAD_MS = 60 * MS_PER_MINUTE;
 const LATE_GRACE_MS = 10 * MS_PER_MINUTE;
@@ -18,14 +18,28 @@ export function getClockInOpening(shift: ShiftSummary): string {
   return toCompanyInstant(Date.parse(shift.plannedStart) - CLOCK_IN_LEAD_MS);
 }
 
-/** Clock-in is possible while `open` (before the planned start) and `overdue` (after it). */
+export function hasClockInOpened(shift: ShiftSummary, now: string): boolean {
+  return countMsBetween(now, shift.plannedStart) <= CLOCK_IN_LEAD_MS;
+}
+
+/** Also true for a shift that needs cover, since the employee may come in after all. */
+export function canClockIn(shift: ShiftSummary, now: string): boolean {
+  const isOver = countMsBetween(shift.plannedEnd, now) > 0;
+  return shift.status === 'planned' && hasClockInOpened(shift, now) && !isOver;
+}
+
+/** The clock-in window is `open` before the planned start and `overdue` after it. */
 export function getShiftPhase(shift: ShiftSummary, now: string): ShiftPhase {
   if (shift.status === 'active') return shift.breakStartedAt ? 'onBreak' : 'working';
+  if (shift.needsCover && !shift.clockInAt) return 'needsCover';
   if (shift.status !== 'planned') return shift.status;
   if (countMsBetween(shift.plannedEnd, now) > 0) return 'missed';
-  const msUntilStart = countMsBetween(now, shift.plannedStart);
-  if (msUntilStart > CLOCK_IN_LEAD_MS) return 'upcoming';
-  return msUntilStart > 0 ? 'open' : 'overdue';
+  if (!hasClockInOpened(shift, now)) return 'upcoming';
+  return countMsBetween(now, shift.plannedStart) > 0 ? 'open' : 'overdue';
+}
+
+export function countLateMinutes({ late, plannedStart, clockInAt }: ShiftSummary): number {
+  return late && clockInAt ? countMinutesBetween(plannedStart, clockInAt) : 0;
 }
 
 function countBreakMs(shift: ShiftSummary, now: string): number {
@@ -50,7 +64,7 @@ export function selectCurrentShifts(shifts: ShiftDetail[], now: string): ShiftDe
   const current = shifts.filter((shift) =>
     shift.clockOutAt
       ? countMinutesBetween(shift.clockOutAt, now) < COMPLETED_CARD_MINUTES
-      : !['upcoming', 'missed'].includes(getShiftPhase(shift, now)),
+      : shift.status === 'active' || canClockIn(shift, now),
   );
   if (current.length > 0) return current;
   return shifts.filter((shift) => getShiftPhase(shift, now) === 'upcoming').slice(0, 1);
@@ -65,7 +79,7 @@ function getPunchEffect(
       return {
         status: 'active',
         clockInAt: capturedAt,
-        late: countMsBetween(shift.plannedStart, capturedAt) > LATE_GRACE_MS,
+        late: !shift.needsCover && countMsBetween(shift.plannedStart, capturedAt) > LATE_GRACE_MS,
       };
     case 'breakIn':
       return { breakStartedAt: capturedAt };

@@ -18,8 +18,14 @@ BREAK_DURATION = timedelta(minutes=30)
 PunchTimes = list[tuple[PunchKind, datetime]]
 
 
-async def add_punches(session: AsyncSession, shift: Shift, punch_times: PunchTimes) -> None:
-    """A time before the shift's previous punch is moved up to that punch."""
+async def add_punches(
+    session: AsyncSession,
+    shift: Shift,
+    punch_times: PunchTimes,
+    *,
+    received_at: datetime | None = None,
+) -> list[Punch]:
+    """A time before the previous punch moves up to it. With `received_at`, they were queued."""
     punches = (await load_punches(session, [shift]))[shift.id]
     point = await session.get_one(VerificationPoint, shift.point_id)
     method = VerificationMethod(Random(str(shift.id)).choice(point.methods))
@@ -34,8 +40,8 @@ async def add_punches(session: AsyncSession, shift: Shift, punch_times: PunchTim
             position=len(punches),
             kind=kind,
             at=punch_at,
-            received_at=punch_at,
-            recorded_offline=False,
+            received_at=received_at or punch_at,
+            recorded_offline=received_at is not None,
             method=method,
             lat=point.lat if is_gps else None,
             lng=point.lng if is_gps else None,
@@ -43,6 +49,7 @@ async def add_punches(session: AsyncSession, shift: Shift, punch_times: PunchTim
         session.add(punch)
         apply_punch(shift, punch)
         punches.append(punch)
+    return punches
 
 
 def generate_punch_times(shift: Shift) -> PunchTimes:

@@ -13,6 +13,7 @@ from demo.companies import TIME_ZONE
 from demo.punches import complete_shift
 from demo.records import insert_missing, is_seeded
 from demo.roster import ROSTER, Assignment
+from demo.shift_reviews import seed_flagged_shifts
 from shiftmark.clock import get_local_date
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.rules import compute_planned_period
@@ -63,6 +64,7 @@ async def seed_regular_shifts(session: AsyncSession, now: datetime) -> None:
 
 async def complete_past_shifts(session: AsyncSession, now: datetime) -> None:
     """Includes the shifts that an earlier start left active."""
+    await seed_flagged_shifts(session, now)
     shifts = await session.scalars(
         select(Shift).where(
             Shift.status.in_([ShiftStatus.PLANNED, ShiftStatus.ACTIVE]), Shift.planned_end <= now

@@ -22,6 +22,7 @@ export const shifts = {
     onBreak: 'On break',
     completed: 'Completed',
     missed: 'Missed',
+    needsCover: 'Needs cover',
   },
   late: 'Late',
   lateBy: '%{duration} late',
@@ -43,6 +44,9 @@ export const shifts = {
   worked: 'Worked',
   breaks: 'Breaks',
   timeline: 'Timeline',
+  originalPunches: 'Original punches',
+  autoClosed: 'Closed automatically',
+  noClockOut: 'No clock-out',
   noPunchesTitle: 'No punches',
   noPunchesMessage: 'Clock-ins and breaks appear here.',
   punches: {

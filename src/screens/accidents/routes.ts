@@ -1,1 +1,9 @@
-export const accidentRoutes = {};
+import { AccidentDetailScreen } from './AccidentDetailScreen';
+import { AccidentFormScreen } from './AccidentFormScreen';
+import { AccidentsScreen } from './AccidentsScreen';
+
+export const accidentRoutes = {
+  AccidentDetail: AccidentDetailScreen,
+  AccidentForm: AccidentFormScreen,
+  Accidents: AccidentsScreen,
+};

@@ -14,14 +14,15 @@ import {
   formatTimeRange,
   getNow,
 } from '@/utils/dates';
-import type { ShiftPhase } from '@/utils/shiftState';
+import { canClockIn, getShiftPhase, type ShiftPhase } from '@/utils/shiftState';
 
 import { PUNCH_ICONS } from './methods';
 import { PunchSteps } from './PunchSteps';
 
-const BUTTONS: Partial<Record<ShiftPhase, [PunchKind, ButtonVariant][]>> = {
-  open: [['in', 'onBrand']],
-  overdue: [['in', 'onBrand']],
+type PunchButtons = [PunchKind, ButtonVariant][];
+
+const CLOCK_IN_BUTTONS: PunchButtons = [['in', 'onBrand']];
+const ACTIVE_BUTTONS: Partial<Record<ShiftPhase, PunchButtons>> = {
   working: [
     ['breakIn', 'onBrandSecondary'],
     ['out', 'onBrand'],
@@ -51,17 +52,13 @@ async function confirmEnding(shift: ShiftDetail): Promise<boolean> {
 }
 
 /** The buttons of the shift card, and the sheet that they open. */
-export function PunchControls({
-  shift,
-  phase,
-}: {
-  shift: ShiftDetail;
-  phase: ShiftPhase;
-}): ReactElement {
+export function PunchControls({ shift, now }: { shift: ShiftDetail; now: string }): ReactElement {
   // `key` gives each opening a new flow, also when the last sheet is still sliding out.
   const [sheet, setSheet] = useState({ kind: 'in' as PunchKind, isVisible: false, key: 0 });
   const closeSheet = (): void => setSheet((current) => ({ ...current, isVisible: false }));
-  const buttons = BUTTONS[phase];
+  const buttons = canClockIn(shift, now)
+    ? CLOCK_IN_BUTTONS
+    : ACTIVE_BUTTONS[getShiftPhase(shift, now)];
 
   async function openSheet(kind: PunchKind): Promise<void> {
     if (kind === 'out' && !(await confirmEnding(shift))) return;

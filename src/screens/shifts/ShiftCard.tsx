@@ -109,7 +109,7 @@ export function ShiftCard({ shift, onPress }: ShiftCardProps): ReactElement {
       ) : (
         <View style={styles.summary}>{summary}</View>
       )}
-      {isOwn && <PunchControls shift={shift} phase={phase} />}
+      {isOwn && <PunchControls shift={shift} now={now} />}
     </LinearGradient>
   );
 }

@@ -6,8 +6,16 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAccount, useIsManager } from '@/hooks/useServices';
-import { useHomeShifts, useShift } from '@/hooks/useShifts';
+import { useShiftReview } from '@/hooks/useShiftReviews';
+import { useLatestShift } from '@/hooks/useShifts';
 import { t } from '@/i18n';
+import { DecisionButtons } from '@/screens/shiftReviews/DecisionButtons';
+import { FlagsBanner } from '@/screens/shiftReviews/FlagsBanner';
+import { LateReportAction } from '@/screens/shiftReviews/LateReportAction';
+import { CorrectionButton } from '@/screens/shiftReviews/CorrectionButton';
+import { RequestCard } from '@/screens/shiftReviews/RequestCard';
+import { ReviewHistory } from '@/screens/shiftReviews/ReviewHistory';
+import { UnsentRequests } from '@/screens/shiftReviews/UnsentRequests';
 import { ApiError } from '@/services/errors';
 import { formatLongDate } from '@/utils/dates';
 
@@ -20,9 +28,9 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
   const navigation = useNavigation();
   const { employeeId } = useAccount();
   const isManager = useIsManager();
-  const query = useShift(shiftId);
-  // Home's copy opens offline and includes queued punches.
-  const shift = useHomeShifts().find(({ id }) => id === shiftId) ?? query.data;
+  const { shift, query } = useLatestShift(shiftId);
+  const reviewQuery = useShiftReview(shiftId);
+  const review = reviewQuery.data;
 
   const isFocused = useIsFocused();
   const wasDeleted =
@@ -50,12 +58,25 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
   );
 
   return (
-    <Screen header={header} onRefresh={query.refetch}>
+    <Screen
+      header={header}
+      onRefresh={() => Promise.all([query.refetch(), reviewQuery.refetch()])}
+      footer={
+        shift?.needsReview &&
+        review?.canDecide && <DecisionButtons shiftId={shiftId} request={review.pendingRequest} />
+      }
+    >
       {shift ? (
         <>
           <ShiftCard shift={shift} />
+          {shift.needsReview && <FlagsBanner shift={shift} />}
+          <UnsentRequests shiftId={shiftId} />
+          {review?.pendingRequest && <RequestCard request={review.pendingRequest} />}
+          {review && <LateReportAction shift={shift} review={review} />}
           <ShiftFacts shift={shift} />
-          <ShiftTimeline punches={shift.punches} />
+          <ShiftTimeline shift={shift} />
+          {review && <ReviewHistory entries={review.entries} />}
+          <CorrectionButton shift={shift} review={review} />
         </>
       ) : (
         <QueryFallback query={query} />

@@ -7,14 +7,13 @@ import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import type { ShiftSummary } from '@/services/generated/api';
 import { countMinutesBetween, formatDuration, formatTimeRange, getDatePart } from '@/utils/dates';
-import { countBreakMinutes, countWorkedMinutes } from '@/utils/shiftState';
+import { countBreakMinutes, countLateMinutes, countWorkedMinutes } from '@/utils/shiftState';
 
 export function ShiftFacts({ shift }: { shift: ShiftSummary }): ReactElement {
   const now = useNow();
   const range = formatTimeRange(shift.plannedStart, shift.plannedEnd);
   const isOvernight = getDatePart(shift.plannedEnd) !== shift.date;
-  const lateMinutes =
-    shift.late && shift.clockInAt ? countMinutesBetween(shift.plannedStart, shift.clockInAt) : 0;
+  const lateMinutes = countLateMinutes(shift);
   return (
     <ListCard>
       <DetailRow

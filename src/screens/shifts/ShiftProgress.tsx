@@ -17,6 +17,13 @@ interface ShiftProgressProps {
 
 /** One segment from each punch to the next: work after a clock-in or a break, else a break. */
 function buildSegments({ shift, clockInAt, now }: ShiftProgressProps): ProgressSegment[] {
+  // A correction gives the length of the breaks but not their times.
+  if (shift.corrected) {
+    return [
+      { value: countWorkedMinutes(shift, now), color: brandColors.onPrimary },
+      { value: countBreakMinutes(shift, now), color: brandColors.breakSegment },
+    ];
+  }
   const breakPunches = shift.punches.filter(
     ({ kind }) => kind === 'breakIn' || kind === 'breakOut',
   );

@@ -25,6 +25,7 @@ const PHASE_TONES: Record<ShiftPhase, Tone> = {
   onBreak: 'warning',
   completed: 'info',
   missed: 'danger',
+  needsCover: 'warning',
 };
 
 interface ShiftRowProps {

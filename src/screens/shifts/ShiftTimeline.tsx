@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { useQueuedPunches } from '@/hooks/useShifts';
 import { t } from '@/i18n';
 import { PUNCH_ICONS } from '@/screens/clock/methods';
-import type { PunchKind, PunchSummary } from '@/services/generated/api';
+import type { PunchKind, PunchSummary, ShiftDetail } from '@/services/generated/api';
 import type { Tone } from '@/theme';
 import { formatDateTime, formatTime } from '@/utils/dates';
 
@@ -20,17 +20,21 @@ const PUNCH_TONES: Record<PunchKind, Tone> = {
   out: 'accent',
 };
 
+function TimeText({ instant }: { instant: string }): ReactElement {
+  return (
+    <Text variant="rowTitle" isTabular>
+      {formatTime(instant)}
+    </Text>
+  );
+}
+
 function PunchRow({ punch, isQueued }: { punch: PunchSummary; isQueued: boolean }): ReactElement {
   return (
     <ListRow
       leading={<IconSquare icon={PUNCH_ICONS[punch.kind]} tone={PUNCH_TONES[punch.kind]} />}
       title={t(`shifts.punches.${punch.kind}`)}
       subtitle={t(`clock.methods.${punch.method}.name`)}
-      trailing={
-        <Text variant="rowTitle" isTabular>
-          {formatTime(punch.at)}
-        </Text>
-      }
+      trailing={<TimeText instant={punch.at} />}
     >
       {(isQueued || punch.recordedOffline) && (
         <Text variant="detail" color="warning">
@@ -43,10 +47,11 @@ function PunchRow({ punch, isQueued }: { punch: PunchSummary; isQueued: boolean 
   );
 }
 
-export function ShiftTimeline({ punches }: { punches: PunchSummary[] }): ReactElement {
+export function ShiftTimeline({ shift }: { shift: ShiftDetail }): ReactElement {
+  const { punches } = shift;
   const queuedIds = useQueuedPunches().map((punch) => punch.id);
   return (
-    <Section label={t('shifts.timeline')}>
+    <Section label={t(shift.corrected ? 'shifts.originalPunches' : 'shifts.timeline')}>
       {punches.length === 0 ? (
         <EmptyState
           isCompact
@@ -59,6 +64,14 @@ export function ShiftTimeline({ punches }: { punches: PunchSummary[] }): ReactEl
           {punches.map((punch) => (
             <PunchRow key={punch.id} punch={punch} isQueued={queuedIds.includes(punch.id)} />
           ))}
+          {shift.autoClosed && shift.clockOutAt && (
+            <ListRow
+              leading={<IconSquare icon="timer-outline" tone="neutral" />}
+              title={t('shifts.autoClosed')}
+              subtitle={t('shifts.noClockOut')}
+              trailing={<TimeText instant={shift.clockOutAt} />}
+            />
+          )}
         </ListCard>
       )}
     </Section>
