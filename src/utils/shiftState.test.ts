@@ -63,3 +63,10 @@ test('a shift that was never ended does not hide the one that can be started', (
 
   expect(selectCurrentShifts([forgotten, shift], atTime('09:00'))).toEqual([forgotten, shift]);
 });
+
+test.each(['09:30', '17:01'])(
+  'a shift that needs cover is neither overdue nor missed at %s',
+  (time) => {
+    expect(getShiftPhase({ ...shift, needsCover: true }, atTime(time))).toBe('needsCover');
+  },
+);
