@@ -15,7 +15,7 @@ test('a reported accident counts on Home until the manager closes it', async ({
   await pressButton(page, 'Send report');
   await expect(page.getByRole('button', { name: /Maya Demir.*Lost time/ })).toBeVisible();
   await pressButton(page, 'Back');
-  await pressButton(page, /1.*Open accident/);
+  await pressButton(page, /Open accident.*1/);
 
   await pressButton(page, /Maya Demir.*Lost time/);
   await pressButton(page, 'Update status');

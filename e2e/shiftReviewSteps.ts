@@ -4,10 +4,7 @@ import { pressButton } from './setupSteps';
 
 export async function openFlaggedShifts(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /Approvals/ }).click();
-  await page
-    .getByText(/^Shifts/)
-    .filter({ visible: true })
-    .click();
+  await page.getByRole('radio', { name: /^Shifts/ }).click();
 }
 
 /** From an employee's Home, for a shift that has a card there. */
