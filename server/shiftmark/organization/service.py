@@ -10,9 +10,15 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
+from shiftmark.employment.models import EmploymentEntry, EntryStatus
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
-from shiftmark.organization.errors import UsedByRequestError, UsedByStaffError, UsedByWorkflowError
+from shiftmark.organization.errors import (
+    UsedByRequestError,
+    UsedByStaffError,
+    UsedByTransferError,
+    UsedByWorkflowError,
+)
 from shiftmark.organization.models import Department, OrganizationUnit, Title
 from shiftmark.organization.schemas import UnitCreate, UnitPatch, UnitSummary
 from shiftmark.pagination import Page, PageQuery, fetch_page
@@ -99,8 +105,12 @@ def _has_step_with(
 async def _validate_unused(session: AsyncSession, kind: UnitKind, unit: OrganizationUnit) -> None:
     is_held = (kind.employee_column == unit.id) & (Employee.status == EmployeeStatus.ACTIVE)
     is_pending = StaffRequest.status == RequestStatus.PENDING
+    is_transfer_target = (EmploymentEntry.status == EntryStatus.PENDING) & (
+        (EmploymentEntry.department_id == unit.id) | (EmploymentEntry.title_id == unit.id)
+    )
     uses = [
         (UsedByStaffError, is_held),
+        (UsedByTransferError, is_transfer_target),
         (UsedByWorkflowError, _has_step_with(ApprovalWorkflow, unit)),
         (UsedByRequestError, _has_step_with(StaffRequest, unit) & is_pending),
     ]

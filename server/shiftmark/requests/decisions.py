@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.auth.actor import Actor
 from shiftmark.clock import get_local_date
 from shiftmark.employees.models import Employee
+from shiftmark.employment.models import EmploymentEntry, EntryStatus
+from shiftmark.employment.service import cancel_scheduled_exit, schedule_exit
 from shiftmark.errors import ForbiddenError, ValidationFailedError
 from shiftmark.leave.absences import delete_absence_dates, list_charged_dates, set_absence_state
 from shiftmark.leave.models import AbsenceState
@@ -90,6 +92,16 @@ async def _apply_approval(
     if dates := await list_charged_dates(session, request.id):
         await set_absence_state(session, request.id, AbsenceState.APPROVED)
         await release_shifts(session, request, requester=requester, dates=dates, now=now)
+    if request.type is RequestType.RESIGNATION:
+        await schedule_exit(
+            session,
+            actor=actor,
+            employee_id=requester.id,
+            exit_date=request.start_date,
+            reason=request.note or "",
+            now=now,
+            entry_id=request.id,
+        )
 
 
 async def _revert_approval(
@@ -106,6 +118,12 @@ async def _revert_approval(
         else:
             await delete_absence_dates(session, request.id)
         await restore_shifts(session, request, requester=requester, dates=dates, now=now)
+    if request.type is RequestType.RESIGNATION:
+        exit_entry = await session.get_one(EmploymentEntry, request.id)
+        if exit_entry.status is EntryStatus.PENDING:
+            await cancel_scheduled_exit(
+                session, actor=actor, employee_id=requester.id, exit_date=exit_entry.effective_date
+            )
 
 
 async def approve_request(

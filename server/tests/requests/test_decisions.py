@@ -4,6 +4,7 @@ from tests.factories.company import get_invalid_field, get_json, get_refusal
 from tests.factories.notifications import list_notification_kinds, list_queued_emails
 from tests.factories.requests import (
     build_leave,
+    build_resignation,
     create_approved_request,
     create_request,
     get_balance,
@@ -171,3 +172,18 @@ async def test_holder_cannot_cancel_a_request(employee, lead):
     request = await create_request(employee, build_leave())
 
     assert get_refusal(await post_cancellation(lead, request)) == FORBIDDEN
+
+
+async def test_approved_resignation_schedules_the_exit(manager, employee):
+    await create_approved_request(manager, employee, build_resignation("2027-06-30"))
+
+    record = await manager.get_record(f"/employees/{employee.id}")
+    assert (record["status"], record["exitDate"]) == ("active", "2027-06-30")
+
+
+async def test_cancelled_resignation_withdraws_the_exit(manager, employee):
+    request = await create_approved_request(manager, employee, build_resignation())
+
+    get_json(await post_cancellation(manager, request))
+
+    assert (await manager.get_record(f"/employees/{employee.id}"))["exitDate"] is None
