@@ -1,5 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-export function LeaveBalanceSection(_props: { employeeId: string }): ReactElement | null {
-  return null;
+import { IconSquare } from '@/components/IconSquare';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { QueryContent } from '@/components/QueryContent';
+import { Section } from '@/components/Section';
+import { useLeaveBalance } from '@/hooks/useLeave';
+import { useIsManager } from '@/hooks/useServices';
+import { t } from '@/i18n';
+import { getYear } from '@/utils/leaveDates';
+
+import { BalanceSkeleton, BalanceTiles, getBalanceLabel } from './BalanceTiles';
+
+export function LeaveBalanceSection({ employeeId }: { employeeId: string }): ReactElement {
+  const navigation = useNavigation();
+  const isManager = useIsManager();
+  const year = getYear();
+  const query = useLeaveBalance(employeeId, year);
+  const adjustment = {
+    label: t('leave.adjustments.adjust'),
+    onPress: () => navigation.navigate('LeaveAdjustmentForm', { employeeId, year }),
+  };
+  return (
+    <Section label={getBalanceLabel(query.data)} action={isManager ? adjustment : undefined}>
+      <QueryContent query={query} skeleton={<BalanceSkeleton />}>
+        {(balance) => <BalanceTiles balance={balance} />}
+      </QueryContent>
+      <ListCard>
+        <ListRow
+          leading={<IconSquare size="small" icon="swap-vertical-outline" tone="accent" />}
+          title={t('leave.balance.details')}
+          onPress={() => navigation.navigate('LeaveBalance', { employeeId })}
+        />
+      </ListCard>
+    </Section>
+  );
 }

@@ -1,1 +1,9 @@
-export const leaveRoutes = {};
+import { HolidaysScreen } from './HolidaysScreen';
+import { LeaveAdjustmentScreen } from './LeaveAdjustmentScreen';
+import { LeaveBalanceScreen } from './LeaveBalanceScreen';
+
+export const leaveRoutes = {
+  Holidays: HolidaysScreen,
+  LeaveAdjustmentForm: LeaveAdjustmentScreen,
+  LeaveBalance: LeaveBalanceScreen,
+};

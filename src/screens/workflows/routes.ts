@@ -1,1 +1,7 @@
-export const workflowRoutes = {};
+import { WorkflowFormScreen } from './WorkflowFormScreen';
+import { WorkflowsScreen } from './WorkflowsScreen';
+
+export const workflowRoutes = {
+  Workflows: WorkflowsScreen,
+  WorkflowForm: WorkflowFormScreen,
+};

@@ -1,0 +1,81 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { useFormSubmission, type FormSubmission } from '@/hooks/useFormSubmission';
+import { useOutbox } from '@/hooks/useOutbox';
+import { useAccount } from '@/hooks/useServices';
+import { t } from '@/i18n';
+import { describeRefusal } from '@/services/errors';
+import { createRequest, type RequestDraft } from '@/services/operations/requests';
+import type { OutboxEntry } from '@/services/outbox/types';
+import { formatDate } from '@/utils/dates';
+import { formatDateSpan } from '@/utils/leaveDates';
+import type { Reference } from '@/validators/references';
+
+import { getRequestName, joinDetails } from '../requestLabels';
+
+export interface RequestFormProps {
+  employee: Reference;
+  /** A queued request that the server refused. The form corrects and replaces it. */
+  refusedEntry?: OutboxEntry<RequestDraft>;
+}
+
+type Payload = RequestDraft['payload'];
+
+/** The refused input, which is of the form's `type`. */
+export function getRefusedPayload<Type extends Payload['type']>(
+  type: Type,
+  refusedEntry: RequestFormProps['refusedEntry'],
+): Extract<Payload, { type: Type }> | undefined {
+  const payload = refusedEntry?.payload.payload;
+  return payload?.type === type ? (payload as Extract<Payload, { type: Type }>) : undefined;
+}
+
+function describePayload(payload: Payload): string {
+  switch (payload.type) {
+    case 'leave':
+      return formatDateSpan(payload.startDate, payload.endDate);
+    case 'advance':
+      return `${payload.amount} ${payload.currency ?? ''}`.trim();
+    case 'resignation':
+      return t('requests.lastDayOn', { date: formatDate(payload.lastWorkingDay) });
+    default:
+      return formatDate(payload.date);
+  }
+}
+
+/** Spread the result into `FormScreen`. */
+export function useRequestSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  refusedEntry: RequestFormProps['refusedEntry'],
+  buildDraft: (values: Output) => Omit<RequestDraft, 'id'>,
+): FormSubmission & { submitLabel: string } {
+  const outbox = useOutbox();
+  const { employeeId } = useAccount();
+  const [id] = useState(() => refusedEntry?.payload.id ?? randomUUID());
+
+  const { onSubmit, isSubmitting, errorMessage } = useFormSubmission(form, {
+    async save(values) {
+      const draft = { ...buildDraft(values), id };
+      const { employee, payload } = draft;
+      const outcome = await outbox.submitEntry(createRequest, draft, {
+        title: getRequestName(payload),
+        detail: joinDetails(employee.id !== employeeId && employee.name, describePayload(payload)),
+      });
+      // Without its payload, discarding keeps the photo, which the new entry now owns.
+      if (refusedEntry) await outbox.discardEntry({ ...refusedEntry, payload: null });
+      return outcome;
+    },
+    sentMessage: t('requests.form.sent'),
+  });
+
+  const { isDirty, isSubmitted } = form.formState;
+  const refusal = isDirty || isSubmitted ? undefined : refusedEntry?.refusal;
+  return {
+    onSubmit,
+    isSubmitting,
+    errorMessage: refusal ? describeRefusal(refusal) : errorMessage,
+    submitLabel: t('requests.form.send'),
+  };
+}
