@@ -42,10 +42,13 @@ export const overtimeSchema = z
     endTime: choiceField,
     note: optionalFreeTextField,
   })
-  .refine(({ startTime, endTime }) => countPlannedMinutes(startTime, endTime) <= MAX_OVERTIME_MINUTES, {
-    path: ['endTime'],
-    message: t('errors.overtime_duration'),
-  });
+  .refine(
+    ({ startTime, endTime }) => countPlannedMinutes(startTime, endTime) <= MAX_OVERTIME_MINUTES,
+    {
+      path: ['endTime'],
+      message: t('errors.overtime_duration'),
+    },
+  );
 
 export const advanceSchema = z.object({
   // It stays text, so that no binary fraction reaches the server.

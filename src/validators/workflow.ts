@@ -30,7 +30,11 @@ export type StepValues = z.input<typeof stepSchema>;
 export type WorkflowValues = z.input<typeof workflowSchema>;
 export type WorkflowFields = z.output<typeof workflowSchema>;
 
-export const NEW_STEP: StepValues = { isRequestersDepartment: false, department: null, title: null };
+export const NEW_STEP: StepValues = {
+  isRequestersDepartment: false,
+  department: null,
+  title: null,
+};
 
 export function toStepValues(step: WorkflowStep): StepValues {
   return {

@@ -5,9 +5,18 @@ export const approvals = {
   segmentsLabel: 'Which approvals',
   segments: { awaiting_me: 'For me', shifts: 'Shifts', with_others: 'Others', decided: 'Decided' },
   empty: {
-    awaiting_me: { title: 'Nothing to approve', message: 'Requests that need your decision appear here.' },
-    with_others: { title: 'Nothing is with others', message: 'Requests that wait for another approver appear here.' },
-    decided: { title: 'Nothing decided yet', message: 'Approved, rejected and cancelled requests appear here.' },
+    awaiting_me: {
+      title: 'Nothing to approve',
+      message: 'Requests that need your decision appear here.',
+    },
+    with_others: {
+      title: 'Nothing is with others',
+      message: 'Requests that wait for another approver appear here.',
+    },
+    decided: {
+      title: 'Nothing decided yet',
+      message: 'Approved, rejected and cancelled requests appear here.',
+    },
   },
   waiting: { one: '1 request is waiting for you', other: '%{count} requests are waiting for you' },
   approve: 'Approve',
@@ -19,7 +28,10 @@ export const approvals = {
   rejectConfirm: 'Reject request',
   rejected: 'Request rejected',
   impact: {
-    shifts: { one: '%{name} has 1 shift on these days.', other: '%{name} has %{count} shifts on these days.' },
+    shifts: {
+      one: '%{name} has 1 shift on these days.',
+      other: '%{name} has %{count} shifts on these days.',
+    },
     colleagueAway: '%{name} is away on %{dates}.',
     moreAway: { one: '1 more colleague is away.', other: '%{count} more colleagues are away.' },
     none: 'No shifts are affected, and nobody else in the department is away.',
@@ -35,6 +47,10 @@ export const approvals = {
     available: 'Not away on these days',
     freeForAll: { one: 'Free for the shift', other: 'Free for all %{count} shifts' },
     freeForSome: 'Free for %{freeShiftCount} of %{shiftCount} shifts',
-    tookOver: { zero: 'No shifts were moved', one: 'Took over 1 shift', other: 'Took over %{count} shifts' },
+    tookOver: {
+      zero: 'No shifts were moved',
+      one: 'Took over 1 shift',
+      other: 'Took over %{count} shifts',
+    },
   },
 };

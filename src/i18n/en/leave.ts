@@ -1,6 +1,11 @@
 export const leave = {
   types: { annual: 'Annual', sick: 'Sick', unpaid: 'Unpaid', other: 'Other' },
-  names: { annual: 'Annual leave', sick: 'Sick leave', unpaid: 'Unpaid leave', other: 'Other leave' },
+  names: {
+    annual: 'Annual leave',
+    sick: 'Sick leave',
+    unpaid: 'Unpaid leave',
+    other: 'Other leave',
+  },
   halves: { am: 'Morning', pm: 'Afternoon' },
   singleDay: '%{days} day',
   severalDays: '%{days} days',

@@ -15,12 +15,25 @@ export const requests = {
   clearFilters: 'Clear filters',
   correct: 'Correct',
   step: 'Step %{step} of %{stepCount}',
-  statuses: { pending: 'Pending', approved: 'Approved', rejected: 'Rejected', cancelled: 'Cancelled' },
+  statuses: {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+  },
   types: {
     leave: { name: 'Leave', hint: 'Annual, sick, unpaid or other', form: 'Request leave' },
     overtime: { name: 'Overtime', hint: 'Hours beyond your shift', form: 'Request overtime' },
-    advance: { name: 'Salary advance', hint: 'Part of your pay, early', form: 'Request an advance' },
-    visit: { name: 'Medical visit', hint: "With or without a doctor's report", form: 'Medical visit' },
+    advance: {
+      name: 'Salary advance',
+      hint: 'Part of your pay, early',
+      form: 'Request an advance',
+    },
+    visit: {
+      name: 'Medical visit',
+      hint: "With or without a doctor's report",
+      form: 'Medical visit',
+    },
     resignation: { name: 'Resignation', hint: 'Give notice', form: 'Resign' },
   },
   accident: { name: 'Report an accident', hint: 'Managers are told at once' },

@@ -18,7 +18,10 @@ const SEGMENTS: Segment[] = ['awaiting_me', 'shifts', 'with_others', 'decided'];
 export function ApprovalsScreen(): ReactElement {
   const navigation = useNavigation();
   const { requestCount, shiftCount } = useApprovalCounts();
-  const counts: Partial<Record<Segment, number>> = { awaiting_me: requestCount, shifts: shiftCount };
+  const counts: Partial<Record<Segment, number>> = {
+    awaiting_me: requestCount,
+    shifts: shiftCount,
+  };
   const [segment, setSegment] = useState<Segment>('awaiting_me');
 
   return (

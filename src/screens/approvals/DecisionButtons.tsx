@@ -33,7 +33,10 @@ export function DecisionButtons({ request, cover }: DecisionButtonsProps): React
   // Not `mutate` with callbacks: a live update can unmount these buttons before the response.
   async function approveRequest(): Promise<void> {
     try {
-      const { status } = await approval.mutateAsync({ stepIndex, coverEmployeeId: cover?.id ?? null });
+      const { status } = await approval.mutateAsync({
+        stepIndex,
+        coverEmployeeId: cover?.id ?? null,
+      });
       closeScreen(t(status === 'approved' ? 'approvals.approved' : 'approvals.stepApproved'));
     } catch (error) {
       showToast({ tone: 'danger', message: describeError(error) });

@@ -45,7 +45,9 @@ export function ReasonSheet({
     <BottomSheet
       {...sheetProps}
       onClose={() => void requestClose()}
-      footer={<Button variant="danger" label={confirmLabel} isBusy={isSubmitting} onPress={onSubmit} />}
+      footer={
+        <Button variant="danger" label={confirmLabel} isBusy={isSubmitting} onPress={onSubmit} />
+      }
     >
       {children}
       <TextField multiline control={form.control} name="reason" label={t('requests.form.reason')} />

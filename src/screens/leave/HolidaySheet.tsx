@@ -29,7 +29,11 @@ function RemoveButton({ holiday, onDone }: { holiday: Holiday; onDone(): void })
       isDestructive: true,
     },
     submit: () =>
-      outbox.submitEntry(deleteHoliday, { date }, { title: name, detail: t('leave.holidays.delete') }),
+      outbox.submitEntry(
+        deleteHoliday,
+        { date },
+        { title: name, detail: t('leave.holidays.delete') },
+      ),
     sentMessage: t('leave.holidays.deleted'),
     onDone,
   });
@@ -45,7 +49,12 @@ interface HolidaySheetProps {
 }
 
 /** Give it the `key` of `useSheet`. */
-export function HolidaySheet({ holiday, isVisible, onClose, onSaved }: HolidaySheetProps): ReactElement {
+export function HolidaySheet({
+  holiday,
+  isVisible,
+  onClose,
+  onSaved,
+}: HolidaySheetProps): ReactElement {
   const outbox = useOutbox();
   const form = useForm({
     resolver: zodResolver(holidaySchema),

@@ -24,7 +24,11 @@ export function HolidaysScreen(): ReactElement {
   const [year, setYear] = useState(() => getYear());
   const query = useHolidays(year);
   const sheet = useSheet<Holiday>();
-  const addition = { label: t('leave.holidays.add'), icon: 'add', onPress: () => sheet.open() } as const;
+  const addition = {
+    label: t('leave.holidays.add'),
+    icon: 'add',
+    onPress: () => sheet.open(),
+  } as const;
 
   return (
     <Screen
@@ -54,7 +58,10 @@ export function HolidaysScreen(): ReactElement {
                 <ListRow
                   key={holiday.date}
                   leading={
-                    <IconSquare icon="sunny-outline" tone={holiday.date < getToday() ? 'neutral' : 'orange'} />
+                    <IconSquare
+                      icon="sunny-outline"
+                      tone={holiday.date < getToday() ? 'neutral' : 'orange'}
+                    />
                   }
                   title={holiday.name}
                   subtitle={formatLongDate(holiday.date)}

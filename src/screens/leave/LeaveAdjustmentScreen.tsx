@@ -27,7 +27,7 @@ export function LeaveAdjustmentScreen({
   const [id] = useState(randomUUID);
   const form = useForm({
     resolver: zodResolver(adjustmentSchema),
-    defaultValues: { direction: 'add', days: '', year: String(year), reason: '' },
+    defaultValues: { direction: 'add' as const, days: '', year: String(year), reason: '' },
   });
   const { control } = form;
   const employeeName = useEmployee(employeeId).data?.fullName;
@@ -66,11 +66,19 @@ export function LeaveAdjustmentScreen({
         label={t('leave.adjustments.year')}
         hint={
           balance &&
-          t('leave.adjustments.remainingNow', { days: formatDays(balance.remaining), year: balance.year })
+          t('leave.adjustments.remainingNow', {
+            days: formatDays(balance.remaining),
+            year: balance.year,
+          })
         }
         options={[year - 1, year, year + 1].map(String).map((value) => ({ value, label: value }))}
       />
-      <TextField control={control} name="days" label={t('leave.adjustments.days')} inputMode="decimal" />
+      <TextField
+        control={control}
+        name="days"
+        label={t('leave.adjustments.days')}
+        inputMode="decimal"
+      />
       <TextField
         multiline
         control={control}

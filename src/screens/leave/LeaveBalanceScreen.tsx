@@ -71,7 +71,9 @@ export function LeaveBalanceScreen({
           <ListRow
             title={reason}
             subtitle={joinDetails(authorName, formatRelativeDate(getDatePart(createdAt)))}
-            trailing={<StatusPill label={formatDayChange(days)} tone={days > 0 ? 'success' : 'danger'} />}
+            trailing={
+              <StatusPill label={formatDayChange(days)} tone={days > 0 ? 'success' : 'danger'} />
+            }
           />
         )}
         empty={

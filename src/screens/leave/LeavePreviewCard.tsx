@@ -16,7 +16,13 @@ import { formatDays } from '@/utils/leaveDates';
 
 const CARD_HEIGHT = 128;
 
-function YearChargeCard({ charge, label }: { charge: LeaveYearCharge; label: string }): ReactElement {
+function YearChargeCard({
+  charge,
+  label,
+}: {
+  charge: LeaveYearCharge;
+  label: string;
+}): ReactElement {
   const { colors } = useTheme();
   const { days, balance } = charge;
   const remainingAfter = balance.remaining - days;
@@ -37,7 +43,10 @@ function YearChargeCard({ charge, label }: { charge: LeaveYearCharge; label: str
         segments={[
           { value: balance.used },
           { value: balance.pending, color: colors.graphics.accentMuted },
-          { value: days, color: remainingAfter < 0 ? colors.graphics.danger : colors.graphics.warning },
+          {
+            value: days,
+            color: remainingAfter < 0 ? colors.graphics.danger : colors.graphics.warning,
+          },
         ]}
       />
       <Text variant="detail" color="secondary">

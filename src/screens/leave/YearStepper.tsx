@@ -13,11 +13,19 @@ interface YearStepperProps {
 export function YearStepper({ year, onChange }: YearStepperProps): ReactElement {
   return (
     <View style={styles.row}>
-      <IconButton icon="chevron-back" label={t('leave.previousYear')} onPress={() => onChange(year - 1)} />
+      <IconButton
+        icon="chevron-back"
+        label={t('leave.previousYear')}
+        onPress={() => onChange(year - 1)}
+      />
       <Text variant="heading" aria-live="polite" isTabular>
         {year}
       </Text>
-      <IconButton icon="chevron-forward" label={t('leave.nextYear')} onPress={() => onChange(year + 1)} />
+      <IconButton
+        icon="chevron-forward"
+        label={t('leave.nextYear')}
+        onPress={() => onChange(year + 1)}
+      />
     </View>
   );
 }

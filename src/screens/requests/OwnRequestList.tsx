@@ -18,7 +18,11 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
   const { employeeId } = useAccount();
   const [type, setType] = useState<RequestType | ''>('');
   const [status, setStatus] = useState<RequestStatus | ''>('');
-  const query = useRequests({ scope: 'mine', type: type || undefined, status: status || undefined });
+  const query = useRequests({
+    scope: 'mine',
+    type: type || undefined,
+    status: status || undefined,
+  });
 
   function clearFilters(): void {
     setType('');
@@ -35,7 +39,10 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
             label={t('requests.typeFilter')}
             options={[
               { value: '', label: t('requests.all') },
-              ...REQUEST_TYPES.map((value) => ({ value, label: t(`requests.types.${value}.name`) })),
+              ...REQUEST_TYPES.map((value) => ({
+                value,
+                label: t(`requests.types.${value}.name`),
+              })),
             ]}
             value={type}
             onChange={setType}

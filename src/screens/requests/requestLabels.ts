@@ -12,7 +12,13 @@ import type { Tone } from '@/theme';
 import { formatDate, formatDuration } from '@/utils/dates';
 import { formatDateSpan, formatDays } from '@/utils/leaveDates';
 
-export const REQUEST_TYPES: RequestType[] = ['leave', 'overtime', 'advance', 'visit', 'resignation'];
+export const REQUEST_TYPES: RequestType[] = [
+  'leave',
+  'overtime',
+  'advance',
+  'visit',
+  'resignation',
+];
 
 export const REQUEST_ICONS: Record<RequestType, { icon: IconName; tone: Tone }> = {
   leave: { icon: 'airplane-outline', tone: 'accent' },
@@ -51,7 +57,10 @@ export function formatStep({ stepIndex, stepCount }: RequestSummary): string {
   return t('requests.step', { step: stepIndex + 1, stepCount });
 }
 
-export function getRequestName(request: { type: RequestType; leaveType?: LeaveType | null }): string {
+export function getRequestName(request: {
+  type: RequestType;
+  leaveType?: LeaveType | null;
+}): string {
   if (request.leaveType) return t(`leave.names.${request.leaveType}`);
   return t(`requests.types.${request.type}.name`);
 }

@@ -21,7 +21,9 @@ function HoldersBanner({ step }: { step: WorkflowStepInput }): ReactElement | nu
   if (!holders) return null;
   if (holders.count === 0) return <Banner tone="warning" message={t('workflows.nobodyHolds')} />;
   const key = step.departmentId ? 'workflows.heldBy' : 'workflows.heldAcrossDepartments';
-  return <Banner tone="success" icon="people" message={t(key, { names: formatHolders(holders) })} />;
+  return (
+    <Banner tone="success" icon="people" message={t(key, { names: formatHolders(holders) })} />
+  );
 }
 
 interface StepCardProps {
@@ -32,7 +34,13 @@ interface StepCardProps {
   onRemove(): void;
 }
 
-export function StepCard({ control, index, stepCount, onMove, onRemove }: StepCardProps): ReactElement {
+export function StepCard({
+  control,
+  index,
+  stepCount,
+  onMove,
+  onRemove,
+}: StepCardProps): ReactElement {
   const name = `steps.${index}` as const;
   // The watched value is undefined for one render after the step is removed.
   const values: WorkflowValues['steps'][number] | undefined = useWatch({ control, name });
@@ -79,7 +87,12 @@ export function StepCard({ control, index, stepCount, onMove, onRemove }: StepCa
           label={t('workflows.department')}
         />
       )}
-      <UnitField kind="title" control={control} name={`${name}.title`} label={t('workflows.jobTitle')} />
+      <UnitField
+        kind="title"
+        control={control}
+        name={`${name}.title`}
+        label={t('workflows.jobTitle')}
+      />
       {completeStep && <HoldersBanner step={completeStep} />}
     </Card>
   );

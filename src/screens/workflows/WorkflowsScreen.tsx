@@ -32,7 +32,9 @@ export function WorkflowsScreen(): ReactElement {
                 leading={<IconSquare {...REQUEST_ICONS[type]} />}
                 title={t(`requests.types.${type}.name`)}
                 subtitle={formatStepTitles(steps) || t('workflows.anyManager')}
-                trailing={hasVacantStep && <StatusPill tone="warning" label={t('workflows.vacant')} />}
+                trailing={
+                  hasVacantStep && <StatusPill tone="warning" label={t('workflows.vacant')} />
+                }
                 hasChevron
                 onPress={() => navigation.navigate('WorkflowForm', { type, steps })}
               />

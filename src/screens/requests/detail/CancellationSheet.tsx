@@ -17,7 +17,10 @@ interface CancellationSheetProps {
 }
 
 /** A manager's cancellation, which is logged with its reason. */
-export function CancellationSheet({ request, ...sheetProps }: CancellationSheetProps): ReactElement {
+export function CancellationSheet({
+  request,
+  ...sheetProps
+}: CancellationSheetProps): ReactElement {
   const navigation = useNavigation();
   const cancellation = useCancelRequest(request.id);
   const [adjustsNext, setAdjustsNext] = useState(false);

@@ -29,13 +29,21 @@ const ACTION_ICONS: Record<RequestAction, { icon: IconName; tone: Tone }> = {
   cancelled: { icon: 'ban-outline', tone: 'neutral' },
 };
 
-function HistoryRow({ entry, step }: { entry: RequestHistoryEntry; step?: WorkflowStep }): ReactElement {
+function HistoryRow({
+  entry,
+  step,
+}: {
+  entry: RequestHistoryEntry;
+  step?: WorkflowStep;
+}): ReactElement {
   const { action, byName: name, note } = entry;
   const isDecision = action !== 'requested' && action !== 'cancelled';
   return (
     <ListRow
       leading={<IconSquare size="small" {...ACTION_ICONS[action]} />}
-      title={name ? t(`requests.history.${action}`, { name }) : t('requests.history.cancelledByExit')}
+      title={
+        name ? t(`requests.history.${action}`, { name }) : t('requests.history.cancelledByExit')
+      }
       subtitle={joinDetails(isDecision && step?.titleName, formatDateTime(entry.at))}
     >
       {note ? <Text variant="detail">{note}</Text> : null}
@@ -54,7 +62,10 @@ export function HistorySection({ request }: { request: RequestDetail }): ReactEl
   const laterSteps = approvers ? steps.slice(stepIndex + 1) : [];
 
   return (
-    <Section label={t('requests.history.title')} action={request.canCancel ? cancellation : undefined}>
+    <Section
+      label={t('requests.history.title')}
+      action={request.canCancel ? cancellation : undefined}
+    >
       <ListCard>
         {request.history.map((entry) => (
           <HistoryRow

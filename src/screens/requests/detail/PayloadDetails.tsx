@@ -23,8 +23,14 @@ function listRows(payload: Payload): ComponentProps<typeof DetailRow>[] {
     case 'overtime': {
       const isOvernight = getDatePart(payload.overtimeStart) !== getDatePart(payload.overtimeEnd);
       return [
-        { label: t('requests.form.type'), value: t(`requests.overtimeTypes.${payload.overtimeType}`) },
-        { label: t('requests.detail.ends'), value: isOvernight && formatDateTime(payload.overtimeEnd) },
+        {
+          label: t('requests.form.type'),
+          value: t(`requests.overtimeTypes.${payload.overtimeType}`),
+        },
+        {
+          label: t('requests.detail.ends'),
+          value: isOvernight && formatDateTime(payload.overtimeEnd),
+        },
         { label: t('requests.detail.note'), value: payload.note, isStacked: true },
       ];
     }

@@ -44,7 +44,10 @@ export function AdvanceForm({ employee, refusedEntry }: RequestFormProps): React
   }));
 
   return (
-    <FormScreen {...submission} header={<RequestFormHeader type="advance" steps={context?.steps} />}>
+    <FormScreen
+      {...submission}
+      header={<RequestFormHeader type="advance" steps={context?.steps} />}
+    >
       <TextField
         control={control}
         name="amount"

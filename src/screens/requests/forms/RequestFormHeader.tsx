@@ -19,6 +19,9 @@ interface RequestFormHeaderProps {
 
 export function RequestFormHeader({ type, steps }: RequestFormHeaderProps): ReactElement {
   return (
-    <ScreenHeader title={t(`requests.types.${type}.form`)} subtitle={steps && describeRoute(steps)} />
+    <ScreenHeader
+      title={t(`requests.types.${type}.form`)}
+      subtitle={steps && describeRoute(steps)}
+    />
   );
 }
