@@ -1,5 +1,5 @@
 import { captureWithText, planShift } from '../clockSteps';
-import { pressButton } from '../setupSteps';
+import { pickOption, pressButton } from '../setupSteps';
 import { fillAccidentForm, openFlaggedShifts, openShiftCard } from '../shiftReviewSteps';
 import { captureScreen, controlDevice, createPunch, expect, signIn, test } from '../support';
 
@@ -69,6 +69,7 @@ test('accidents', async ({ company, openApp }) => {
   await pressButton(page, 'Report an accident');
   await pressButton(page, 'Send report');
   await captureWithText(page, 'Severity', 'accident-form-errors');
+  await pickOption(page, 'Injured employee', 'Ana Popescu');
   await fillAccidentForm(page);
   await captureScreen(page, 'accident-form');
 });

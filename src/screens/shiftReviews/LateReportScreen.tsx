@@ -7,6 +7,7 @@ import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { QueryContent } from '@/components/QueryContent';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatTile } from '@/components/StatTile';
@@ -28,13 +29,15 @@ function ReportContent({
   const isOutdated = shift.clockInAt !== report.clockInAt;
   return (
     <>
-      <StatTile
-        isHorizontal
-        icon="alarm-outline"
-        tone="warning"
-        figure={t('shifts.lateBy', { duration: formatDuration(report.minutesLate) })}
-        label={shift.employeeName}
-      />
+      <Row>
+        <StatTile
+          isHorizontal
+          icon="alarm-outline"
+          tone="warning"
+          figure={t('shifts.lateBy', { duration: formatDuration(report.minutesLate) })}
+          label={shift.employeeName}
+        />
+      </Row>
       <ListCard>
         <DetailRow label={t('shiftReviews.lateReport.point')} value={shift.pointName} />
         <DetailRow

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import type { ShiftReviewAction, ShiftReviewEntryDetail } from '@/services/generated/api';
+import type { ShiftReview, ShiftReviewAction } from '@/services/generated/api';
 import type { Tone } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
 
@@ -20,11 +20,9 @@ const ACTION_STYLES: Record<ShiftReviewAction, { icon: IconName; tone: Tone }> =
   approved: { icon: 'checkmark', tone: 'success' },
 };
 
-export function ReviewHistory({
-  entries,
-}: {
-  entries: ShiftReviewEntryDetail[];
-}): ReactElement | null {
+/** Leaves out the pending request, which has its own card. */
+export function ReviewHistory({ review }: { review: ShiftReview }): ReactElement | null {
+  const entries = review.entries.filter(({ id }) => id !== review.pendingRequest?.id);
   if (entries.length === 0) return null;
   return (
     <Section label={t('shiftReviews.history')}>

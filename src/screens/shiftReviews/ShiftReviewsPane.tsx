@@ -11,7 +11,7 @@ import { useFlaggedShifts } from '@/hooks/useShiftReviews';
 import { t } from '@/i18n';
 import type { FlaggedShift } from '@/services/generated/api';
 import { spacing } from '@/theme';
-import { formatDuration, formatRelativeDate, formatTimeRange } from '@/utils/dates';
+import { formatDuration, formatRelativeDate, formatTime } from '@/utils/dates';
 import { countLateMinutes } from '@/utils/shiftState';
 
 import { FLAG_TONES, listFlags } from './flags';
@@ -23,7 +23,7 @@ function FlaggedShiftRow({ shift }: { shift: FlaggedShift }): ReactElement {
     <ListRow
       leading={<Avatar name={shift.employeeName} />}
       title={shift.employeeName}
-      subtitle={`${shift.pointName} · ${formatTimeRange(shift.plannedStart, shift.plannedEnd)}`}
+      subtitle={`${shift.pointName} · ${formatTime(shift.plannedStart)}`}
       trailing={
         <View style={styles.flags}>
           {listFlags(shift).map((flag) => (

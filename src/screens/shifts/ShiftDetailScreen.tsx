@@ -9,10 +9,10 @@ import { useAccount, useIsManager } from '@/hooks/useServices';
 import { useShiftReview } from '@/hooks/useShiftReviews';
 import { useLatestShift } from '@/hooks/useShifts';
 import { t } from '@/i18n';
+import { CorrectionButton } from '@/screens/shiftReviews/CorrectionButton';
 import { DecisionButtons } from '@/screens/shiftReviews/DecisionButtons';
 import { FlagsBanner } from '@/screens/shiftReviews/FlagsBanner';
 import { LateReportAction } from '@/screens/shiftReviews/LateReportAction';
-import { CorrectionButton } from '@/screens/shiftReviews/CorrectionButton';
 import { RequestCard } from '@/screens/shiftReviews/RequestCard';
 import { ReviewHistory } from '@/screens/shiftReviews/ReviewHistory';
 import { UnsentRequests } from '@/screens/shiftReviews/UnsentRequests';
@@ -46,7 +46,8 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
       trailing={
         isManager &&
         shift &&
-        !shift.clockInAt && (
+        !shift.clockInAt &&
+        !shift.correctionRequested && (
           <IconButton
             icon="create-outline"
             label={t('shifts.edit')}
@@ -75,7 +76,7 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
           {review && <LateReportAction shift={shift} review={review} />}
           <ShiftFacts shift={shift} />
           <ShiftTimeline shift={shift} />
-          {review && <ReviewHistory entries={review.entries} />}
+          {review && <ReviewHistory review={review} />}
           <CorrectionButton shift={shift} review={review} />
         </>
       ) : (
