@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { EditableEntries } from '@/components/EditableEntries';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { IconSquare } from '@/components/IconSquare';
@@ -12,13 +13,14 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { useAccidents } from '@/hooks/useAccidents';
+import { useUnsentEntries } from '@/hooks/useOutbox';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { AccidentSummary } from '@/services/generated/api';
+import { createAccident } from '@/services/operations/accidents';
 import { formatDateTime, formatMonth, getDatePart } from '@/utils/dates';
 
 import { SEVERITY_TONES, STATUS_TONES } from './tones';
-import { UnsentAccidents } from './UnsentAccidents';
 
 const FILTERS = ['open', 'closed'] as const;
 
@@ -49,6 +51,7 @@ export function AccidentsScreen(): ReactElement {
   const isManager = useIsManager();
   const [filter, setFilter] = useState<Filter>('open');
   const query = useAccidents(isManager ? filter === 'closed' : undefined);
+  const unsentEntries = useUnsentEntries(createAccident);
   const emptyKey = isManager ? filter : 'own';
   const reportAction = {
     label: t('accidents.report'),
@@ -82,7 +85,10 @@ export function AccidentsScreen(): ReactElement {
                 onChange={setFilter}
               />
             )}
-            <UnsentAccidents />
+            <EditableEntries
+              entries={unsentEntries}
+              onEdit={(entryId) => navigation.navigate('AccidentForm', { entryId })}
+            />
           </>
         }
         empty={
