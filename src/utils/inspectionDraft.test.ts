@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NOW } from '../../dev/testing/factories';
 import { addPendingItem, createDraft, describeMissingInput, finishDraft } from './inspectionDraft';

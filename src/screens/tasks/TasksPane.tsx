@@ -54,7 +54,7 @@ export function TasksPane(): ReactElement {
   const managerControls = (
     <>
       <IconButton
-        icon="funnel-outline"
+        icon="options-outline"
         label={t('tasks.filterByAssignee')}
         onPress={assigneeSheet.open}
       />
