@@ -112,10 +112,8 @@ test('a failed item becomes a task that its assignee finishes', async ({ company
   await openWorkSegment(managerPage, 'Inspections');
   await managerPage.getByRole('radio', { name: 'Results' }).click();
   await managerPage.getByRole('button', { name: '1 failed' }).click();
-  await expect(managerPage.getByRole('img', { name: 'Photo' })).not.toHaveJSProperty(
-    'naturalWidth',
-    0,
-  );
+  const photo = managerPage.getByRole('img', { name: 'Photo' });
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
 
   await pressButton(managerPage, `Create task for ${EXITS_ITEM}`);
   await pressButton(managerPage, 'Save');

@@ -11,9 +11,12 @@ import {
   PLAN_NAME,
 } from '../workSteps';
 
+const TOAST_PATTERN = /Inspection saved|was not accepted\./;
+
 async function captureWithText(page: Page, text: string, name: string): Promise<void> {
   const element = page.getByText(text).filter({ visible: true }).last();
   await element.scrollIntoViewIfNeeded();
+  await expect(page.getByText(TOAST_PATTERN)).toBeHidden();
   await captureScreen(page, `work-${name}`);
 }
 

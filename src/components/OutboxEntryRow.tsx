@@ -9,6 +9,7 @@ import { spacing, type Tone } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
 
 import { confirmAction } from './confirmAction';
+import { ROW_INSET } from './Divider';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { ListRow } from './ListRow';
@@ -50,15 +51,16 @@ export function OutboxEntryRow({ entry, action }: OutboxEntryRowProps): ReactEle
   }
 
   return (
-    <ListRow
-      leading={<IconSquare icon={icon} tone={tone} />}
-      title={title}
-      subtitle={detail ?? formatDateTime(entry.createdAt)}
-      trailing={<StatusPill label={t(`outbox.states.${entry.state}`)} tone={tone} />}
-    >
+    <View>
+      <ListRow
+        leading={<IconSquare icon={icon} tone={tone} />}
+        title={title}
+        subtitle={detail ?? formatDateTime(entry.createdAt)}
+        trailing={<StatusPill label={t(`outbox.states.${entry.state}`)} tone={tone} />}
+      />
       {(entry.state === 'local' || entry.state === 'failed') && (
-        <>
-          <Text variant="detail" color={tone}>
+        <View style={styles.footer}>
+          <Text variant="detail" color={tone} style={styles.reason}>
             {entry.refusal ? describeRefusal(entry.refusal) : t('outbox.willSend')}
           </Text>
           <View style={styles.actions}>
@@ -73,12 +75,28 @@ export function OutboxEntryRow({ entry, action }: OutboxEntryRowProps): ReactEle
               onPress={() => discardAfterConfirmation().catch(showFailure)}
             />
           </View>
-        </>
+        </View>
       )}
-    </ListRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  // A short reason shares its line with the actions, and a long one pushes them down.
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    marginTop: -spacing.xs,
+    paddingHorizontal: ROW_INSET,
+  },
+  reason: { flexShrink: 1 },
+  actions: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
 });

@@ -22,7 +22,11 @@ export function StoredPhoto({ fileUrl }: { fileUrl: string }): ReactElement {
     () => ({ uri: apiUrl + fileUrl, headers: { Authorization: `Bearer ${token}` } }),
     [apiUrl, fileUrl, token],
   );
-  const imageProps = { source, cachePolicy: 'memory', alt: t('files.photo') } as const;
+  const imageProps = {
+    source,
+    cachePolicy: 'memory',
+    accessibilityLabel: t('files.photo'),
+  } as const;
 
   if (hasFailed) {
     const retryLink = { label: t('common.retry'), onPress: () => setHasFailed(false) };

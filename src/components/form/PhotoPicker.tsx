@@ -34,7 +34,7 @@ function Thumbnail({ uri }: { uri: string }): ReactElement {
   return (
     <Image
       source={uri}
-      alt={t('files.photo')}
+      accessibilityLabel={t('files.photo')}
       onError={() => setHasFailed(true)}
       style={styles.thumbnail}
     />

@@ -9,7 +9,7 @@ export const inspections = {
     title: 'Quick inspection',
     label: 'Quick',
     name: 'Name (optional)',
-    namePlaceholder: 'Loading dock',
+    namePlaceholder: 'Where are you inspecting?',
     newItem: 'New item',
     newItemPlaceholder: 'What are you checking?',
     newItemHint: 'Add each thing you check, then mark it Pass, Fail or N/A.',
@@ -53,7 +53,7 @@ export const inspections = {
   run: {
     inProgress: 'In progress',
     resume: 'Resume',
-    startedAt: 'Started: %{time}',
+    startedAt: 'Started · %{time}',
     progress: '%{answeredCount} of %{itemCount} answered',
     savedLocally: 'Saved on this phone',
     resultOf: 'Result of %{label}',

@@ -5,7 +5,7 @@ export const outbox = {
   failedToast: '%{title} was not accepted. %{reason}',
   states: { local: 'Local', syncing: 'Syncing', synced: 'Synced', failed: 'Failed' },
   sections: { runs: 'Patrols and inspections', others: 'Other records' },
-  totals: { waiting: 'Waiting', failed: 'Refused', synced: 'Sent' },
+  totals: { waiting: 'Waiting', failed: 'Not accepted', synced: 'Sent' },
   view: 'View',
   seeAll: 'See all %{count} in Pending records',
   waitingBanner: {

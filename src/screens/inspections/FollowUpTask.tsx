@@ -25,7 +25,7 @@ export function FollowUpTask({ inspection, item }: FollowUpTaskProps): ReactElem
     return (
       <Banner
         tone={taskStatus === 'done' ? 'success' : 'accent'}
-        icon="checkbox-outline"
+        icon={taskStatus === 'done' ? 'checkmark' : 'flag-outline'}
         title={t(`inspections.result.taskStatuses.${taskStatus}`)}
         onPress={() => navigation.navigate('TaskDetail', { taskId })}
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -45,6 +46,7 @@ function SendWithoutPhotosButton({ entry }: UnsentInspectionProps): ReactElement
 
 export function UnsentInspection({ entry }: UnsentInspectionProps): ReactElement {
   const { state, refusal, payload } = entry;
+  const navigation = useNavigation();
   const hasPhotos = payload.items.some(({ photo }) => photo);
   return (
     <>
@@ -53,6 +55,7 @@ export function UnsentInspection({ entry }: UnsentInspectionProps): ReactElement
           tone="danger"
           title={t('outbox.states.failed')}
           message={describeRefusal(refusal)}
+          onPress={() => navigation.navigate('PendingRecords')}
         />
       ) : (
         <Banner

@@ -27,7 +27,7 @@ function NoTasks({ status, onAdd }: { status: TaskStatus; onAdd?(): void }): Rea
   const openMessage = t(onAdd ? 'tasks.empty.managerMessage' : 'tasks.empty.ownMessage');
   return (
     <EmptyState
-      icon="checkbox-outline"
+      icon="flag-outline"
       title={t(`tasks.empty.${status}`)}
       message={status === 'open' ? openMessage : t('tasks.empty.doneMessage')}
       action={onAdd && status === 'open' ? { label: t('tasks.new'), onPress: onAdd } : undefined}

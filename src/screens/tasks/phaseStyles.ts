@@ -11,6 +11,6 @@ interface PhaseStyle {
 export const PHASE_STYLES: Record<TaskPhase, PhaseStyle> = {
   overdue: { icon: 'alarm-outline', tone: 'danger', status: 'overdue' },
   today: { icon: 'time-outline', tone: 'orange', status: 'open' },
-  later: { icon: 'checkbox-outline', tone: 'accent', status: 'open' },
+  later: { icon: 'flag-outline', tone: 'accent', status: 'open' },
   done: { icon: 'checkmark', tone: 'success', status: 'done' },
 };

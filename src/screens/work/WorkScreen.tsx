@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useOutboxEntries } from '@/hooks/useOutbox';
+import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { InspectionsPane } from '@/screens/inspections/InspectionsPane';
 import { PatrolsPane } from '@/screens/patrols/PatrolsPane';
@@ -39,6 +40,7 @@ export function WorkScreen({
   route,
 }: StaticScreenProps<{ segment: Segment } | undefined>): ReactElement {
   const navigation = useNavigation();
+  const { companyName } = useAccount();
   const segment = route.params?.segment ?? 'tasks';
   const Pane = PANES[segment];
   return (
@@ -47,7 +49,7 @@ export function WorkScreen({
       header={
         <ScreenHeader
           title={t('work.title')}
-          subtitle={t('work.subtitle')}
+          subtitle={companyName}
           trailing={<PendingRecordsButton />}
         />
       }
