@@ -17,8 +17,8 @@ const saveNote = {
 };
 let isOnline;
 
-async function startOutbox(accountId = 'maya') {
-  const outbox = new Outbox({
+function createOutbox(accountId = 'maya') {
+  return new Outbox({
     accountId,
     api: {},
     fileStore: { deleteFile },
@@ -27,6 +27,10 @@ async function startOutbox(accountId = 'maya') {
     onSent: jest.fn(),
     onFailed: jest.fn(),
   });
+}
+
+async function startOutbox(accountId) {
+  const outbox = createOutbox(accountId);
   await outbox.start();
   await jest.advanceTimersByTimeAsync(0);
   return outbox;
@@ -188,4 +192,30 @@ test('an entry in another format version stays in storage, unsent', async () => 
   await startOutbox();
 
   expect([await AsyncStorage.getAllKeys(), send.mock.calls]).toEqual([['outbox:maya:1'], []]);
+});
+
+test('an entry written before the outbox starts follows the stored ones', async () => {
+  const previous = await startOutbox();
+  await queueOffline(previous, { key: 'a', text: 'first' }, { key: 'a', text: 'second' });
+  previous.stop();
+  const outbox = createOutbox();
+
+  await outbox.enqueueEntry('id', saveNote, { key: 'a', text: 'third' }, LABEL);
+  await outbox.start();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getSentTexts()).toEqual(['first', 'second', 'third']);
+});
+
+test('pruning keeps an expired entry that gets a new payload meanwhile', async () => {
+  const previous = await startOutbox();
+  await previous.enqueueEntry('id', saveNote, { text: 'old' }, LABEL);
+  await jest.advanceTimersByTimeAsync(8 * 24 * 60 * 60_000);
+  previous.stop();
+  isOnline = false;
+  const outbox = createOutbox();
+
+  await Promise.all([outbox.start(), outbox.enqueueEntry('id', saveNote, { text: 'new' }, LABEL)]);
+
+  expect(outbox.storage.entries).toMatchObject([{ payload: { text: 'new' } }]);
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { computeBackoffMs } from '@/utils/backoff';
 import { getNow } from '@/utils/dates';
 
 import { isRefusal, isSessionEnded, type ApiError } from '../errors';
+import { Backoffs } from './Backoffs';
 import { OutboxStorage } from './OutboxStorage';
 import {
   OUTBOX_FORMAT_VERSION,
@@ -25,10 +25,14 @@ export interface OutboxOptions extends Omit<SendContext, 'isQueued'> {
   onFailed(entry: OutboxEntry, error: ApiError): void;
 }
 
+function isExpired({ syncedAt }: OutboxEntry): boolean {
+  return syncedAt !== undefined && Date.now() - Date.parse(syncedAt) > SYNCED_RETENTION_MS;
+}
+
 /** Stores each write before sending it, and repeats it until the server accepts or refuses it. */
 export class Outbox {
   readonly storage: OutboxStorage;
-  private readonly backoffs = new Map<string, { failureCount: number; retryAtMs: number }>();
+  private readonly backoffs = new Backoffs();
   private readonly inFlightIds = new Set<string>();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isRunning = false;
@@ -42,9 +46,9 @@ export class Outbox {
     this.isRunning = true;
     await this.storage.loadEntries();
     void this.drainEntries();
-    for (const { id, syncedAt } of this.storage.entries) {
-      const isExpired = syncedAt && Date.now() - Date.parse(syncedAt) > SYNCED_RETENTION_MS;
-      if (isExpired) await this.storage.changeEntry(id, () => null);
+    for (const { id } of this.storage.entries.filter(isExpired)) {
+      // Checked again, because `enqueueEntry` can give the id a new payload meanwhile.
+      await this.storage.changeEntry(id, (entry) => (entry && isExpired(entry) ? null : entry));
     }
   }
 
@@ -149,11 +153,11 @@ export class Outbox {
     );
   }
 
-  private findDueEntry(): [OutboxEntry, OutboxOperation] | undefined {
+  private findDueEntry(nowMs: number): [OutboxEntry, OutboxOperation] | undefined {
     for (const entry of this.storage.entries) {
       if (entry.state !== 'local' || this.inFlightIds.has(entry.id)) continue;
       const operation = this.findOperation(entry.kind);
-      const isDue = (this.backoffs.get(entry.id)?.retryAtMs ?? 0) <= Date.now();
+      const isDue = this.backoffs.isDue(entry.id, nowMs);
       if (operation && isDue && !this.isBlocked(entry)) return [entry, operation];
     }
     return undefined;
@@ -162,7 +166,10 @@ export class Outbox {
   private async drainEntries(): Promise<void> {
     if (this.isDraining) return;
     this.isDraining = true;
-    for (let due = this.findDueEntry(); due && this.canSend(); due = this.findDueEntry()) {
+    let nowMs = Date.now();
+    while (this.canSend()) {
+      const due = this.findDueEntry(nowMs);
+      if (!due) break;
       const [entry, operation] = due;
       try {
         await this.sendEntry(entry, operation, { isQueued: true });
@@ -170,18 +177,18 @@ export class Outbox {
         // If this write fails too, the entry is tried again after its backoff.
         if (isRefusal(error)) await Promise.allSettled([this.markFailed(entry, error)]);
       }
+      nowMs = Date.now();
     }
     this.isDraining = false;
-    this.scheduleRetry();
+    // With a later reading of the clock, a backoff could be neither due above nor scheduled here.
+    this.scheduleRetry(nowMs);
   }
 
-  private scheduleRetry(): void {
+  private scheduleRetry(checkedAtMs: number): void {
     clearTimeout(this.retryTimer);
-    const delaysMs = [...this.backoffs.values()]
-      .map(({ retryAtMs }) => retryAtMs - Date.now())
-      .filter((delayMs) => delayMs >= 0);
-    if (this.isRunning && delaysMs.length > 0) {
-      this.retryTimer = setTimeout(() => void this.drainEntries(), Math.min(...delaysMs) + 1);
+    const delayMs = this.backoffs.getNextDelayMs(checkedAtMs);
+    if (this.isRunning && delayMs !== null) {
+      this.retryTimer = setTimeout(() => void this.drainEntries(), delayMs);
     }
   }
 
@@ -197,14 +204,10 @@ export class Outbox {
       const result = await operation.send(entry.payload, { api, fileStore, isQueued });
       this.options.onSent(operation, result);
       await this.markSynced(entry, operation);
-      this.backoffs.delete(entry.id);
+      this.backoffs.recordSuccess(entry.id);
       return { isSent: true, result };
     } catch (error) {
-      const failureCount = (this.backoffs.get(entry.id)?.failureCount ?? 0) + 1;
-      this.backoffs.set(entry.id, {
-        failureCount,
-        retryAtMs: Date.now() + computeBackoffMs(failureCount),
-      });
+      this.backoffs.recordFailure(entry.id);
       if (isSessionEnded(error)) this.stop();
       if (isRefusal(error)) throw error;
       return { isSent: false };

@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
-import { StorageError } from '../errors';
+import { createTaskQueue } from '@/utils/taskQueue';
+
+import { writeJson } from '../jsonStorage';
 import { OUTBOX_FORMAT_VERSION, type OutboxEntry } from './types';
 
 /** One account's entries: one AsyncStorage key each, mirrored in `store` in sending order. */
 export class OutboxStorage {
   readonly store = createStore(() => ({ entries: [] as OutboxEntry[] }));
   private readonly keyPrefix: string;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly runExclusively = createTaskQueue();
+  private isLoaded = false;
 
   constructor(accountId: string) {
     this.keyPrefix = `outbox:${accountId}:`;
@@ -18,18 +21,8 @@ export class OutboxStorage {
     return this.store.getState().entries;
   }
 
-  /** An entry in another format stays in storage for the release that can read it. */
   loadEntries(): Promise<void> {
-    return this.runExclusively(async () => {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-        key.startsWith(this.keyPrefix),
-      );
-      const entries = (await AsyncStorage.multiGet(keys))
-        .flatMap(([, json]) => (json ? [JSON.parse(json) as OutboxEntry] : []))
-        .filter((entry) => entry.version === OUTBOX_FORMAT_VERSION)
-        .sort((first, second) => first.sequence - second.sequence);
-      this.store.setState({ entries });
-    });
+    return this.runExclusively(() => this.readEntriesOnce());
   }
 
   /**
@@ -41,17 +34,12 @@ export class OutboxStorage {
     change: (current: OutboxEntry | null) => Changed,
   ): Promise<Changed> {
     return this.runExclusively(async () => {
+      // A screen can write before the outbox starts, and its entry must follow the stored ones.
+      await this.readEntriesOnce();
       const current = this.entries.find((entry) => entry.id === id) ?? null;
       const changed = change(current);
       if (changed === current) return changed;
-      const key = this.keyPrefix + id;
-      try {
-        await (changed
-          ? AsyncStorage.setItem(key, JSON.stringify(changed))
-          : AsyncStorage.removeItem(key));
-      } catch (error) {
-        throw new StorageError({ cause: error });
-      }
+      await writeJson(this.keyPrefix + id, changed);
       const others = this.entries.filter((entry) => entry.id !== id);
       const entries = changed ? [...others, changed] : others;
       this.store.setState({
@@ -73,9 +61,15 @@ export class OutboxStorage {
     });
   }
 
-  private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastWrite.then(task);
-    this.lastWrite = Promise.allSettled([result]);
-    return result;
+  /** An entry in another format stays in storage for the release that can read it. */
+  private async readEntriesOnce(): Promise<void> {
+    if (this.isLoaded) return;
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
+    const entries = (await AsyncStorage.multiGet(keys))
+      .flatMap(([, json]) => (json ? [JSON.parse(json) as OutboxEntry] : []))
+      .filter((entry) => entry.version === OUTBOX_FORMAT_VERSION)
+      .sort((first, second) => first.sequence - second.sequence);
+    this.store.setState({ entries });
+    this.isLoaded = true;
   }
 }
