@@ -8,6 +8,7 @@ import { createApi, type Api } from './api';
 import { describeError } from './errors';
 import { outboxOperations } from './operations';
 import { Outbox } from './outbox/Outbox';
+import { PatrolRecorder } from './patrols/PatrolRecorder';
 import { createQueryClient, invalidateCollections } from './queryCache';
 import { endSession } from './session';
 
@@ -17,6 +18,7 @@ export interface AccountServices {
   api: Api;
   queryClient: QueryClient;
   outbox: Outbox;
+  patrolRecorder: PatrolRecorder;
 }
 
 export function createAccountServices(
@@ -47,5 +49,5 @@ export function createAccountServices(
       showToast({ tone: 'danger', message });
     },
   });
-  return { token, api, queryClient, outbox };
+  return { token, api, queryClient, outbox, patrolRecorder: new PatrolRecorder(accountId, outbox) };
 }

@@ -1,0 +1,78 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { usePatrolRun } from '@/hooks/usePatrols';
+import { t } from '@/i18n';
+import type { PatrolRunDetail } from '@/services/generated/api';
+import { findNextIndex } from '@/services/patrols/localRun';
+import { spacing } from '@/theme';
+import { formatDateTime, formatTime } from '@/utils/dates';
+
+import { CheckpointResults } from './CheckpointResults';
+import { describeRunTimes } from './describePatrol';
+import { PatrolMap } from './PatrolMap';
+import { RunStatusPill } from './RunStatusPill';
+
+function describeTimes({ status, startedAt, endedAt, syncedAt }: PatrolRunDetail): string {
+  if (endedAt) return describeRunTimes(startedAt, endedAt);
+  return status === 'in_progress'
+    ? t('patrols.runs.lastUpdate', { time: formatTime(syncedAt) })
+    : t('patrols.runs.neverFinished');
+}
+
+function RunContent({ run }: { run: PatrolRunDetail }): ReactElement {
+  const { checkpoints, track } = run;
+  const isEnded = run.status !== 'in_progress';
+  return (
+    <>
+      <PatrolMap
+        checkpoints={checkpoints}
+        track={track}
+        nextIndex={isEnded ? undefined : findNextIndex(checkpoints)}
+      />
+      {track.length > 1 && (
+        <Text variant="caption" color="secondary" align="center" style={styles.legend}>
+          {t('patrols.runs.legend')}
+        </Text>
+      )}
+      <ListCard>
+        <ListRow
+          leading={<Avatar name={run.employeeName} />}
+          title={run.employeeName}
+          subtitle={describeTimes(run)}
+          trailing={<RunStatusPill status={run.status} />}
+        />
+      </ListCard>
+      <CheckpointResults checkpoints={checkpoints} isEnded={isEnded} />
+    </>
+  );
+}
+
+export function PatrolRunDetailScreen({
+  route,
+}: StaticScreenProps<{ runId: string }>): ReactElement {
+  const query = usePatrolRun(route.params.runId);
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      header={
+        <ScreenHeader
+          title={query.data?.routeName ?? t('patrols.runs.title')}
+          subtitle={query.data && formatDateTime(query.data.startedAt)}
+        />
+      }
+    >
+      <QueryContent query={query}>{(run) => <RunContent run={run} />}</QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ legend: { marginTop: -spacing.sm } });
