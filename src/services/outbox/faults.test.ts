@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FAULTS, FaultyPhone, REFUSED_ROUTE_ID } from '../../../dev/testing/faultyPhone';
 import { buildPatrolRoute, getTagId } from '../../../dev/testing/patrolFactories';
