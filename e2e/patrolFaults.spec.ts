@@ -51,7 +51,7 @@ async function interceptUploads(
   handle: (route: Route) => Promise<unknown>,
 ): Promise<void> {
   let handledCount = 0;
-  await page.unrouteAll();
+  // The newest route takes precedence over the one that aborts uploads.
   await page.route(SYNC_URL, async (route) => {
     if (handledCount === count) return route.continue();
     await handle(route);
