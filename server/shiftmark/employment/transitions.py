@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, delete, false, or_
+from sqlalchemy import delete, false, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -21,17 +21,17 @@ from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.records import get_record
 from shiftmark.requests.service import cancel_pending_requests
-from shiftmark.shifts.models import Shift, ShiftStatus
+from shiftmark.shifts.models import Shift
 
 
 async def _delete_later_shifts(session: AsyncSession, employee: Employee, *, now: datetime) -> None:
-    is_still_ahead = and_(Shift.status == ShiftStatus.PLANNED, Shift.planned_end > now)
+    """A shift under way on the last day stays, so that a correction can still record its hours."""
     is_after_exit = Shift.date > employee.exit_date if employee.exit_date else false()
     await session.execute(
         delete(Shift).where(
             Shift.employee_id == employee.id,
             Shift.clock_in_at.is_(None),
-            or_(is_still_ahead, is_after_exit),
+            or_(Shift.planned_start >= now, is_after_exit),
         )
     )
     await publish_change(session, Collection.SHIFTS, company_id=employee.company_id)

@@ -116,6 +116,14 @@ async def test_exit_removes_only_the_shifts_that_will_not_be_worked(manager, emp
     assert [shift["date"] for shift in await manager.list_items("/shifts")] == ["2027-02-26"]
 
 
+async def test_exit_keeps_a_shift_under_way_that_has_no_clock_in(manager, employee):
+    shift = await create_shift(manager, employee, startTime="06:00")
+
+    await post_exit(manager, employee)
+
+    assert [item["id"] for item in await manager.list_items("/shifts")] == [shift["id"]]
+
+
 async def test_exit_cancels_the_pending_transfer(manager, employee, cleaning):
     await post_transfer(manager, employee, cleaning, "2027-04-01")
 
