@@ -47,11 +47,12 @@ test('a scheduled transfer can be cancelled', async ({ company, openApp }) => {
   const nextWeek = getLocalTime(company.timeZone, MINUTES_PER_WEEK).date;
   await pickDateOrTime(page, 'Effective from', nextWeek);
   await pressButton(page, 'Save transfer');
+  await expect(page.getByText(/^Moves · /).first()).toBeVisible();
 
   await pressButton(page, 'Cancel transfer');
   await page.getByLabel('Cancel this transfer?').getByText('Cancel transfer').click();
 
-  await expect(page.getByText(/^Transfers · /)).toHaveCount(0);
+  await expect(page.getByText(/^Moves · /)).toHaveCount(0);
 });
 
 test('an exit signs the employee out, and a rehire follows it', async ({ company, openApp }) => {

@@ -8,7 +8,7 @@ export const company = {
   timeZoneHint: 'Everyone sees shifts and clock-ins in this time zone.',
   timeZoneChangeTitle: 'Upcoming shifts keep their clock times',
   timeZoneChangeMessage:
-    "A 09:00 shift will start at 09:00 in the new time zone. Shifts that have begun, or would have begun there, don't move. Those and all other records keep their moment, so their clock times will read differently.",
+    'A 09:00 shift will start at 09:00 in the new time zone. Everything else, like past shifts and task due times, is converted to the new zone. So is a shift whose start has already passed there.',
   saved: 'Settings saved',
 };
 

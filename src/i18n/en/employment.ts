@@ -3,7 +3,7 @@ export const employment = {
   scheduled: 'Scheduled',
   noHistory: 'No history yet',
   applied: { hire: 'Hired', transfer: 'Transferred', exit: 'Left', rehire: 'Rehired' },
-  upcoming: { hire: 'Starts', transfer: 'Transfers', exit: 'Leaves', rehire: 'Returns' },
+  upcoming: { hire: 'Starts', transfer: 'Moves', exit: 'Leaves', rehire: 'Returns' },
   entryTitle: '%{event} · %{date}',
   previousJob: 'Before: %{job}',
   noJob: 'No department or title',

@@ -21,7 +21,7 @@ export const profile = {
     placeholder: 'DE00 0000 0000 0000 0000 00',
     hint: 'You can type it with or without spaces.',
     removeHint: 'Leave it empty to remove your IBAN.',
-    privacy: 'Only you and your managers can see it. We e-mail you whenever it changes.',
+    privacy: 'Only you and your managers can see it. You get an e-mail whenever it changes.',
     unknownCountry: 'An IBAN starts with a country code, like DE or GB.',
     wrongLength:
       'An IBAN that starts with %{country} has %{expectedLength} characters. This one has %{length}.',

@@ -23,6 +23,7 @@ import { exitSchema } from '@/validators/employment';
 import { UnreturnedAssetsSection } from '../assets/UnreturnedAssetsSection';
 import { EmployeeShiftRows } from '../staff/EmployeeShiftRows';
 import { describeEffect, EffectBanners } from './EffectBanners';
+import { OpenTasksSection } from './OpenTasksSection';
 
 function ExitForm({ employee }: { employee: EmployeeDetail }): ReactElement {
   const { id: employeeId, fullName } = employee;
@@ -58,7 +59,7 @@ function ExitForm({ employee }: { employee: EmployeeDetail }): ReactElement {
   return (
     <FormScreen
       {...submission}
-      onSubmit={() => void form.handleSubmit(confirmExit)()}
+      onSubmit={() => void form.handleSubmit(() => void confirmExit())()}
       submitLabel={t('employment.exit.submit')}
       header={<ScreenHeader title={title} subtitle={fullName} />}
     >
@@ -72,6 +73,7 @@ function ExitForm({ employee }: { employee: EmployeeDetail }): ReactElement {
       />
       <EffectBanners employeeId={employeeId} kind="exit" effectiveDate={effectiveDate} />
       <UnreturnedAssetsSection employeeId={employeeId} />
+      <OpenTasksSection employeeId={employeeId} />
       <Section label={t('employment.exit.laterShifts')}>
         <EmployeeShiftRows
           employeeId={employeeId}

@@ -13,6 +13,7 @@ import { useEmployee } from '@/hooks/useEmployees';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
+import { ApiError, createLocalRefusal } from '@/services/errors';
 import type { EmployeeDetail } from '@/services/generated/api';
 import { createRehire, createTransfer } from '@/services/operations/employment';
 import { getToday } from '@/utils/dates';
@@ -31,6 +32,14 @@ interface PlacementFormProps {
   kind: PlacementKind;
 }
 
+/** A former employee's department or title may have been deleted since they left. */
+function throwWithField(error: unknown): never {
+  const collection = error instanceof ApiError && error.params.collection;
+  if (collection === 'departments') throw createLocalRefusal('not_found', { field: 'department' });
+  if (collection === 'titles') throw createLocalRefusal('not_found', { field: 'title' });
+  throw error;
+}
+
 function PlacementForm({ employee, kind }: PlacementFormProps): ReactElement {
   const title = t(`employment.${kind}.title`);
   const form = useForm({
@@ -47,11 +56,13 @@ function PlacementForm({ employee, kind }: PlacementFormProps): ReactElement {
   const [id] = useState(randomUUID);
   const submission = useFormSubmission(form, {
     save: (fields) =>
-      outbox.submitEntry(
-        OPERATIONS[kind],
-        { ...fields, id, employeeId: employee.id },
-        { title: employee.fullName, detail: title },
-      ),
+      outbox
+        .submitEntry(
+          OPERATIONS[kind],
+          { ...fields, id, employeeId: employee.id },
+          { title: employee.fullName, detail: title },
+        )
+        .catch(throwWithField),
     sentMessage: t(`employment.${kind}.saved`),
   });
 

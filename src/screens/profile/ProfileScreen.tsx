@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { useEmployee } from '@/hooks/useEmployees';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -22,12 +21,11 @@ export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
   const { employeeId } = account;
-  const employee = useEmployee(employeeId);
   return (
     <Screen header={<ScreenHeader title={t('profile.title')} />} onRefresh={useRefreshAll()}>
       <IdentityCard person={account} />
       <LeaveBalanceSection employeeId={employeeId} />
-      <PersonalDataSection query={employee} />
+      <PersonalDataSection />
       <BankAccountSection employeeId={employeeId} onEdit={() => navigation.navigate('Iban')} />
       <OwnAssetsSection />
       <ShortcutsCard />

@@ -12,6 +12,7 @@ import type { EmployeeDetail } from '@/services/generated/api';
 
 import { EmployeeAssetsSection } from '../assets/EmployeeAssetsSection';
 import { HistorySection } from '../employment/HistorySection';
+import { OpenTasksSection } from '../employment/OpenTasksSection';
 import { UpcomingEntries } from '../employment/UpcomingEntries';
 import { LeaveBalanceSection } from '../leave/LeaveBalanceSection';
 import { EmployeeRequestsSection } from '../requests/EmployeeRequestsSection';
@@ -33,6 +34,7 @@ function EmployeeSections({ employee }: { employee: EmployeeDetail }): ReactElem
       <LeaveBalanceSection employeeId={employeeId} />
       {isActive && <UpcomingShiftsSection employeeId={employeeId} />}
       <EmployeeRequestsSection employeeId={employeeId} />
+      {employee.exitDate && <OpenTasksSection employeeId={employeeId} />}
       <EmployeeAssetsSection employee={employee} />
       <BankAccountSection employeeId={employeeId} />
       <HistorySection employee={employee} />

@@ -36,6 +36,12 @@ export function StaffShortcuts(): ReactElement {
   return (
     <Row>
       <Shortcut
+        icon="document-text-outline"
+        tone="success"
+        label={t('staff.import')}
+        onPress={() => navigation.navigate('StaffImport')}
+      />
+      <Shortcut
         {...UNIT_ICONS.department}
         label={t('organization.screenTitle')}
         onPress={() => navigation.navigate('Organization')}

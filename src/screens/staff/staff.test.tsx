@@ -96,6 +96,20 @@ test('the list starts with current staff and narrows to a department', async () 
   expect([query.get('status'), query.get('departmentId')]).toEqual(['active', department.id]);
 });
 
+test('a rehire into a deleted department is explained', async () => {
+  const { server } = await renderStaff([buildEmployee({ status: 'exited' })]);
+  server.setRefusal('post', '/rehires', {
+    code: 'not_found',
+    params: { collection: 'departments' },
+  });
+  await pressButton(/Lena Fischer/);
+  await pressButton('Rehire');
+
+  await pressButton('Save rehire');
+
+  expect(screen.getByText(/no longer exists/)).toBeOnTheScreen();
+});
+
 test('declining the confirmation records no exit', async () => {
   const { server } = await renderStaff([buildEmployee()]);
   await pressButton(/Lena Fischer/);
