@@ -53,3 +53,13 @@ async def test_department_in_a_pending_request_cannot_be_deleted(manager, employ
     response = await manager.delete(f"/departments/{step['departmentId']}")
 
     assert get_refusal(response) == (409, "used_by_request")
+
+
+async def test_target_of_a_pending_transfer_cannot_be_deleted(manager, employee, step):
+    await manager.create_record(
+        "/transfers", employeeId=employee.id, effectiveDate="2027-04-01", **step
+    )
+
+    response = await manager.delete(f"/departments/{step['departmentId']}")
+
+    assert get_refusal(response) == (409, "used_by_transfer")
