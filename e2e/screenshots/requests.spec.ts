@@ -10,7 +10,7 @@ import {
   openRequestForm,
   openTab,
 } from '../requestSteps';
-import { pickDateOrTime, pressButton } from '../setupSteps';
+import { pickDateOrTime, pickOption, pressButton } from '../setupSteps';
 import { captureScreen, expect, getData, signIn, test } from '../support';
 
 async function captureAfter(page: Page, text: string | RegExp, name: string): Promise<void> {
@@ -71,7 +71,7 @@ test('leave that is queued offline and refused later', async ({ company, openApp
   await captureAfter(page, 'Local', 'list-queued');
   await page.context().setOffline(false);
   await captureAfter(page, 'Failed', 'list-refused');
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Edit');
   await captureAfter(page, 'Request leave', 'form-leave-refused');
 });
 
@@ -103,8 +103,11 @@ test("a manager's approvals", async ({ openApp }) => {
   await captureAfter(page, /then HR Manager/, 'workflows');
   await pressButton(page, /Leave.*Operations Lead/);
   await captureAfter(page, /Held today by Daniel/, 'workflow-editor');
-  await goBack(page);
-  await pressButton(page, /Overtime.*Any manager/);
+  await pressButton(page, 'Move step 2 up');
+  await pressButton(page, 'Remove step 2');
+  await pickOption(page, 'Department', 'Facilities');
+  await captureAfter(page, /Nobody holds/, 'workflow-vacant');
+  await pressButton(page, 'Remove step 1');
   await captureAfter(page, /Add steps/, 'workflow-empty');
 });
 
@@ -148,10 +151,32 @@ test('cancelling started leave, and adjusting the balance', async ({ company, op
   await captureAfter(page, 'Days not taken', 'balance');
 });
 
+test('a rejection returns to the list', async ({ company, openApp }) => {
+  await createRequest(await createDailyWorker(company), buildLeave(getDateAhead(company, 7)));
+  const page = await openApp(company.manager);
+  await openTab(page, 'Approvals');
+  await pressButton(page, /Maya Demir.*Annual leave/);
+  await pressButton(page, 'Reject');
+  await page.getByLabel('Reason').fill('Too few staff that week');
+  await pressButton(page, 'Reject request');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureAfter(page, 'Nothing to approve', 'approvals-after-rejection');
+});
+
 test('holidays', async ({ company, openApp }) => {
   const page = await openApp(company.manager);
-  await pressButton(page, /Holidays/);
+  await openTab(page, 'Approvals');
+  await pressButton(page, 'My requests');
+  await pressButton(page, 'Holidays');
   await captureAfter(page, 'Good Friday', 'holidays');
   await pressButton(page, /Good Friday/);
   await captureAfter(page, 'Edit holiday', 'holiday-sheet');
+  await pressButton(page, 'Remove');
+  await pressButton(page, 'Remove holiday');
+  await expect(page.getByText('Good Friday')).toHaveCount(0);
+  await pressButton(page, 'Add holiday');
+  await pickDateOrTime(page, 'Date', getDateAhead(company, 1));
+  await page.getByLabel('Holiday name').fill("Founders' Day");
+  await pressButton(page, 'Save');
+  await captureAfter(page, 'Holiday saved', 'holiday-added');
 });

@@ -41,7 +41,7 @@ export const approvals = {
     title: 'Cover by',
     choose: 'Choose a cover',
     optional: 'Optional',
-    takesOver: 'They take over the shifts on final approval',
+    takesOver: 'Takes over the shifts once approved',
     change: 'Change',
     remove: 'Remove',
     available: 'Not away on these days',

@@ -1,7 +1,7 @@
 export const requests = {
   title: 'Requests',
   mine: 'My requests',
-  mineAndStaff: 'Yours, and those you raised for staff',
+  mineAndStaff: 'Yours, and raised for staff',
   segments: 'Which requests',
   new: 'New request',
   all: 'All',
@@ -13,7 +13,6 @@ export const requests = {
   noMatchTitle: 'No matching requests',
   noMatchMessage: 'Try another type or status.',
   clearFilters: 'Clear filters',
-  correct: 'Correct',
   step: 'Step %{step} of %{stepCount}',
   statuses: {
     pending: 'Pending',

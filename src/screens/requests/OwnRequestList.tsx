@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { Chips } from '@/components/Chips';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
+import { useUnsentEntries } from '@/hooks/useOutbox';
 import { useRequests } from '@/hooks/useRequests';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { RequestStatus, RequestType } from '@/services/generated/api';
+import { createRequest } from '@/services/operations/requests';
 
 import { REQUEST_TYPES } from './requestLabels';
 import { RequestRow } from './RequestRow';
@@ -23,6 +25,7 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
     type: type || undefined,
     status: status || undefined,
   });
+  const hasUnsentRequests = useUnsentEntries(createRequest).length > 0;
 
   function clearFilters(): void {
     setType('');
@@ -72,12 +75,14 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
             action={{ label: t('requests.clearFilters'), onPress: clearFilters }}
           />
         ) : (
-          <EmptyState
-            icon="document-text-outline"
-            title={t('requests.emptyTitle')}
-            message={t('requests.emptyMessage')}
-            action={{ label: t('requests.new'), icon: 'add', onPress: onAdd }}
-          />
+          !hasUnsentRequests && (
+            <EmptyState
+              icon="document-text-outline"
+              title={t('requests.emptyTitle')}
+              message={t('requests.emptyMessage')}
+              action={{ label: t('requests.new'), icon: 'add', onPress: onAdd }}
+            />
+          )
         )
       }
     />

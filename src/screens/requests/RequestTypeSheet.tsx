@@ -28,6 +28,11 @@ export function RequestTypeSheet({ employee, ...sheetProps }: RequestTypeSheetPr
     navigation.navigate('RequestForm', { type, employee });
   }
 
+  function openAccidentForm(): void {
+    sheetProps.onClose();
+    navigation.navigate('AccidentForm');
+  }
+
   return (
     <BottomSheet {...sheetProps} title={t('requests.new')} subtitle={employee?.name}>
       <ListCard>
@@ -41,6 +46,16 @@ export function RequestTypeSheet({ employee, ...sheetProps }: RequestTypeSheetPr
           />
         ))}
       </ListCard>
+      {!employee && (
+        <ListCard>
+          <ListRow
+            leading={<IconSquare icon="medkit-outline" tone="orange" />}
+            title={t('requests.accident.name')}
+            subtitle={t('requests.accident.hint')}
+            onPress={openAccidentForm}
+          />
+        </ListCard>
+      )}
     </BottomSheet>
   );
 }

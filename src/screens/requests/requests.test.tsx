@@ -45,7 +45,7 @@ test('queued leave that is refused reopens with its input, and the correction re
   await pressButton('Send request');
   await act(async () => device.setAirplaneMode(false));
   await pressControl('tab', /Requests/);
-  await pressButton('Correct');
+  await pressButton('Edit');
   server.setResponse('post', '/requests', buildLeaveRequest());
 
   await pressControl('switch', 'Half day');

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/Card';
-import { Chips } from '@/components/Chips';
 import { DateField } from '@/components/form/DateField';
 import { EmployeeField } from '@/components/form/EmployeeField';
 import { Field } from '@/components/form/Field';
@@ -11,6 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { TimeField } from '@/components/form/TimeField';
 import { FormScreen } from '@/components/FormScreen';
 import { Row } from '@/components/Row';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useHolidays } from '@/hooks/useLeave';
 import { useRequestContext } from '@/hooks/useRequests';
 import { useIsManager } from '@/hooks/useServices';
@@ -73,7 +73,7 @@ export function OvertimeForm({ employee, refusedEntry }: RequestFormProps): Reac
         label={t('requests.form.type')}
         hint={chosenType ? undefined : t('requests.form.suggestedType')}
       >
-        <Chips<OvertimeType>
+        <SegmentedControl<OvertimeType>
           label={t('requests.form.type')}
           options={OVERTIME_TYPES.map((value) => ({
             value,
