@@ -21,10 +21,11 @@ import { useAnnouncement, useAnnouncementReaders } from './useAnnouncements';
 const SEGMENTS = ['read', 'unread'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
-function ReadProgress({ announcement }: { announcement: AnnouncementDetail }): ReactElement {
+function ReadProgress({ announcement }: { announcement: AnnouncementDetail }): ReactElement | null {
   const { colors } = useTheme();
   const readCount = announcement.readCount ?? 0;
   const total = readCount + (announcement.unreadCount ?? 0);
+  if (total === 0) return null;
   const label = t('announcements.readers.progress', { readCount, total });
   return (
     <Card>

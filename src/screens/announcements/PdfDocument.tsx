@@ -70,10 +70,8 @@ export function PdfDocument({ announcement }: { announcement: AnnouncementSummar
         style={pageStyles.fill}
       />
       {pageCount > 1 && (
-        <View
-          style={[styles.counter, { backgroundColor: colors.surface, borderColor: colors.border }]}
-        >
-          <Text variant="pill" isTabular>
+        <View style={[styles.counter, { backgroundColor: colors.tones.accent.fill }]}>
+          <Text variant="pill" color="accent" isTabular>
             {t('announcements.viewer.page', { pageNumber, pageCount })}
           </Text>
         </View>
@@ -86,10 +84,9 @@ const styles = StyleSheet.create({
   counter: {
     position: 'absolute',
     bottom: spacing.lg,
-    alignSelf: 'center',
+    right: spacing.xl,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
     borderRadius: radii.round,
     pointerEvents: 'none',
   },
