@@ -1,0 +1,105 @@
+"""Loads what a batch can conflict with, in a constant number of statements."""
+
+from collections.abc import Collection, Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.auth.actor import Actor
+from shiftmark.employees.models import Employee, EmployeeStatus
+from shiftmark.leave.absences import load_away_dates
+from shiftmark.leave.rules import list_dates
+from shiftmark.points.models import VerificationPoint
+from shiftmark.requests.models import StaffRequest
+from shiftmark.scheduling.queries import ABSENCE_LAST_DATE, is_absence_between
+from shiftmark.scheduling.rules import ONE_DAY, Availability, CheckedBatch, ShiftDraft, check_drafts
+from shiftmark.shifts.models import Shift
+
+
+async def _load_employees(
+    session: AsyncSession, employee_ids: Collection[UUID], *, lock: bool
+) -> dict[UUID, Availability]:
+    statement = select(
+        Employee.id, Employee.full_name, Employee.status, Employee.hire_date, Employee.exit_date
+    ).where(Employee.id.in_(employee_ids))
+    if lock:
+        # One order for every transaction, so that two batches cannot deadlock.
+        statement = statement.order_by(Employee.id).with_for_update(key_share=True)
+    return {
+        row.id: Availability(
+            row.full_name, row.status is EmployeeStatus.ACTIVE, row.hire_date, row.exit_date
+        )
+        for row in await session.execute(statement)
+    }
+
+
+async def _load_archived_point_ids(
+    session: AsyncSession, point_ids: Collection[UUID], *, lock: bool
+) -> set[UUID]:
+    point = VerificationPoint
+    statement = select(point.id, point.archived_at).where(point.id.in_(point_ids))
+    if lock:
+        statement = statement.order_by(point.id).with_for_update(key_share=True)
+    return {row.id for row in await session.execute(statement) if row.archived_at}
+
+
+async def _add_away_dates(
+    session: AsyncSession,
+    employees: dict[UUID, Availability],
+    *,
+    actor: Actor,
+    first_date: date,
+    last_date: date,
+) -> None:
+    away_dates = await load_away_dates(
+        session, employee_ids=list(employees), first_date=first_date, last_date=last_date
+    )
+    for employee_id, dates in away_dates.items():
+        employees[employee_id].away_dates.update(dates)
+
+    # Leave charges no weekend or holiday inside its period, but the employee is away then too.
+    absences = select(StaffRequest.employee_id, StaffRequest.start_date, ABSENCE_LAST_DATE).where(
+        is_absence_between(actor, first_date, last_date),
+        StaffRequest.employee_id.in_(list(employees)),
+        StaffRequest.half_day.is_(None),
+    )
+    for employee_id, start_date, end_date in await session.execute(absences):
+        day_count = (end_date - start_date).days + 1
+        employees[employee_id].away_dates.update(list_dates(start_date, day_count))
+
+
+async def find_conflicts(
+    session: AsyncSession, drafts: Sequence[ShiftDraft], *, actor: Actor, lock: bool
+) -> CheckedBatch:
+    """A draft with a stored shift's id replaces it. With `lock`, the result holds until commit."""
+    if not drafts:
+        return CheckedBatch()
+    first_date = min(draft.date for draft in drafts)
+    last_date = max(draft.date for draft in drafts)
+    employees = await _load_employees(session, {draft.employee_id for draft in drafts}, lock=lock)
+    archived_point_ids = await _load_archived_point_ids(
+        session, {draft.point_id for draft in drafts}, lock=lock
+    )
+    await _add_away_dates(
+        session, employees, actor=actor, first_date=first_date, last_date=last_date
+    )
+
+    draft_ids = {draft.id for draft in drafts}
+    stored_shifts = select(
+        Shift.id, Shift.employee_id, Shift.date, Shift.planned_start, Shift.planned_end
+    ).where(
+        Shift.employee_id.in_(list(employees)),
+        Shift.date.between(first_date - ONE_DAY, last_date + ONE_DAY),
+    )
+    for shift_id, employee_id, day, start, end in await session.execute(stored_shifts):
+        if shift_id not in draft_ids:
+            employees[employee_id].periods_by_date[day].append((start, end))
+
+    return check_drafts(
+        drafts,
+        employees=employees,
+        archived_point_ids=archived_point_ids,
+        time_zone=actor.time_zone,
+    )

@@ -1,0 +1,71 @@
+import pytest
+
+from tests.factories.company import get_refusal
+from tests.factories.requests import build_leave, create_approved_request
+from tests.factories.scheduling import build_repeat_plan, create_batch
+from tests.factories.shifts import create_point, create_shift
+from tests.factories.time import TODAY
+
+
+@pytest.fixture
+async def week_with_leave(manager, employee, point):
+    """Two shifts a day from 8 to 12 March. The employee is on leave from Friday 12 to Monday."""
+    await create_batch(manager, build_repeat_plan(point))
+    await create_approved_request(manager, employee, build_leave("2027-03-12", "2027-03-15"))
+
+
+async def list_day_counts(manager, field, **filters):
+    week = await manager.get_record("/schedule/week", firstDate="2027-03-08", **filters)
+    return [day[field] for day in week["days"]]
+
+
+@pytest.mark.usefixtures("week_with_leave")
+async def test_week_counts_shifts_cover_and_absences(manager):
+    assert await list_day_counts(manager, "shiftCount") == [2, 2, 2, 2, 2, 0, 0]
+    assert await list_day_counts(manager, "needsCoverCount") == [0, 0, 0, 0, 1, 0, 0]
+    assert await list_day_counts(manager, "absentCount") == [0, 0, 0, 0, 1, 1, 1]
+
+
+@pytest.mark.usefixtures("week_with_leave")
+async def test_department_filter_applies_to_shifts_and_absences(manager):
+    department_id = (await manager.create_record("/departments", name="Office"))["id"]
+    await manager.update_record(f"/employees/{manager.id}", departmentId=department_id)
+
+    assert sum(await list_day_counts(manager, "shiftCount", departmentId=department_id)) == 5
+    assert sum(await list_day_counts(manager, "absentCount", departmentId=department_id)) == 0
+
+
+@pytest.mark.usefixtures("week_with_leave")
+async def test_day_lists_only_the_shifts_that_need_cover(manager):
+    shifts = await manager.list_items("/schedule/shifts", date="2027-03-12", onlyNeedingCover=True)
+
+    assert [shift["employeeName"] for shift in shifts] == ["Maya Demir"]
+
+
+@pytest.mark.usefixtures("week_with_leave")
+async def test_day_lists_who_is_away_and_until_when(manager):
+    absences = await manager.list_items("/schedule/absences", date="2027-03-13")
+
+    assert [(item["employeeName"], item["lastDate"]) for item in absences] == [
+        ("Maya Demir", "2027-03-15")
+    ]
+
+
+@pytest.mark.usefixtures("week_with_leave")
+async def test_another_company_sees_an_empty_week(other_company):
+    assert await list_day_counts(other_company.manager, "shiftCount") == [0] * 7
+
+
+async def test_pages_are_ordered_by_point(manager, employee, shift):
+    lobby = await create_point(manager, name="Lobby")
+    await create_shift(manager, manager, pointId=lobby["id"], startTime="12:00")
+
+    first = await manager.get_record("/schedule/shifts", date=TODAY, limit=1)
+    rest = await manager.list_items("/schedule/shifts", date=TODAY, cursor=first["nextCursor"])
+
+    assert [item["pointName"] for item in first["items"] + rest] == ["Lobby", "North Gate"]
+
+
+@pytest.mark.parametrize("path", ["/schedule/week", "/schedule/shifts", "/schedule/absences"])
+async def test_employee_cannot_read_the_schedule(employee, path):
+    assert get_refusal(await employee.get(path)) == (403, "forbidden")
