@@ -145,10 +145,9 @@ test('schedule', async ({ company, openApp }) => {
   }
   const page = await openApp(company.manager);
   await pressButton(page, 'Schedule');
-  await captureAtText(page, /^From /, 'schedule');
-  await pressButton(page, 'Next day');
+  await pressButton(page, 'Next week');
   await captureAtText(page, 'No shifts on this day', 'schedule-empty');
-  await pressButton(page, 'Previous day');
+  await pressButton(page, 'Previous week');
 
   await pressButton(page, /Omar Haddad/);
   await pressButton(page, 'Edit shift');

@@ -10,7 +10,7 @@ from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.leave.rules import MAX_LEAVE_DAYS, list_dates
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.points.models import VerificationPoint
-from shiftmark.requests.models import RequestStatus, RequestType, StaffRequest
+from shiftmark.requests.models import RequestStatus, StaffRequest
 from shiftmark.scheduling.rules import DAYS_PER_WEEK
 from shiftmark.scheduling.schemas import (
     ScheduleAbsence,
@@ -24,6 +24,7 @@ from shiftmark.scheduling.schemas import (
 from shiftmark.shifts.models import Shift
 from shiftmark.shifts.queries import SHIFT_SUMMARIES
 from shiftmark.shifts.schemas import ShiftSummary
+from shiftmark.workflows.models import RequestType
 
 # Leave stores its last date, and a medical visit its number of report days.
 ABSENCE_LAST_DATE = func.coalesce(

@@ -1,25 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsentEntries } from '@/components/UnsentEntries';
-import { useShifts } from '@/hooks/useShifts';
+import { useScheduleWeek } from '@/hooks/useSchedule';
 import { t } from '@/i18n';
-import { ShiftRow } from '@/screens/shifts/ShiftRow';
-import { createShift, deleteShift, updateShift } from '@/services/operations/shifts';
-import { formatLongDate, formatTime, getToday } from '@/utils/dates';
+import {
+  createShift,
+  deleteSeriesRest,
+  deleteShift,
+  updateShift,
+} from '@/services/operations/shifts';
+import { addDaysToDate, formatLongDate, getToday } from '@/utils/dates';
+import { DAYS_PER_WEEK, getWeekStart } from '@/utils/weeks';
 
-import { DayStepper } from './DayStepper';
+import { DayAbsenceList } from './DayAbsenceList';
+import { DayShiftList } from './DayShiftList';
+import { DayViewSwitch, type DayView } from './DayViewSwitch';
+import { NoShifts } from './NoShifts';
+import { NO_FILTERS, ScheduleFilterBar } from './ScheduleFilterBar';
+import { WeekStrip } from './WeekStrip';
 
 export function ScheduleScreen(): ReactElement {
   const navigation = useNavigation();
   const [date, setDate] = useState(getToday);
-  const query = useShifts({ fromDate: date, toDate: date });
-  const addShift = (): void => navigation.navigate('ShiftForm', { date });
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [view, setView] = useState<DayView>('shifts');
+  const departmentId = filters.department?.id;
+  const pointId = filters.point?.id;
+  const firstDate = getWeekStart(date);
+  const week = useScheduleWeek({ firstDate, departmentId, pointId });
+  const days = week.data?.days;
+
+  function addShift(): void {
+    navigation.navigate('ShiftForm', { date });
+  }
+
+  /** An empty week is offered as the target, and any other as the source. */
+  function copyWeek(): void {
+    const isEmpty = days?.every((day) => day.shiftCount === 0);
+    const sourceDate = isEmpty ? addDaysToDate(firstDate, -DAYS_PER_WEEK) : firstDate;
+    const targetDate = addDaysToDate(sourceDate, DAYS_PER_WEEK);
+    navigation.navigate('CopyWeek', { sourceDate, targetDate, ...filters });
+  }
+
+  const listHeader = (
+    <>
+      <WeekStrip date={date} days={days} onChange={setDate} />
+      <ScheduleFilterBar filters={filters} onChange={setFilters} />
+      <DayViewSwitch day={days?.find((day) => day.date === date)} value={view} onChange={setView} />
+      <UnsentEntries operations={[createShift, updateShift, deleteShift, deleteSeriesRest]} />
+    </>
+  );
+  const headerButtons = (
+    <>
+      <IconButton icon="copy-outline" label={t('schedule.copy.title')} onPress={copyWeek} />
+      <IconButton variant="primary" icon="add" label={t('schedule.add')} onPress={addShift} />
+    </>
+  );
   return (
     <Screen
       isScrollable={false}
@@ -27,31 +67,31 @@ export function ScheduleScreen(): ReactElement {
         <ScreenHeader
           title={t('schedule.title')}
           subtitle={formatLongDate(date)}
-          trailing={
-            <IconButton variant="primary" icon="add" label={t('schedule.add')} onPress={addShift} />
-          }
+          trailing={headerButtons}
         />
       }
     >
-      <PagedList
-        query={query}
-        getSectionLabel={(shift) => t('schedule.from', { time: formatTime(shift.plannedStart) })}
-        renderItem={(shift) => <ShiftRow shift={shift} variant="staff" />}
-        header={
-          <>
-            <DayStepper date={date} onChange={setDate} />
-            <UnsentEntries operations={[createShift, updateShift, deleteShift]} />
-          </>
-        }
-        empty={
-          <EmptyState
-            icon="calendar-outline"
-            title={t('schedule.emptyTitle')}
-            message={t('schedule.emptyMessage')}
-            action={{ label: t('schedule.addFirst'), icon: 'add', onPress: addShift }}
-          />
-        }
-      />
+      {view === 'absences' ? (
+        <DayAbsenceList
+          selection={{ date, departmentId }}
+          header={listHeader}
+          onRefresh={week.refetch}
+        />
+      ) : (
+        <DayShiftList
+          selection={{ date, departmentId, pointId, onlyNeedingCover: view === 'cover' }}
+          header={listHeader}
+          empty={
+            <NoShifts
+              isCoverView={view === 'cover'}
+              isFiltered={Boolean(departmentId ?? pointId)}
+              onClearFilters={() => setFilters(NO_FILTERS)}
+              onAdd={addShift}
+            />
+          }
+          onRefresh={week.refetch}
+        />
+      )}
     </Screen>
   );
 }

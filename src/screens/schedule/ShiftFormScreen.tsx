@@ -6,17 +6,18 @@ import { useEmployee } from '@/hooks/useEmployees';
 import { useShift } from '@/hooks/useShifts';
 import { t } from '@/i18n';
 import { getToday } from '@/utils/dates';
-import { buildNewShiftValues, toShiftValues } from '@/validators/shift';
+import { buildNewShiftValues } from '@/validators/shift';
 
-import { ShiftForm } from './ShiftForm';
+import { ShiftEditor } from './ShiftEditor';
+import { ShiftPlanner } from './ShiftPlanner';
 
 type ShiftFormParams = { shiftId?: string; date?: string; employeeId?: string } | undefined;
 
-function ShiftEditor({ shiftId }: { shiftId: string }): ReactElement {
+function ExistingShiftForm({ shiftId }: { shiftId: string }): ReactElement {
   const query = useShift(shiftId);
   return (
     <FormLoader title={t('schedule.edit')} query={query}>
-      {(shift) => <ShiftForm shift={shift} defaultValues={toShiftValues(shift)} />}
+      {(shift) => <ShiftEditor shift={shift} />}
     </FormLoader>
   );
 }
@@ -32,7 +33,7 @@ function EmployeeShiftForm({
   return (
     <FormLoader title={t('schedule.new')} query={query}>
       {({ id, fullName }) => (
-        <ShiftForm defaultValues={buildNewShiftValues(date, { id, name: fullName })} />
+        <ShiftPlanner defaultValues={buildNewShiftValues(date, { id, name: fullName })} />
       )}
     </FormLoader>
   );
@@ -40,7 +41,7 @@ function EmployeeShiftForm({
 
 export function ShiftFormScreen({ route }: StaticScreenProps<ShiftFormParams>): ReactElement {
   const { shiftId, employeeId, date = getToday() } = route.params ?? {};
-  if (shiftId) return <ShiftEditor shiftId={shiftId} />;
+  if (shiftId) return <ExistingShiftForm shiftId={shiftId} />;
   if (employeeId) return <EmployeeShiftForm employeeId={employeeId} date={date} />;
-  return <ShiftForm defaultValues={buildNewShiftValues(date)} />;
+  return <ShiftPlanner defaultValues={buildNewShiftValues(date)} />;
 }

@@ -4,11 +4,14 @@ import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { buildShiftDetail } from '../../../dev/testing/shiftFactories';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { fillField, pressButton, pressControl } from '../../../dev/testing/userActions';
 
 async function renderSchedule(shifts = []) {
   const server = new InMemoryServer();
   server.addRecords('/shifts', shifts);
+  server.addRecords('/schedule/shifts', shifts);
+  server.setResponse('get', '/schedule/week', { days: [] });
+  server.setResponse('get', '/shifts/{id}/series', { shiftCount: 0, lastDate: null });
   const app = await renderApp({ account: buildAccount({ role: 'manager' }), server });
   await pressButton('Schedule');
   return app;
@@ -37,7 +40,7 @@ async function submitOverlap(server) {
 
 test('a new shift starts on the day that the schedule shows', async () => {
   await renderSchedule();
-  await pressButton('Next day');
+  await pressButton('Tuesday 2 March');
 
   await pressButton('Plan a shift');
 
@@ -87,4 +90,31 @@ test('changing the end clears the overlap message', async () => {
   await pickEndTime('18:00');
 
   expect(screen.queryByText(/already has a shift/)).toBeNull();
+});
+
+test('a batch shows every missing field at once', async () => {
+  await renderSchedule();
+  await pressButton('Plan a shift');
+  await pressControl('radio', 'Many shifts');
+
+  await pressButton('Preview');
+
+  expect(screen.getByText('Choose at least one person.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose one.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a day on or after the first.')).toBeOnTheScreen();
+});
+
+test('saving again after a lost response repeats the batch id', async () => {
+  const { server } = await renderSchedule();
+  const preview = { shiftCount: 3, employeeCount: 1, conflictCount: 0, conflicts: [] };
+  server.setResponse('post', '/shift-batches/preview', preview);
+  server.setNetworkFailure('post', '/shift-batches');
+  await pressButton('Copy a week');
+  await pressButton('Preview');
+  await pressButton('Save 3 shifts');
+
+  await pressButton('Save 3 shifts');
+
+  const [first, second] = server.getBodies('post', '/shift-batches');
+  expect(second).toEqual({ id: first.id, plan: first.plan });
 });

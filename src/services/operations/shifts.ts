@@ -23,3 +23,11 @@ export const deleteShift: OutboxOperation<{ id: string }> = {
   getOrderingKeys: ({ id }) => [id],
   send: ({ id }, { api }) => readData(api.DELETE('/shifts/{id}', { params: { path: { id } } })),
 };
+
+export const deleteSeriesRest: OutboxOperation<{ id: string }> = {
+  kind: 'deleteSeriesRest',
+  collections: ['shifts'],
+  getOrderingKeys: ({ id }) => [id],
+  send: ({ id }, { api }) =>
+    readData(api.DELETE('/shifts/{id}/series', { params: { path: { id } } })),
+};

@@ -1,0 +1,88 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { t } from '@/i18n';
+import type { ScheduleDay } from '@/services/generated/api';
+import { radii, spacing, useTheme } from '@/theme';
+import { formatLongDate, getToday } from '@/utils/dates';
+
+/** Seven cells share one line, so their text cannot grow without limit. */
+const CELL_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1, adjustsFontSizeToFit: true };
+
+interface DayCellProps {
+  date: string;
+  day: ScheduleDay | undefined;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function describeDay(date: string, day: ScheduleDay | undefined): string {
+  return [
+    formatLongDate(date),
+    day && t('schedule.shiftCount', { count: day.shiftCount }),
+    day?.needsCoverCount && t('schedule.needsCoverCount', { count: day.needsCoverCount }),
+    day?.absentCount && t('schedule.absentCount', { count: day.absentCount }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function DayCell({ date, day, isSelected, onPress }: DayCellProps): ReactElement {
+  const { colors } = useTheme();
+  const isToday = date === getToday();
+  const needsCover = Boolean(day?.needsCoverCount);
+  const countTone = needsCover ? 'warning' : 'neutral';
+  const dayColor = isToday ? 'accent' : 'default';
+  return (
+    <Touchable
+      aria-label={describeDay(date, day)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.cell, isSelected && { backgroundColor: colors.accent }]}
+    >
+      <Text {...CELL_TEXT} variant="tab" color={isSelected ? 'onAccent' : 'secondary'}>
+        {format(parseISO(date), 'EEE')}
+      </Text>
+      <Text {...CELL_TEXT} variant="heading" color={isSelected ? 'onAccent' : dayColor} isTabular>
+        {format(parseISO(date), 'd')}
+      </Text>
+      <View
+        style={[
+          styles.count,
+          { backgroundColor: isSelected ? colors.surface : colors.tones[countTone].fill },
+        ]}
+      >
+        {needsCover && <Icon name="warning" size={10} color="warning" />}
+        <Text {...CELL_TEXT} variant="tab" color={countTone} isTabular style={styles.countText}>
+          {day?.shiftCount ?? '–'}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+  },
+  count: {
+    minWidth: spacing.xxl,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    padding: 2,
+    borderRadius: radii.round,
+  },
+  countText: { flexShrink: 1 },
+});

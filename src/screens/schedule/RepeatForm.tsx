@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { PointField } from '@/components/form/PointField';
+import { SegmentedField } from '@/components/form/SegmentedField';
+import { TimeField } from '@/components/form/TimeField';
+import { UnitField } from '@/components/form/UnitField';
+import { Row } from '@/components/Row';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { t } from '@/i18n';
+import type { RepeatPlan } from '@/services/generated/api';
+import { formatDuration } from '@/utils/dates';
+import { countPlannedMinutes, endsNextDay } from '@/utils/plannedTimes';
+import { AUDIENCES, type RepeatValues } from '@/validators/shiftBatch';
+
+import { BatchFormScreen } from './BatchFormScreen';
+import { PatternFields } from './PatternFields';
+import { PeopleField } from './PeopleField';
+
+const AUDIENCE_OPTIONS = AUDIENCES.map((value) => ({
+  value,
+  label: t(`schedule.repeat.audiences.${value}`),
+}));
+
+interface RepeatFormProps {
+  form: UseFormReturn<RepeatValues, unknown, RepeatPlan>;
+  modeSwitch: ReactNode;
+}
+
+function describeLength(startTime: string, endTime: string): string {
+  const duration = formatDuration(countPlannedMinutes(startTime, endTime));
+  return endsNextDay(startTime, endTime) ? t('schedule.repeat.overnight', { duration }) : duration;
+}
+
+export function RepeatForm({ form, modeSwitch }: RepeatFormProps): ReactElement {
+  const { control } = form;
+  const [audience, startTime, endTime] = useWatch({
+    control,
+    name: ['audience', 'startTime', 'endTime'],
+  });
+  return (
+    <BatchFormScreen
+      form={form}
+      header={
+        <ScreenHeader title={t('schedule.repeat.title')} subtitle={t('schedule.companyTime')} />
+      }
+    >
+      {modeSwitch}
+      <SegmentedField
+        control={control}
+        name="audience"
+        label={t('schedule.repeat.audience')}
+        hint={audience === 'everyone' ? t('schedule.repeat.everyoneHint') : undefined}
+        options={AUDIENCE_OPTIONS}
+      />
+      {audience === 'people' && <PeopleField control={control} />}
+      {audience === 'department' && (
+        <UnitField
+          control={control}
+          kind="department"
+          name="department"
+          label={t('schedule.department')}
+        />
+      )}
+      <PointField control={control} name="point" label={t('schedule.point')} />
+      <Row>
+        <TimeField control={control} name="startTime" label={t('schedule.start')} />
+        <TimeField
+          control={control}
+          name="endTime"
+          label={t('schedule.end')}
+          hint={describeLength(startTime, endTime)}
+        />
+      </Row>
+      <PatternFields control={control} />
+    </BatchFormScreen>
+  );
+}
