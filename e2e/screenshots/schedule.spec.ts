@@ -60,7 +60,7 @@ test('week view', async ({ company, openApp }) => {
   await pressButton(page, 'Copy a week');
   await captureWithText(page, 'To the week of', 'copy-week');
   await pressButton(page, 'Preview');
-  await captureWithText(page, /No conflicts/, 'copy-week-preview');
+  await captureWithText(page, 'Check before saving', 'copy-week-preview');
 });
 
 test('shift batches', async ({ company, openApp }) => {

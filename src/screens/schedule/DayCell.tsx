@@ -35,8 +35,6 @@ function describeDay(date: string, day: ScheduleDay | undefined): string {
 export function DayCell({ date, day, isSelected, onPress }: DayCellProps): ReactElement {
   const { colors } = useTheme();
   const isToday = date === getToday();
-  const needsCover = Boolean(day?.needsCoverCount);
-  const countTone = needsCover ? 'warning' : 'neutral';
   const dayColor = isToday ? 'accent' : 'default';
   return (
     <Touchable
@@ -54,14 +52,18 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
       <View
         style={[
           styles.count,
-          { backgroundColor: isSelected ? colors.surface : colors.tones[countTone].fill },
+          { backgroundColor: isSelected ? colors.surface : colors.tones.neutral.fill },
         ]}
       >
-        {needsCover && <Icon name="warning" size={10} color="warning" />}
-        <Text {...CELL_TEXT} variant="tab" color={countTone} isTabular style={styles.countText}>
+        <Text {...CELL_TEXT} variant="tab" color="neutral" isTabular>
           {day?.shiftCount ?? '–'}
         </Text>
       </View>
+      {day?.needsCoverCount ? (
+        <View style={styles.coverMark}>
+          <Icon name="warning" size={12} color={isSelected ? 'onAccent' : 'warning'} />
+        </View>
+      ) : null}
     </Touchable>
   );
 }
@@ -77,12 +79,10 @@ const styles = StyleSheet.create({
   count: {
     minWidth: spacing.xxl,
     maxWidth: '100%',
-    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 1,
-    padding: 2,
+    paddingVertical: 2,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.round,
   },
-  countText: { flexShrink: 1 },
+  coverMark: { position: 'absolute', top: '32%', right: 1 },
 });

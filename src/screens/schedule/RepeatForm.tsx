@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { PointField } from '@/components/form/PointField';
@@ -33,11 +33,16 @@ function describeLength(startTime: string, endTime: string): string {
 }
 
 export function RepeatForm({ form, modeSwitch }: RepeatFormProps): ReactElement {
-  const { control } = form;
-  const [audience, startTime, endTime] = useWatch({
+  const { control, clearErrors } = form;
+  const [audience, pattern, startTime, endTime] = useWatch({
     control,
-    name: ['audience', 'startTime', 'endTime'],
+    name: ['audience', 'pattern', 'startTime', 'endTime'],
   });
+
+  // A field that these choices hide must not keep its error.
+  useEffect(() => clearErrors(['employees', 'department']), [clearErrors, audience]);
+  useEffect(() => clearErrors(['weekdays', 'lastDate']), [clearErrors, pattern]);
+
   return (
     <BatchFormScreen
       form={form}

@@ -14,15 +14,17 @@ import { ShiftForm } from './ShiftForm';
 const SCOPES = ['single', 'rest'] as const;
 const SCOPE_OPTIONS = SCOPES.map((value) => ({ value, label: t(`schedule.series.${value}`) }));
 
+type Scope = (typeof SCOPES)[number];
+
 /** Edits one shift or, if it has later shifts in its series, all of them. */
 export function ShiftEditor({ shift: currentShift }: { shift: ShiftSummary }): ReactElement {
   // Edits are compared with the shift as it was opened, not with a refetched one.
   const [shift] = useState(currentShift);
-  const [scope, setScope] = useState<(typeof SCOPES)[number]>('single');
+  const [scope, setScope] = useState<Scope>('single');
   const form = useForm({ resolver: zodResolver(shiftSchema), defaultValues: toShiftValues(shift) });
   const rest = useSeriesRest(shift.id).data;
   const modeSwitch = (
-    <SegmentedControl
+    <SegmentedControl<Scope>
       label={t('schedule.series.scope')}
       options={SCOPE_OPTIONS}
       value={scope}
