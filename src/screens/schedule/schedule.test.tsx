@@ -12,6 +12,12 @@ async function renderSchedule(shifts = []) {
   server.addRecords('/schedule/shifts', shifts);
   server.setResponse('get', '/schedule/week', { days: [] });
   server.setResponse('get', '/shifts/{id}/series', { shiftCount: 0, lastDate: null });
+  server.setResponse('get', '/shifts/{id}/review', {
+    canDecide: false,
+    entries: [],
+    lateReport: null,
+    pendingRequest: null,
+  });
   const app = await renderApp({ account: buildAccount({ role: 'manager' }), server });
   await pressButton('Schedule');
   return app;
