@@ -1,1 +1,26 @@
-export const reports = {};
+export const reports = {
+  title: 'Reports',
+  department: 'Department',
+  filter: 'Filter by department',
+  allDepartments: 'All departments',
+  noDepartment: 'No department',
+  period: 'Period',
+  periods: {
+    month: { label: 'Month', previous: 'Previous month', next: 'Next month' },
+    year: { label: 'Year', previous: 'Previous year', next: 'Next year' },
+  },
+  metrics: {
+    leaveDays: { label: 'Leave days', empty: 'No leave in %{period}' },
+    overtimeMinutes: { label: 'Overtime', empty: 'No overtime in %{period}' },
+    lateCount: { label: 'Late arrivals', empty: 'No late arrivals in %{period}' },
+    accidentCount: { label: 'Accidents', empty: 'No accidents in %{period}' },
+  },
+  chartTitles: { month: '%{metric} by day', year: '%{metric} by month' },
+  chartLabel: '%{title}. %{values}. The rest are zero.',
+  fullChartLabel: '%{title}. %{values}.',
+  lateCount: { one: '1 late arrival', other: '%{count} late arrivals' },
+  accidentCount: { one: '1 accident', other: '%{count} accidents' },
+  emptyMessage: 'Choose another period, or another figure above.',
+  showAllDepartments: 'Show all departments',
+  timesheetsHint: "Each person's hours for payroll",
+};

@@ -1,1 +1,4 @@
-export const timesheetRoutes = {};
+import { TimesheetScreen } from './TimesheetScreen';
+import { TimesheetsScreen } from './TimesheetsScreen';
+
+export const timesheetRoutes = { Timesheet: TimesheetScreen, Timesheets: TimesheetsScreen };

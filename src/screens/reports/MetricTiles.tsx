@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/Row';
+import { StatTile } from '@/components/StatTile';
+import { t } from '@/i18n';
+import type { ReportTotals } from '@/services/generated/api';
+
+import { METRICS, type Metric } from './metrics';
+
+interface MetricTilesProps {
+  totals: ReportTotals;
+  selectedMetric: Metric;
+  onSelect(metric: Metric): void;
+}
+
+export function MetricTiles({ totals, selectedMetric, onSelect }: MetricTilesProps): ReactElement {
+  function renderTile(metric: Metric): ReactElement {
+    const { icon, tone, formatFigure } = METRICS[metric];
+    return (
+      <StatTile
+        isHorizontal
+        icon={icon}
+        tone={tone}
+        figure={formatFigure(totals[metric])}
+        label={t(`reports.metrics.${metric}.label`)}
+        isSelected={metric === selectedMetric}
+        onPress={() => onSelect(metric)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Row>
+        {renderTile('leaveDays')}
+        {renderTile('overtimeMinutes')}
+      </Row>
+      <Row>
+        {renderTile('lateCount')}
+        {renderTile('accidentCount')}
+      </Row>
+    </>
+  );
+}

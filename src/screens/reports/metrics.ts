@@ -1,0 +1,48 @@
+import type { IconName } from '@/components/Icon';
+import { t } from '@/i18n';
+import type { ReportTotals } from '@/services/generated/api';
+import type { Tone } from '@/theme';
+import { formatDuration } from '@/utils/dates';
+import { formatDays } from '@/utils/leaveDates';
+
+export type Metric = keyof ReportTotals;
+
+interface MetricStyle {
+  icon: IconName;
+  tone: Tone;
+  /** For a tile, whose label names the unit. */
+  formatFigure(value: number): string;
+  formatValue(value: number): string;
+}
+
+/** "412.5h" */
+export function formatHours(minutes: number): string {
+  return t('dates.hours', { hours: Math.round(minutes / 6) / 10 });
+}
+
+export const METRICS: Record<Metric, MetricStyle> = {
+  leaveDays: {
+    icon: 'airplane-outline',
+    tone: 'accent',
+    formatFigure: String,
+    formatValue: formatDays,
+  },
+  overtimeMinutes: {
+    icon: 'time-outline',
+    tone: 'info',
+    formatFigure: formatHours,
+    formatValue: formatDuration,
+  },
+  lateCount: {
+    icon: 'alarm-outline',
+    tone: 'warning',
+    formatFigure: String,
+    formatValue: (count) => t('reports.lateCount', { count }),
+  },
+  accidentCount: {
+    icon: 'medkit-outline',
+    tone: 'orange',
+    formatFigure: String,
+    formatValue: (count) => t('reports.accidentCount', { count }),
+  },
+};
