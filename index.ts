@@ -4,17 +4,19 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import type { AppConfig } from '@/config';
 import { createNativeDevice } from '@/device/native';
+import { createSocketPushGateway } from '@/device/socketPushGateway';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 if (!apiUrl) {
-  throw new Error('EXPO_PUBLIC_API_URL is not set. Copy .env.example to .env and bundle again.');
+  throw new Error('EXPO_PUBLIC_API_URL is not set. Run npm run dev:phone, or see .env.example.');
 }
 
+const pushGateway = createSocketPushGateway();
 const config: AppConfig = {
   apiUrl,
-  device: createNativeDevice(apiUrl),
+  device: createNativeDevice(apiUrl, pushGateway),
   fetch: (request) => fetch(request),
-  createWebSocket: (url) => new WebSocket(url),
+  createWebSocket: (url) => pushGateway.attachSocket(new WebSocket(url)),
 };
 
 registerRootComponent(() => createElement(App, { config }));

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 
 import type { Availability, Coordinates, DeviceAdapters, Haptics } from '@/device';
+import { createSocketPushGateway } from '@/device/socketPushGateway';
+import type { NotificationSummary } from '@/services/generated/api';
 
 import { createFakeBeaconScanner } from './beaconScanner';
 import { FakeDateTimePicker } from './dateTimePicker/FakeDateTimePicker';
@@ -38,6 +40,7 @@ export interface FakeDeviceControls {
   setPosition(position: Coordinates & Partial<FakePosition>): void;
   setAvailability(sensor: SensorName, availability: Availability): void;
   setAirplaneMode(isAirplaneMode: boolean): void;
+  deliverPushMessage(notification: NotificationSummary): void;
   store: FakeDeviceStore;
   playedFeedback: FeedbackKind[];
   recordedErrors: unknown[];
@@ -62,9 +65,12 @@ export interface FakeDevice {
 
 export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   const store = createStore(() => ({ ...DEFAULT_STATE, ...options.initialState }));
+  // The server's messages arrive as on a phone, and the controls can add others.
+  const pushGateway = createSocketPushGateway();
+  const { createWebSocket = (url) => new WebSocket(url) } = options;
   const network = createFakeNetwork(store, {
     fetch: options.fetch ?? ((request) => fetch(request)),
-    createWebSocket: options.createWebSocket ?? ((url) => new WebSocket(url)),
+    createWebSocket: (url) => pushGateway.attachSocket(createWebSocket(url)),
   });
   const fileHost = options.fileHost ?? createMemoryFileHost();
   const tag = createFakeSignal();
@@ -80,6 +86,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
     setPosition: (position) => store.setState({ position: { ...PRECISE_FIX, ...position } }),
     setAvailability: (sensor, availability) => setAvailability(store, sensor, availability),
     setAirplaneMode: (isAirplaneMode) => store.setState({ isAirplaneMode }),
+    deliverPushMessage: pushGateway.deliverMessage,
     store,
     playedFeedback: [],
     recordedErrors: [],
@@ -95,6 +102,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
     haptics: { playFeedback: (kind) => void controls.playedFeedback.push(kind) },
     location: createFakeLocation(store),
     nfcReader: createFakeNfcReader(store, tag),
+    pushGateway,
     qrScanner: createFakeQrScanner(store, qrCode),
     tokenStore: createFakeTokenStore(options.token),
     DateTimePicker: FakeDateTimePicker,

@@ -6,6 +6,7 @@ import { LoginSection } from './LoginSection';
 import { NetworkSection } from './NetworkSection';
 import { PermissionSection } from './PermissionSection';
 import { PositionSection } from './PositionSection';
+import { PushSection } from './PushSection';
 import { SignalSection } from './SignalSection';
 
 export function Panel(): ReactElement {
@@ -24,6 +25,7 @@ export function Panel(): ReactElement {
           <PositionSection />
           <PermissionSection />
           <LateShiftSection />
+          <PushSection />
         </div>
       )}
     </>

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from shiftmark.api import api_router
 from shiftmark.live.schemas import LiveAuthentication, LiveMessage
+from shiftmark.notifications.schemas import PushMessage, PushRegistration
 
 
 def build_openapi_document() -> dict[str, Any]:
@@ -16,11 +17,12 @@ def build_openapi_document() -> dict[str, Any]:
 
     # OpenAPI has no WebSocket operations, so the messages are added as bare schemas.
     schemas = document["components"]["schemas"]
-    for model in (LiveAuthentication, LiveMessage):
+    for model in (LiveAuthentication, LiveMessage, PushRegistration, PushMessage):
         schema = model.model_json_schema(
             mode="serialization", ref_template="#/components/schemas/{model}"
         )
-        schemas.update(schema.pop("$defs", {}))
+        for name, definition in schema.pop("$defs", {}).items():
+            schemas.setdefault(name, definition)
         schemas[model.__name__] = schema
     return document
 

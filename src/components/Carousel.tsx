@@ -45,7 +45,7 @@ function PageDots({ pageIndex, total }: { pageIndex: number; total: number }): R
     <View
       accessible
       role="img"
-      aria-label={t('welcome.pagePosition', { number: pageIndex + 1, total })}
+      aria-label={t('components.pagePosition', { number: pageIndex + 1, total })}
       style={styles.dots}
     >
       {Array.from({ length: total }, (_, index) => (
@@ -78,7 +78,7 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
   return (
     <Screen isScrollable={false} hasOfflineBanner={false}>
       <View style={styles.topBar}>
-        {!isLastPage && <TextLink label={t('welcome.skip')} onPress={onFinish} />}
+        {!isLastPage && <TextLink label={t('components.skip')} onPress={onFinish} />}
       </View>
       <ScrollView
         ref={pagerRef}
@@ -105,7 +105,7 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
       <View style={styles.controls}>
         <PageDots pageIndex={pageIndex} total={pages.length} />
         <Button
-          label={isLastPage ? finishLabel : t('welcome.next')}
+          label={isLastPage ? finishLabel : t('components.next')}
           onPress={isLastPage ? onFinish : showNextPage}
         />
       </View>

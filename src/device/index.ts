@@ -2,7 +2,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 
 import type { FilePicker, FileStore } from './files';
 import type { BeaconScanner, LocationSensor, NfcReader, QrScanner } from './sensors';
-import type { Connectivity, CrashReporter, Haptics, TokenStore } from './system';
+import type { Connectivity, CrashReporter, Haptics, PushGateway, TokenStore } from './system';
 import type { DateTimePickerProps, MapViewProps, PdfViewProps } from './views';
 
 export * from './errors';
@@ -21,6 +21,7 @@ export interface DeviceAdapters {
   haptics: Haptics;
   location: LocationSensor;
   nfcReader: NfcReader;
+  pushGateway: PushGateway;
   qrScanner: QrScanner;
   tokenStore: TokenStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { confirmAction } from '@/components/confirmAction';
+import { confirmDiscard } from '@/components/confirmDiscard';
 import { showToast } from '@/components/showToast';
 import { t } from '@/i18n';
 import { ApiError, describeError } from '@/services/errors';
@@ -65,14 +65,7 @@ export function useEditGuard(hasEdits: boolean): () => void {
   const [isLeaving, setIsLeaving] = useState(false);
 
   usePreventRemove(hasEdits && !isLeaving, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t('forms.discardTitle'),
-      message: t('forms.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('forms.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   // An effect, so that the guard above is lifted first.

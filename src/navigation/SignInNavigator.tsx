@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { useAppearanceOverride } from '@/hooks/useAppearanceOverride';
 import { CodeScreen } from '@/screens/signIn/CodeScreen';
 import { CompanyChoiceScreen } from '@/screens/signIn/CompanyChoiceScreen';
 import { CompanySetupScreen } from '@/screens/signIn/CompanySetupScreen';
@@ -23,7 +22,6 @@ export function SignInNavigator(): ReactElement {
   const reason = useSessionStore((session) =>
     session.status === 'signedOut' ? session.reason : undefined,
   );
-  useAppearanceOverride();
   return (
     <QueryClientProvider client={queryClient}>
       <NavigationContainer theme={theme}>

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useAccountRefresh } from '@/hooks/useHome';
 import { AccountContext, ServicesContext, useConfig } from '@/hooks/useServices';
+import { usePushMessages } from '@/screens/notifications/usePushMessages';
 import { WelcomeGate } from '@/screens/welcome/WelcomeGate';
 import { createAccountServices } from '@/services/accountServices';
 import type { SignedIn } from '@/services/generated/api';
@@ -20,6 +21,7 @@ function SignedInScreens(): ReactElement {
   const theme = useNavigationTheme();
   useBackgroundSync();
   useAccountRefresh();
+  usePushMessages();
   return (
     <WelcomeGate>
       <Navigation theme={theme} />

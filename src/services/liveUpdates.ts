@@ -1,7 +1,7 @@
 import type { AppConfig } from '@/config';
 import { computeBackoffMs } from '@/utils/backoff';
 
-import type { Collection, LiveAuthentication, LiveMessage } from './generated/api';
+import type { Collection, LiveAuthentication, LiveMessage, PushMessage } from './generated/api';
 
 /** The server sends a heartbeat every 25 seconds. */
 const SILENCE_TIMEOUT_MS = 60_000;
@@ -67,9 +67,10 @@ export function connectLiveUpdates(
     socket.onopen = () => socket.send(JSON.stringify({ token } satisfies LiveAuthentication));
     socket.onmessage = (event) => {
       resetSilenceTimer();
-      const { collections } = JSON.parse(event.data) as LiveMessage;
+      const message = JSON.parse(event.data) as LiveMessage | PushMessage;
+      if (!('collections' in message)) return;
       // Changes made while the socket was down are unknown.
-      reportChanges(failureCount > 0 ? 'all' : collections);
+      reportChanges(failureCount > 0 ? 'all' : message.collections);
       failureCount = 0;
     };
     socket.onclose = (event) => {

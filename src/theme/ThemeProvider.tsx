@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
@@ -17,6 +17,10 @@ const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preference = usePreferencesStore((state) => state.themePreference);
+  // Makes the system's pickers, dialogs and keyboard follow. Not every Appearance can override.
+  useEffect(() => {
+    Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;

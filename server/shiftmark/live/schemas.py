@@ -29,7 +29,7 @@ class Collection(StrEnum):
 
 
 class LiveAuthentication(RequestModel):
-    """The client's first and only message."""
+    """The client's first message."""
 
     token: str
 

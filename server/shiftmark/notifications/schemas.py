@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from shiftmark.notifications.models import NotificationKind, NotificationParams
-from shiftmark.schemas import Instant, RequestModel, ResponseModel
+from shiftmark.schemas import Instant, Name, RequestModel, ResponseModel
 
 
 class NotificationSummary(ResponseModel):
@@ -18,3 +18,13 @@ class ReadReceipt(RequestModel):
     """Marks one notification as read, or with `includeOlder` everything up to it."""
 
     include_older: bool = False
+
+
+class PushRegistration(RequestModel):
+    """The client's optional second WebSocket message. It starts the `PushMessage`s."""
+
+    push_token: Name
+
+
+class PushMessage(ResponseModel):
+    notification: NotificationSummary

@@ -3,14 +3,19 @@ import json
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
+from shiftmark.auth.models import AuthSession
+from shiftmark.employees.models import Employee
 from shiftmark.live import router
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
+from shiftmark.notifications.models import NotificationKind
+from shiftmark.notifications.sending import send_notification
 from tests.factories.polling import TIMEOUT_SECONDS, wait_until
 from tests.factories.records import post_record
 from tests.factories.shifts import post_punch
+from tests.factories.time import NOW
 
 POLICY_VIOLATION = 1008
 # Notifications arrive in commit order, so this one marks the end of the earlier ones.
@@ -188,3 +193,40 @@ async def test_updates_resume_after_the_listen_connection_drops(
     assert await receive_collections(websocket) == sorted(Collection)
     await publish_test_change(company)
     assert await receive_collections(websocket) == ["shifts"]
+
+
+async def list_push_tokens(session_factory):
+    async with session_factory() as session:
+        return [token for token in await session.scalars(select(AuthSession.push_token)) if token]
+
+
+@pytest.fixture
+async def registered_socket(subscribe, company, employee, session_factory):
+    websocket = await subscribe(company, employee)
+    await websocket.send(json.dumps({"pushToken": "phone-1"}))
+    await wait_until(lambda: list_push_tokens(session_factory))
+    return websocket
+
+
+async def test_registered_socket_receives_a_new_notification(
+    registered_socket, company, employee, session_factory
+):
+    async with session_factory.begin() as session:
+        await send_notification(
+            session,
+            NotificationKind.TASK_ASSIGNED,
+            company_id=UUID(company.id),
+            recipients=Employee.id == UUID(employee.id),
+            now=NOW,
+            params={"title": "Check fire doors"},
+        )
+
+    message = json.loads(await asyncio.wait_for(registered_socket.recv(), TIMEOUT_SECONDS))
+
+    assert message["notification"]["params"] == {"title": "Check fire doors"}
+
+
+async def test_sign_out_removes_the_push_token(registered_socket, employee, session_factory):
+    await employee.post("/auth/sign-out")
+
+    assert await list_push_tokens(session_factory) == []

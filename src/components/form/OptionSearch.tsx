@@ -60,8 +60,8 @@ export function OptionSearch({ options, value, onSelect }: OptionSearchProps): R
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
-            title={t('signIn.noMatchTitle')}
-            message={t('signIn.noMatchMessage')}
+            title={t('components.noMatchTitle')}
+            message={t('components.noMatchMessage')}
           />
         }
         keyboardShouldPersistTaps="handled"

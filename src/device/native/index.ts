@@ -1,4 +1,4 @@
-import type { DeviceAdapters } from '..';
+import type { DeviceAdapters, PushGateway } from '..';
 import { beaconScanner } from './beacon/beaconScanner';
 import { createConnectivity } from './connectivity';
 import { crashReporter } from './crashReporter';
@@ -13,7 +13,7 @@ import { PdfView } from './PdfView';
 import { qrScanner } from './qrScanner';
 import { tokenStore } from './tokenStore';
 
-export function createNativeDevice(apiUrl: string): DeviceAdapters {
+export function createNativeDevice(apiUrl: string, pushGateway: PushGateway): DeviceAdapters {
   return {
     beaconScanner,
     connectivity: createConnectivity(apiUrl),
@@ -23,6 +23,7 @@ export function createNativeDevice(apiUrl: string): DeviceAdapters {
     haptics,
     location,
     nfcReader,
+    pushGateway,
     qrScanner,
     tokenStore,
     DateTimePicker,

@@ -11,5 +11,10 @@ export const components = {
   },
   clearField: 'Clear %{label}',
   clearSearch: 'Clear search',
+  noMatchTitle: 'No matches',
+  noMatchMessage: 'Check the spelling, or try fewer letters.',
+  skip: 'Skip',
+  next: 'Next',
+  pagePosition: 'Page %{number} of %{total}',
   choose: 'Choose',
 };

@@ -49,8 +49,6 @@ export const signIn = {
     timeZoneHint: 'Everyone sees shifts and clock-ins in this time zone.',
     submit: 'Create company',
   },
-  noMatchTitle: 'No matches',
-  noMatchMessage: 'Check the spelling, or try fewer letters.',
 };
 
 export const signInErrors = {

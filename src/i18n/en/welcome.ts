@@ -1,8 +1,5 @@
 export const welcome = {
-  skip: 'Skip',
-  next: 'Next',
   getStarted: 'Get started',
-  pagePosition: 'Page %{number} of %{total}',
   employee: {
     clockIn: {
       title: 'Clock in within seconds',

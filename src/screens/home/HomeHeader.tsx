@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/Avatar';
+import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Touchable } from '@/components/Touchable';
+import { useHome } from '@/hooks/useHome';
 import { useNow } from '@/hooks/useNow';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -18,6 +20,7 @@ function getGreeting(now: string): string {
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const { fullName, role } = useAccount();
+  const unreadCount = useHome().data?.unreadNotificationCount;
   const now = useNow();
   const openProfile = (): void =>
     role === 'manager'
@@ -29,9 +32,17 @@ export function HomeHeader(): ReactElement {
       title={fullName}
       subtitle={role === 'manager' ? formatLongDate(getDatePart(now)) : getGreeting(now)}
       trailing={
-        <Touchable aria-label={t('home.openProfile')} onPress={openProfile}>
-          <Avatar name={fullName} size="medium" />
-        </Touchable>
+        <>
+          <IconButton
+            icon="notifications-outline"
+            label={t('notifications.title')}
+            count={unreadCount}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <Touchable aria-label={t('home.openProfile')} onPress={openProfile}>
+            <Avatar name={fullName} size="medium" />
+          </Touchable>
+        </>
       }
     />
   );

@@ -1,1 +1,3 @@
-export const notificationRoutes = {};
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationRoutes = { Notifications: NotificationsScreen };

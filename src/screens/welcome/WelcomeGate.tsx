@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
 import { Carousel } from '@/components/Carousel';
-import { useAppearanceOverride } from '@/hooks/useAppearanceOverride';
 import { useArePreferencesLoaded } from '@/hooks/useArePreferencesLoaded';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -15,7 +14,6 @@ export function WelcomeGate({ children }: { children: ReactNode }): ReactNode {
   const [role] = useState(useAccount().role);
   const seenWelcomeRoles = usePreferencesStore((state) => state.seenWelcomeRoles);
   const arePreferencesLoaded = useArePreferencesLoaded();
-  useAppearanceOverride();
 
   function markWelcomeSeen(): void {
     usePreferencesStore.setState({ seenWelcomeRoles: [...seenWelcomeRoles, role] });

@@ -1,0 +1,36 @@
+import { t } from '@/i18n';
+import { notifications } from '@/i18n/en/notifications';
+import type { NotificationSummary } from '@/services/generated/api';
+import { formatDate, formatTime, getDatePart } from '@/utils/dates';
+
+/** Looks `value` up in a table of texts. A newer server can send a value that it lacks. */
+function getLabel(group: 'requestTypes' | 'punchKinds' | 'refusalReasons', value: unknown): string {
+  const key = typeof value === 'string' && value in notifications[group] ? value : 'unknown';
+  return t(`notifications.${group}.${key as 'unknown'}`);
+}
+
+export function describeNotification({ kind, at, params }: NotificationSummary): {
+  title: string;
+  detail: string;
+} {
+  const values = {
+    ...params,
+    // Absolute, because the entry is read on later days too.
+    at: at && `${formatDate(getDatePart(at))} ${formatTime(at)}`,
+    startDate: params.startDate && formatDate(String(params.startDate)),
+    endDate: params.endDate && formatDate(String(params.endDate)),
+    request: getLabel('requestTypes', params.requestType),
+    punch: getLabel('punchKinds', params.punchKind),
+    reason: getLabel('refusalReasons', params.code),
+  };
+  return {
+    title: t(`notifications.kinds.${kind}.title`, {
+      ...values,
+      defaultValue: t('notifications.unknownTitle'),
+    }),
+    detail: t(`notifications.kinds.${kind}.detail`, {
+      ...values,
+      defaultValue: t('errors.unknown_route'),
+    }),
+  };
+}
