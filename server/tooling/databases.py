@@ -38,13 +38,14 @@ def migrate_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(purpose: str) -> Iterator[str]:
-    """Yields the URL of a migrated, empty database, and drops it afterwards."""
+def create_temporary_database(purpose: str, *, is_migrated: bool = True) -> Iterator[str]:
+    """Yields the URL of a database without rows, and drops it afterwards."""
     database_name = f"shiftmark_{purpose}_{uuid4().hex[:8]}"
     execute_on_server("CREATE DATABASE {}", database_name)
     try:
         database_url = get_database_url(database_name)
-        migrate_database(database_url)
+        if is_migrated:
+            migrate_database(database_url)
         yield database_url
     finally:
         execute_on_server("DROP DATABASE {} WITH (FORCE)", database_name)
