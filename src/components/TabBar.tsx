@@ -30,16 +30,19 @@ export function createTabIcon(name: FilledIconName): (props: { focused: boolean 
   };
 }
 
-/**
- * Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads each route's `tabBarLabel` or
- * `title`, `tabBarIcon` and numeric `tabBarBadge`.
- */
+interface TabBarProps extends BottomTabBarProps {
+  /** By route name. */
+  badgeCounts: Record<string, number>;
+}
+
+/** Reads each route's `title` and `tabBarIcon`. */
 export function TabBar({
   state,
   descriptors,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+  badgeCounts,
+}: TabBarProps): ReactElement {
   const { colors } = useTheme();
   const cardStyle = useCardStyle();
   return (
@@ -54,11 +57,8 @@ export function TabBar({
           const options = descriptors[route.key]?.options ?? {};
           const isFocused = index === state.index;
           const color = isFocused ? 'accent' : 'secondary';
-          const count = Number(options.tabBarBadge ?? 0);
-          const label =
-            typeof options.tabBarLabel === 'string'
-              ? options.tabBarLabel
-              : (options.title ?? route.name);
+          const count = badgeCounts[route.name] ?? 0;
+          const label = options.title ?? route.name;
 
           function openTab(): void {
             const event = navigation.emit({

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { InspectionDetail, PageInspectionSummary } from '@/services/generated/api';
-import { getInspectionKey } from '@/services/workQueryKeys';
+import { getInspectionKey } from '@/services/queryKeys';
 
 import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
 

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { PageTaskDetail, TaskDetail, TaskStatus } from '@/services/generated/api';
 import { setTaskStatus } from '@/services/operations/tasks';
-import { getTaskKey } from '@/services/workQueryKeys';
+import { getTaskKey } from '@/services/queryKeys';
 import { pickNewerData, replaceQueryData } from '@/utils/cachedQuery';
 import { applyQueuedStatus } from '@/utils/taskState';
 

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useAccountRefresh } from '@/hooks/useHome';
+import { useInspectionPlanPrefetch } from '@/hooks/useInspectionPlans';
 import { AccountContext, ServicesContext, useConfig } from '@/hooks/useServices';
 import { usePushMessages } from '@/screens/notifications/usePushMessages';
 import { WelcomeGate } from '@/screens/welcome/WelcomeGate';
@@ -21,6 +22,7 @@ function SignedInScreens(): ReactElement {
   const theme = useNavigationTheme();
   useBackgroundSync();
   useAccountRefresh();
+  useInspectionPlanPrefetch();
   usePushMessages();
   return (
     <WelcomeGate>

@@ -1,6 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 
 import { createTabIcon, TabBar } from '@/components/TabBar';
+import { useToApproveCount } from '@/hooks/useRequests';
 import { useIsEmployee, useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
@@ -11,8 +13,18 @@ import { RequestListScreen } from '@/screens/requests/RequestListScreen';
 import { StaffListScreen } from '@/screens/staff/StaffListScreen';
 import { WorkScreen } from '@/screens/work/WorkScreen';
 
+function BadgedTabBar(props: BottomTabBarProps): ReactElement {
+  const toApproveCount = useToApproveCount();
+  return (
+    <TabBar
+      {...props}
+      badgeCounts={{ ApprovalsTab: toApproveCount, RequestsTab: toApproveCount }}
+    />
+  );
+}
+
 export const Tabs = createBottomTabNavigator({
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => <BadgedTabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
     HomeTab: {

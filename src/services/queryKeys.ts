@@ -6,3 +6,11 @@ export const HOME_KEY: QueryKey = ['home'];
 export function getShiftKey(shiftId: string): QueryKey {
   return ['shift', shiftId];
 }
+
+export function getTaskKey(taskId: string): QueryKey {
+  return ['task', taskId];
+}
+
+export function getInspectionKey(inspectionId: string): QueryKey {
+  return ['inspection', inspectionId];
+}

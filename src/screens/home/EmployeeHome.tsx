@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/i18n';
 import { UnreadAnnouncements } from '@/screens/announcements/UnreadAnnouncements';
 import { HomeLeaveBalance } from '@/screens/leave/HomeLeaveBalance';
 import { HomePatrols } from '@/screens/patrols/HomePatrols';
@@ -8,6 +9,7 @@ import { NextTasks } from '@/screens/tasks/NextTasks';
 
 import { CurrentShifts } from './CurrentShifts';
 import { NextShifts } from './NextShifts';
+import { Shortcuts } from './Shortcuts';
 
 export function EmployeeHome(): ReactElement {
   return (
@@ -19,6 +21,7 @@ export function EmployeeHome(): ReactElement {
       <HomeLeaveBalance />
       <NextTasks />
       <NextShifts />
+      <Shortcuts label={t('home.forYou')} routes={['Timesheet', 'Announcements', 'Accidents']} />
     </>
   );
 }

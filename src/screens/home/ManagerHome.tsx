@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/i18n';
 import { UnreadAnnouncements } from '@/screens/announcements/UnreadAnnouncements';
 import { HomePatrols } from '@/screens/patrols/HomePatrols';
 import { NextTasks } from '@/screens/tasks/NextTasks';
 import type { ManagerOverview } from '@/services/generated/api';
 
 import { CurrentShifts } from './CurrentShifts';
-import { ManageLinks } from './ManageLinks';
 import { ManagerCounts } from './ManagerCounts';
 import { NeedsAttention } from './NeedsAttention';
 import { SetupChecklist } from './SetupChecklist';
+import { Shortcuts } from './Shortcuts';
 import { TodaysShifts } from './TodaysShifts';
 
 export function ManagerHome({ overview }: { overview: ManagerOverview }): ReactElement {
@@ -23,7 +24,11 @@ export function ManagerHome({ overview }: { overview: ManagerOverview }): ReactE
       <HomePatrols />
       <TodaysShifts attendance={overview.attendance} />
       <NextTasks />
-      <ManageLinks />
+      <Shortcuts
+        label={t('home.manage')}
+        routes={['Announcements', 'Points', 'Organization', 'Workflows', 'Holidays']}
+      />
+      <Shortcuts label={t('home.forYou')} routes={['MyShifts', 'Timesheet', 'Requests']} />
     </>
   );
 }

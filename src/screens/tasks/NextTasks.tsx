@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { Section } from '@/components/Section';
-import { useInspectionPlanPrefetch } from '@/hooks/useInspectionPlans';
 import { useIsManager } from '@/hooks/useServices';
 import { useHomeTasks } from '@/hooks/useTasks';
 import { t } from '@/i18n';
@@ -17,8 +16,6 @@ export function NextTasks(): ReactElement | null {
   const navigation = useNavigation();
   const isManager = useIsManager();
   const tasks = useHomeTasks();
-  // Home stays mounted, so the plans are on the phone before the Work tab is first opened.
-  useInspectionPlanPrefetch();
 
   if (isManager && tasks.length === 0) return null;
   return (

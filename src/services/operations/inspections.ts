@@ -9,7 +9,7 @@ import type {
   InspectionSync,
 } from '../generated/api';
 import type { OutboxOperation } from '../outbox/types';
-import { getInspectionKey } from '../workQueryKeys';
+import { getInspectionKey } from '../queryKeys';
 
 export interface FinishedInspection extends Required<Omit<InspectionSync, 'items'>> {
   items: { label: string; result: InspectionResult; note: string; photo: Attachment | null }[];

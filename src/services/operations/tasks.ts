@@ -1,8 +1,7 @@
 import { readData } from '../api';
 import type { Home, TaskCreate, TaskDetail, TaskPatch } from '../generated/api';
 import type { OutboxOperation } from '../outbox/types';
-import { HOME_KEY } from '../queryKeys';
-import { getTaskKey } from '../workQueryKeys';
+import { HOME_KEY, getTaskKey } from '../queryKeys';
 
 export interface TaskStatusChange {
   id: string;
