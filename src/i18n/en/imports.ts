@@ -62,7 +62,7 @@ export const imports = {
     hired: 'Hired %{date}',
     leaveDays: { one: '1 leave day', other: '%{count} leave days' },
     usedDays: '%{days} used',
-    manager: 'Manager',
+    manager: 'Gets manager access',
     exited: 'Exited',
     showMore: 'Show more (%{number} left)',
     leftOut: {

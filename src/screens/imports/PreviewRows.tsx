@@ -26,12 +26,13 @@ function NewPersonRow({ person }: { person: ImportNewPerson }): ReactElement {
       leading={<Avatar name={person.fullName} />}
       title={person.fullName}
       subtitle={[person.email, job, describeTerms(person)].filter(Boolean).join('\n')}
-      trailing={
-        person.role === 'manager' && (
-          <StatusPill tone="accent" label={t('imports.preview.manager')} />
-        )
-      }
-    />
+    >
+      {person.role === 'manager' && (
+        <Text variant="label" color="accent">
+          {t('imports.preview.manager')}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 
