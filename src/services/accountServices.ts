@@ -37,9 +37,10 @@ export function createAccountServices(
     fileStore: config.device.fileStore,
     operations: outboxOperations,
     isOnline: () => onlineManager.isOnline(),
-    onSent(operation, result) {
+    onSent(operation, result, isBatchEnd) {
       operation.updateCache?.(result, queryClient);
-      void invalidateCollections(queryClient, operation.collections);
+      // A backlog of 100 runs would otherwise refetch Home 100 times.
+      if (isBatchEnd) void invalidateCollections(queryClient, operation.collections);
     },
     onFailed(entry, error) {
       const message = t('outbox.failedToast', {

@@ -57,6 +57,12 @@ async def test_latin_greek_and_cyrillic_names_print(company, manager, route):
     assert name in await read_report(manager, route)
 
 
+async def test_name_that_looks_like_markup_prints_as_typed(manager):
+    route = await create_route(manager, name="**Gate** <b>{nb}</b>")
+
+    assert "**Gate** <b>{nb}</b>" in await read_report(manager, route)
+
+
 async def test_empty_period_says_so(manager, route):
     assert "No patrols were walked or due in this period." in await read_report(manager, route)
 

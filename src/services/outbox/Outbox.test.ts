@@ -7,6 +7,7 @@ const LABEL = { title: 'Note' };
 const REFUSAL = new ApiError(409, { code: 'shift_overlap', message: '', params: {} });
 
 const send = jest.fn();
+const onSent = jest.fn();
 const deleteFile = jest.fn();
 const saveNote = {
   kind: 'saveNote',
@@ -24,7 +25,7 @@ function createOutbox(accountId = 'maya') {
     fileStore: { deleteFile },
     operations: [saveNote],
     isOnline: () => isOnline,
-    onSent: jest.fn(),
+    onSent,
     onFailed: jest.fn(),
   });
 }
@@ -50,6 +51,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   send.mockReset().mockResolvedValue('result');
   deleteFile.mockReset();
+  onSent.mockReset();
   isOnline = true;
 });
 
@@ -218,4 +220,13 @@ test('pruning keeps an expired entry that gets a new payload meanwhile', async (
   await Promise.all([outbox.start(), outbox.enqueueEntry('id', saveNote, { text: 'new' }, LABEL)]);
 
   expect(outbox.storage.entries).toMatchObject([{ payload: { text: 'new' } }]);
+});
+
+test('only the last entry of a backlog ends the batch', async () => {
+  const outbox = await startOutbox();
+  await queueOffline(outbox, { text: 'first' }, { text: 'second' }, { text: 'third' });
+
+  await outbox.flushEntries();
+
+  expect(onSent.mock.calls.map(([, , isBatchEnd]) => isBatchEnd)).toEqual([false, false, true]);
 });

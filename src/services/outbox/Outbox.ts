@@ -20,7 +20,8 @@ export interface OutboxOptions extends Omit<SendContext, 'isQueued'> {
   accountId: string;
   operations: readonly OutboxOperation[];
   isOnline(): boolean;
-  onSent(operation: OutboxOperation, result: unknown): void;
+  /** `isBatchEnd` is false while the next entry to be sent is of the same kind. */
+  onSent(operation: OutboxOperation, result: unknown, isBatchEnd: boolean): void;
   /** Called for a refusal that no form is waiting for. */
   onFailed(entry: OutboxEntry, error: ApiError): void;
 }
@@ -202,7 +203,8 @@ export class Outbox {
     this.storage.setSyncing(entry.id, true);
     try {
       const result = await operation.send(entry.payload, { api, fileStore, isQueued });
-      this.options.onSent(operation, result);
+      const isBatchEnd = !isQueued || this.findDueEntry(Date.now())?.[1] !== operation;
+      this.options.onSent(operation, result, isBatchEnd);
       await this.markSynced(entry, operation);
       this.backoffs.recordSuccess(entry.id);
       return { isSent: true, result };

@@ -121,6 +121,16 @@ test('the track is queued every 30 seconds, not with each fix', async () => {
   expect(enqueueEntry.mock.calls.map(([, , run]) => run.track.length)).toEqual([0, 30]);
 });
 
+test('the track ends 12 hours after the start', async () => {
+  const recorder = await startRun();
+  jest.advanceTimersByTime(12 * 60 * 60_000 + 1);
+  await recorder.recordFix(buildFix());
+
+  await recorder.finishRun();
+
+  expect(getQueuedRun().track).toEqual([]);
+});
+
 test('a full track is halved and keeps both ends', () => {
   const track = Array.from({ length: MAX_TRACK_POINT_COUNT }, (_, index) => ({ lat: index }));
 

@@ -19,6 +19,8 @@ import { appendTrackPoint, buildSyncBody, type FinishedRun, type LocalRun } from
 const FORMAT_VERSION = 1;
 const REPEATED_READ_MS = 5000;
 const TRACK_SAVE_INTERVAL_MS = 30_000;
+/** A run that the guard forgot to finish must not follow them home. */
+const MAX_TRACK_DURATION_MS = 12 * 60 * 60_000;
 const MAX_FIX_AGE_MS = 60_000;
 const MAX_FIX_ACCURACY_M = 50;
 
@@ -114,6 +116,7 @@ export class PatrolRecorder {
   recordFix({ lat, lng, accuracyM, isMocked, timestampMs }: LocationFix): Promise<void> {
     return this.accessRun(async (run) => {
       if (!run || isMocked || (accuracyM ?? 0) > MAX_FIX_ACCURACY_M) return;
+      if (timestampMs - Date.parse(run.startedAt) > MAX_TRACK_DURATION_MS) return;
       this.track = appendTrackPoint(this.track, { lat, lng, at: toCompanyInstant(timestampMs) });
       if (Date.now() - this.lastSavedMs >= TRACK_SAVE_INTERVAL_MS) await this.saveRun(run);
     });
