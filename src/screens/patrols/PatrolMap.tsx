@@ -49,6 +49,10 @@ export function PatrolMap({
     label: String(index + 1),
     variant: index === nextIndex ? 'next' : MARKER_VARIANTS[getCheckpointState(checkpoint)],
   }));
+  // Drawn last, so that close neighbors never cover it.
+  markers.sort(
+    (first, second) => Number(first.variant === 'next') - Number(second.variant === 'next'),
+  );
   // Beside a track, solid legs would pass for the way that was walked.
   const lines: MapLine[] =
     track.length > 1
