@@ -49,7 +49,7 @@ class ReportDocument(FPDF):
         self.set_auto_page_break(auto=True, margin=MARGIN + GAP)
         self.c_margin = 0
         # Otherwise "{nb}" in a name would print as the page count.
-        self.alias_nb_pages(None)
+        self.alias_nb_pages("")
 
     def footer(self) -> None:
         created_at = self.report.created_at.astimezone(self.report.time_zone)
