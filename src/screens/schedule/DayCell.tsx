@@ -13,6 +13,7 @@ import { formatLongDate, getToday } from '@/utils/dates';
 
 /** Seven cells share one line, so their text cannot grow without limit. */
 const CELL_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1, adjustsFontSizeToFit: true };
+const MARK_SIZE = 12;
 
 interface DayCellProps {
   date: string;
@@ -59,11 +60,11 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
           {day?.shiftCount ?? '–'}
         </Text>
       </View>
-      {day?.needsCoverCount ? (
-        <View style={styles.coverMark}>
-          <Icon name="warning" size={12} color={isSelected ? 'onAccent' : 'warning'} />
-        </View>
-      ) : null}
+      <View style={styles.coverMark}>
+        {day?.needsCoverCount ? (
+          <Icon name="warning" size={MARK_SIZE} color={isSelected ? 'onAccent' : 'warning'} />
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -73,7 +74,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: 2,
     borderRadius: radii.field,
   },
   count: {
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.round,
   },
-  coverMark: { position: 'absolute', top: '32%', right: 1 },
+  coverMark: { height: MARK_SIZE, justifyContent: 'center' },
 });

@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { PointList } from '@/components/PointList';
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnitList } from '@/components/UnitList';
@@ -76,7 +75,7 @@ interface ScheduleFilterBarProps {
 
 export function ScheduleFilterBar({ filters, onChange }: ScheduleFilterBarProps): ReactElement {
   return (
-    <Row>
+    <View style={styles.bar}>
       <Filter
         label={t('schedule.department')}
         allLabel={t('schedule.allDepartments')}
@@ -91,12 +90,15 @@ export function ScheduleFilterBar({ filters, onChange }: ScheduleFilterBarProps)
         onChange={(point) => onChange({ ...filters, point })}
         renderList={(listProps) => <PointList {...listProps} />}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: spacing.sm },
   filter: {
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -106,5 +108,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.field,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });
