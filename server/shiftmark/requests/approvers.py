@@ -2,7 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Text,
+    bindparam,
+    exists,
+    func,
+    literal_column,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -14,16 +24,23 @@ Requester = aliased(Employee, name="requester")
 Approver = aliased(Employee, name="approver")
 Colleague = aliased(Employee, name="colleague")
 
-# PostgreSQL arrays start at 1. Both are null for a request without a workflow.
-STEP_TITLE_ID = StaffRequest.step_title_ids[StaffRequest.step_index + 1]
-STEP_DEPARTMENT_ID = StaffRequest.step_department_ids[StaffRequest.step_index + 1]
+# With these as bound values, PostgreSQL plans a prepared statement again for each execution.
+ACTIVE = literal_column(f"'{EmployeeStatus.ACTIVE}'", Text)
+MANAGER = literal_column(f"'{Role.MANAGER}'", Text)
+PENDING = literal_column(f"'{RequestStatus.PENDING}'", Text)
+# PostgreSQL arrays start at 1.
+STEP_NUMBER = StaffRequest.step_index + literal_column("1", Integer)
+
+# Both are null for a request without a workflow.
+STEP_TITLE_ID = StaffRequest.step_title_ids[STEP_NUMBER]
+STEP_DEPARTMENT_ID = StaffRequest.step_department_ids[STEP_NUMBER]
 
 
 def _holds_step(employee: type[Employee]) -> ColumnElement[bool]:
     return (
         (employee.title_id == STEP_TITLE_ID)
         & (employee.department_id == func.coalesce(STEP_DEPARTMENT_ID, Requester.department_id))
-        & (employee.status == EmployeeStatus.ACTIVE)
+        & (employee.status == ACTIVE)
         & (employee.id != Requester.id)
     )
 
@@ -31,8 +48,8 @@ def _holds_step(employee: type[Employee]) -> ColumnElement[bool]:
 def _is_active_manager(employee: type[Employee]) -> ColumnElement[bool]:
     return (
         (employee.company_id == StaffRequest.company_id)
-        & (employee.role == Role.MANAGER)
-        & (employee.status == EmployeeStatus.ACTIVE)
+        & (employee.role == MANAGER)
+        & (employee.status == ACTIVE)
     )
 
 
@@ -42,7 +59,7 @@ def _has_colleague(condition: ColumnElement[bool]) -> ColumnElement[bool]:
 
 # A step with no holder but the requester goes to the managers, and only a sole manager decides
 # their own request. The statement has to select from StaffRequest, Requester and Approver.
-AWAITS_APPROVER = (StaffRequest.status == RequestStatus.PENDING) & or_(
+AWAITS_APPROVER = (StaffRequest.status == PENDING) & or_(
     _holds_step(Approver),
     _is_active_manager(Approver)
     & ~_has_colleague(_holds_step(Colleague))
@@ -53,13 +70,14 @@ APPROVER_IDS_STATEMENT = (
     select(Approver.id)
     .join_from(StaffRequest, Requester, StaffRequest.employee_id == Requester.id)
     .join(Approver, AWAITS_APPROVER)
-    .where(StaffRequest.id == bindparam("request_id"))
+    .where(StaffRequest.id == bindparam("request_id"), Requester.id == bindparam("requester_id"))
 )
 
 
-async def list_approver_ids(session: AsyncSession, request_id: UUID) -> list[UUID]:
+async def list_approver_ids(session: AsyncSession, request: StaffRequest) -> list[UUID]:
     """Empty unless the request is pending."""
-    return list(await session.scalars(APPROVER_IDS_STATEMENT, {"request_id": request_id}))
+    parameters = {"request_id": request.id, "requester_id": request.employee_id}
+    return list(await session.scalars(APPROVER_IDS_STATEMENT, parameters))
 
 
 async def can_see_request(session: AsyncSession, *, actor: Actor, request: StaffRequest) -> bool:

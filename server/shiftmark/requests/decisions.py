@@ -60,7 +60,7 @@ async def _authorize_decision(
     if request.status is not RequestStatus.PENDING or step_index < request.step_index:
         decision = (await load_events(session, request.id))[: step_index + 1][-1]
         raise RequestAlreadyDecidedError(step_index=decision.step_index, full_name=decision.by_name)
-    approver_ids = await list_approver_ids(session, request.id)
+    approver_ids = await list_approver_ids(session, request)
     if actor.employee_id not in approver_ids:
         raise ForbiddenError
     if step_index > request.step_index:
@@ -142,7 +142,7 @@ async def approve_request(
     request.step_index += 1
 
     if request.step_index < request.step_count:
-        next_ids = await list_approver_ids(session, request.id)
+        next_ids = await list_approver_ids(session, request)
         await notify_approvers(
             session, request, approver_ids=next_ids, requester_name=requester.full_name, now=now
         )
@@ -195,7 +195,7 @@ async def cancel_request(
         return await load_request_detail(session, request, actor=actor, now=now)
     _authorize_cancellation(request, actor=actor, reason=body.reason)
 
-    approver_ids = await list_approver_ids(session, request.id)
+    approver_ids = await list_approver_ids(session, request)
     if request.status is RequestStatus.APPROVED:
         await _revert_approval(session, request, requester=requester, actor=actor, now=now)
     else:

@@ -62,7 +62,7 @@ async def load_request_detail(
     cover = await session.get_one(Employee, cover_id) if cover_id else None
 
     is_pending = request.status is RequestStatus.PENDING
-    approver_ids = await list_approver_ids(session, request.id)
+    approver_ids = await list_approver_ids(session, request)
     approvers = await summarize_employees(session, Employee.id.in_(approver_ids))
     can_decide = actor.employee_id in approver_ids
     can_withdraw = is_own_pending_request(request, actor)

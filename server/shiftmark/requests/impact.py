@@ -74,7 +74,7 @@ async def get_cover_availability(
     session: AsyncSession, *, actor: Actor, request_id: UUID, cover_id: UUID, now: datetime
 ) -> CoverAvailability:
     request = await get_visible_request(session, actor=actor, request_id=request_id)
-    approver_ids = await list_approver_ids(session, request.id)
+    approver_ids = await list_approver_ids(session, request)
     if request.type is not RequestType.LEAVE or actor.employee_id not in approver_ids:
         raise ForbiddenError
     dates = await list_charged_dates(session, request.id)

@@ -102,7 +102,7 @@ async def create_request(
     if absence_dates:
         await _insert_absence_dates(session, request, absence_dates)
 
-    approver_ids = await list_approver_ids(session, request.id)
+    approver_ids = await list_approver_ids(session, request)
     await notify_approvers(
         session,
         request,
@@ -150,7 +150,7 @@ async def cancel_pending_requests(
         )
     )
     for request in requests.all():
-        approver_ids = await list_approver_ids(session, request.id)
+        approver_ids = await list_approver_ids(session, request)
         request.status = RequestStatus.CANCELLED
         record_event(session, request, RequestAction.CANCELLED, actor_id=None, note=None, now=now)
         await delete_absence_dates(session, request.id)
