@@ -6,6 +6,7 @@ from sqlalchemy import (
     ColumnElement,
     Integer,
     Text,
+    any_,
     bindparam,
     exists,
     func,
@@ -66,11 +67,22 @@ AWAITS_APPROVER = (StaffRequest.status == PENDING) & or_(
     & ((Approver.id != Requester.id) | ~_has_colleague(_is_active_manager(Colleague))),
 )
 
+# Two index scans. Without them, PostgreSQL tests every employee against AWAITS_APPROVER.
+CANDIDATE_IDS = func.array(
+    select(Colleague.id)
+    .where((Colleague.title_id == STEP_TITLE_ID) | _is_active_manager(Colleague))
+    .correlate(StaffRequest)
+    .scalar_subquery()
+)
 APPROVER_IDS_STATEMENT = (
     select(Approver.id)
     .join_from(StaffRequest, Requester, StaffRequest.employee_id == Requester.id)
     .join(Approver, AWAITS_APPROVER)
-    .where(StaffRequest.id == bindparam("request_id"), Requester.id == bindparam("requester_id"))
+    .where(
+        StaffRequest.id == bindparam("request_id"),
+        Requester.id == bindparam("requester_id"),
+        Approver.id == any_(CANDIDATE_IDS),
+    )
 )
 
 
