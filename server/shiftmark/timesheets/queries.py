@@ -16,6 +16,7 @@ from shiftmark.pagination import Page, fetch_page
 from shiftmark.points.models import VerificationPoint
 from shiftmark.records import get_record
 from shiftmark.reports.facts import ABSENCES, OVERTIME, SHIFTS, DateRange, build_parameters
+from shiftmark.schemas import ResponseModel
 from shiftmark.text import fold_text
 from shiftmark.timesheets.rules import get_day_state
 from shiftmark.timesheets.schemas import (
@@ -25,7 +26,12 @@ from shiftmark.timesheets.schemas import (
     TimesheetShift,
     TimesheetSummary,
 )
-from shiftmark.timesheets.summaries import IS_ON_PAYROLL, SUMMARIES, department_id_at_month_end
+from shiftmark.timesheets.summaries import (
+    EMPLOYEES,
+    IS_ON_PAYROLL,
+    SUMMARIES,
+    department_id_at_month_end,
+)
 
 SHIFT_ROWS = (
     select(
@@ -39,21 +45,30 @@ SHIFT_ROWS = (
 )
 
 
+class EmployeeKey(ResponseModel):
+    id: UUID
+
+
 async def list_timesheets(
     session: AsyncSession, *, actor: Actor, query: TimesheetQuery
 ) -> Page[TimesheetSummary]:
-    statement = SUMMARIES.where(IS_ON_PAYROLL)
+    statement = EMPLOYEES.where(IS_ON_PAYROLL)
     for word in fold_text(query.search).split():
         statement = statement.where(Employee.folded_name.contains(word, autoescape=True))
     if query.department_id:
         statement = statement.where(department_id_at_month_end == query.department_id)
-    return await fetch_page(
+    parameters = build_parameters(actor, query.dates)
+    page = await fetch_page(
         session,
-        statement.params(build_parameters(actor, query.dates)),
-        item_type=TimesheetSummary,
+        statement.params(parameters),
+        item_type=EmployeeKey,
         query=query,
         order_by=NAME_ORDER,
     )
+    # In a single statement, PostgreSQL may total every matching employee before it sorts them.
+    is_on_page = Employee.id.in_([employee.id for employee in page.items])
+    summaries = await session.execute(SUMMARIES.where(is_on_page).order_by(*NAME_ORDER), parameters)
+    return Page[TimesheetSummary](items=summaries.all(), next_cursor=page.next_cursor)
 
 
 async def _load_days(

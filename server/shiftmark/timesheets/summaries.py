@@ -26,7 +26,6 @@ def sum_values(value: ColumnElement[Any], *conditions: ColumnElement[bool]) -> C
 
 
 def _aggregate_per_employee(facts: Subquery, **totals: ColumnElement[Any]) -> FromClause:
-    """A lateral subquery is evaluated only for the employees of the requested page."""
     columns = (total.label(name) for name, total in totals.items())
     return select(*columns).where(facts.c.employee_id == Employee.id).correlate(Employee).lateral()
 
@@ -60,24 +59,21 @@ ABSENCE_TOTALS = _aggregate_per_employee(
     },
 )
 
-_statement, department_id_at_month_end = join_department(
-    select(
-        Employee.id,
-        Employee.folded_name,
+EMPLOYEES, department_id_at_month_end = join_department(
+    select(Employee.id, Employee.folded_name).where(Employee.company_id == COMPANY_ID), LAST_DATE
+)
+SUMMARIES = (
+    EMPLOYEES.add_columns(
         Employee.full_name.label("employee_name"),
         Department.name.label("department_name"),
         SHIFT_TOTALS,
         OVERTIME_TOTALS,
         ABSENCE_TOTALS,
-    ).select_from(Employee),
-    LAST_DATE,
-)
-SUMMARIES = (
-    _statement.outerjoin(Department, Department.id == department_id_at_month_end)
-    .join(SHIFT_TOTALS, true())
-    .join(OVERTIME_TOTALS, true())
-    .join(ABSENCE_TOTALS, true())
-    .where(Employee.company_id == COMPANY_ID)
+    )
+    .outerjoin_from(Employee, Department, Department.id == department_id_at_month_end)
+    .join_from(Employee, SHIFT_TOTALS, true())
+    .join_from(Employee, OVERTIME_TOTALS, true())
+    .join_from(Employee, ABSENCE_TOTALS, true())
 )
 
 # Records count outside the employment's dates too, since a rehire replaces those.
