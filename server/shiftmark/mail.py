@@ -14,7 +14,8 @@ async def send_email(settings: Settings, *, recipient: str, subject: str, body: 
     message = EmailMessage()
     message["From"] = settings.smtp_sender
     message["To"] = recipient
-    message["Subject"] = " ".join(subject.split())
+    # EmailMessage decodes an RFC 2047 encoded word in a name, line breaks included.
+    message["Subject"] = " ".join(subject.replace("=?", "= ?").split())
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
     message.set_content(body)

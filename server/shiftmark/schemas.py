@@ -45,11 +45,20 @@ UNSET: Any = None
 PathId = Annotated[UUID, Path(alias="id")]
 
 SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+
+
+def _normalize_email(address: str) -> str:
+    # A mail library would decode it to another address, or fail to parse the header.
+    if "=?" in address:
+        raise ValueError("address must not contain an RFC 2047 encoded word")
+    return address.lower()
+
+
 Name = Annotated[str, StringConstraints(min_length=1, max_length=200, pattern=SINGLE_LINE_PATTERN)]
 SearchText = Annotated[str, StringConstraints(max_length=200, pattern=SINGLE_LINE_PATTERN)]
 StorableText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 FreeText = Annotated[StorableText, StringConstraints(max_length=5000)]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 

@@ -18,6 +18,7 @@ from tests.factories.shifts import post_punch
         ("/employees", "email", "a\x00@example.com"),
         ("/employees", "email", "\ud800@example.com"),
         ("/employees", "email", "a@example.com\r\nBcc: b@example.com"),
+        ("/employees", "email", "=?utf-8?q??=@example.com"),
         ("/employees", "hireDate", "0001-01-01"),
         ("/employees", "annualLeaveDays", -1),
         ("/employees", "annualLeaveDays", 0.3),

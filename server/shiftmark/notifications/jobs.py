@@ -1,7 +1,7 @@
 import logging
 from datetime import datetime, timedelta
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +14,8 @@ RETRY_DELAY = timedelta(minutes=2)
 MAX_EMAILS_PER_RUN = 200
 # The enhanced status code of RFC 3463 for a mailbox that does not exist.
 UNKNOWN_MAILBOX_STATUS = "5.1.1"
+# The second is raised for a non-ASCII address when the server lacks SMTPUTF8.
+RECIPIENT_ERRORS = (SMTPRecipientsRefused, SMTPNotSupported)
 
 logger = logging.getLogger(__name__)
 
@@ -47,8 +49,11 @@ async def send_queued_emails(
         except (SMTPException, OSError) as error:
             logger.warning("Sending queued_email_id=%s failed: %r", email.id, error)
             if not _is_unknown_mailbox(error):
-                # The server may be down, so the other e-mails wait for the next run.
                 email.next_attempt_at = now + RETRY_DELAY
+                if isinstance(error, RECIPIENT_ERRORS):
+                    await session.commit()
+                    continue
+                # The server may be down, so the other e-mails wait for the next run.
                 return
         await session.delete(email)
         await session.commit()
