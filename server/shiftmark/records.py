@@ -1,6 +1,6 @@
 """Company-scoped loading, idempotent creation and patching."""
 
-from typing import TypeVar
+from typing import Literal, TypeVar
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -21,13 +21,15 @@ async def get_record(
     record_id: UUID,
     *,
     actor: Actor,
-    lock: bool = False,
+    lock: bool | Literal["shared"] = False,
     include_archived: bool = False,
 ) -> RecordT:
     """Loads a row of the actor's company. Use it for every id in a path or a body."""
     statement = select(model).where(model.id == record_id, model.company_id == actor.company_id)
     if lock:
-        statement = statement.with_for_update(key_share=True)
+        # FOR SHARE blocks writers only. FOR NO KEY UPDATE blocks the other lockers too.
+        is_shared = lock == "shared"
+        statement = statement.with_for_update(read=is_shared, key_share=not is_shared)
         statement = statement.execution_options(populate_existing=True)
     record = await session.scalar(statement)
     if record is None or (getattr(record, "archived_at", None) and not include_archived):

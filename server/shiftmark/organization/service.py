@@ -135,6 +135,6 @@ async def lock_units(
 ) -> None:
     """Checks that the units exist, and blocks their archiving until the transaction ends."""
     if department_id:
-        await get_record(session, Department, department_id, actor=actor, lock=True)
+        await get_record(session, Department, department_id, actor=actor, lock="shared")
     if title_id:
-        await get_record(session, Title, title_id, actor=actor, lock=True)
+        await get_record(session, Title, title_id, actor=actor, lock="shared")

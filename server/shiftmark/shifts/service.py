@@ -22,6 +22,15 @@ from shiftmark.shifts.rules import compute_planned_period, validate_not_started
 from shiftmark.shifts.schemas import ShiftCreate, ShiftDetail, ShiftPatch
 
 
+async def lock_shift(
+    session: AsyncSession, *, actor: Actor, shift_id: UUID, employee_id: UUID | None = None
+) -> Shift:
+    """Locks its employee, or the new `employee_id`, first: exits and approvals use that order."""
+    shift = await get_record(session, Shift, shift_id, actor=actor)
+    await get_record(session, Employee, employee_id or shift.employee_id, actor=actor, lock=True)
+    return await get_record(session, Shift, shift_id, actor=actor, lock=True)
+
+
 async def _lock_assignment(
     session: AsyncSession, *, actor: Actor, employee_id: UUID, point_id: UUID
 ) -> None:
@@ -106,7 +115,7 @@ async def create_shift(
 async def update_shift(
     session: AsyncSession, *, actor: Actor, shift_id: UUID, body: ShiftPatch, now: datetime
 ) -> ShiftDetail:
-    shift = await get_record(session, Shift, shift_id, actor=actor, lock=True)
+    shift = await lock_shift(session, actor=actor, shift_id=shift_id, employee_id=body.employee_id)
     validate_not_started(shift)
     before = await get_shift(session, actor=actor, shift_id=shift_id)
     employee_id = body.employee_id or shift.employee_id
