@@ -151,6 +151,9 @@ async def mark_plan_inspected(
     plan = await get_record(
         session, InspectionPlan, plan_id, actor=actor, lock=True, include_archived=True
     )
+    if plan.assignee_id and not actor.can_see_records_of(plan.assignee_id):
+        # The plan stays due for its assignee.
+        return
     plan.last_inspected_at = max(completed_at, plan.last_inspected_at or completed_at)
     plan.revision += 1
     await publish_change(

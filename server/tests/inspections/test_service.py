@@ -101,3 +101,11 @@ async def test_older_failure_precedes_a_newer_pass_across_pages(manager, employe
     rest = await manager.list_items("/inspections", cursor=first_page["nextCursor"], **params)
 
     assert [item["title"] for item in first_page["items"] + rest] == ["Failed", "Passed"]
+
+
+async def test_run_of_a_colleagues_plan_leaves_it_due(company, manager, employee):
+    plan = await create_plan(manager, assigneeId=employee.id)
+
+    get_json(await post_inspection(await company.create_employee(), planId=plan["id"]))
+
+    assert (await employee.get_record(f"/inspection-plans/{plan['id']}"))["isInspected"] is False
