@@ -13,7 +13,7 @@ from shiftmark.clock import get_local_date
 from shiftmark.companies.models import Company
 from shiftmark.companies.regions import get_country_currency, get_country_names, get_time_zone_names
 from shiftmark.companies.schemas import CompanyCreate, CompanyDetail, CompanyPatch, Country, Regions
-from shiftmark.companies.time_zone import move_upcoming_shifts
+from shiftmark.companies.time_zone import move_scheduled_patrols, move_upcoming_shifts
 from shiftmark.config import Settings
 from shiftmark.employees.models import Employee, Role
 from shiftmark.employment.hiring import record_hires
@@ -27,6 +27,7 @@ DEPENDENT_COLLECTIONS = (
     Collection.ACCOUNT,
     Collection.COMPANY,
     Collection.HOLIDAYS,
+    Collection.PATROL_RUNS,
     Collection.SHIFTS,
 )
 
@@ -108,6 +109,9 @@ async def update_company(
             old_zone=ZoneInfo(company.time_zone),
             new_zone=ZoneInfo(body.time_zone),
             now=now,
+        )
+        await move_scheduled_patrols(
+            session, company_id=company.id, new_zone=ZoneInfo(body.time_zone), now=now
         )
     if body.country and body.country != company.country:
         company.currency = get_country_currency(body.country)

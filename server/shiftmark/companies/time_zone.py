@@ -1,4 +1,4 @@
-"""Managers type shifts as clock times, so upcoming shifts keep those in a new time zone."""
+"""Shifts and patrols are typed as clock times, so upcoming ones keep those in a new time zone."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.clock import convert_to_utc, get_local_date
 from shiftmark.companies.errors import TimeZoneOverlapError
+from shiftmark.patrols.models import PatrolRoute
+from shiftmark.patrols.scheduling import reset_schedule
 from shiftmark.shifts.models import Shift, ShiftStatus
 
 
@@ -73,3 +75,15 @@ async def move_upcoming_shifts(
             )
     except IntegrityError as error:
         raise TimeZoneOverlapError(time_zone=new_zone.key) from error
+
+
+async def move_scheduled_patrols(
+    session: AsyncSession, *, company_id: UUID, new_zone: ZoneInfo, now: datetime
+) -> None:
+    routes = await session.scalars(
+        select(PatrolRoute)
+        .where(PatrolRoute.company_id == company_id, PatrolRoute.schedule.is_not(None))
+        .with_for_update(key_share=True)
+    )
+    for route in routes.all():
+        await reset_schedule(session, route, time_zone=new_zone, now=now)

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories.company import get_refusal
+from tests.factories.patrols import build_schedule, create_route
 from tests.factories.shifts import create_point, create_shift, post_punch
 
 
@@ -74,3 +75,12 @@ async def test_shifts_of_another_company_stay(other_company, manager, employee):
     await other_company.manager.update_record("/company", timeZone="Asia/Tokyo")
 
     assert await list_planned_starts(manager) == ["2027-03-03T09:00:00+01:00"]
+
+
+async def test_scheduled_patrols_keep_their_clock_times_in_a_new_time_zone(manager):
+    await create_route(manager, schedule=build_schedule("22:00"))
+
+    await manager.update_record("/company", timeZone="Europe/Istanbul")
+
+    patrols = await manager.list_items("/scheduled-patrols", status="pending")
+    assert [patrol["startsAt"] for patrol in patrols] == ["2027-03-01T22:00:00+03:00"]
