@@ -14,6 +14,11 @@ from shiftmark.errors import ValidationFailedError
 from shiftmark.schemas import RequestModel, ResponseModel, StorableText
 
 MAX_PAGE_SIZE = 200
+# A cursor comes from the client, so its values have to fit PostgreSQL's types.
+CURSOR_VALUE_TYPES: dict[type, Any] = {
+    str: StorableText,
+    int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+}
 
 ItemT = TypeVar("ItemT", bound=ResponseModel)
 
@@ -32,7 +37,7 @@ class Page(ResponseModel, Generic[ItemT]):
 
 @cache
 def _get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    item_types = tuple(StorableText if type_ is str else type_ for type_ in value_types)
+    item_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in value_types)
     cursor_type: Any = GenericAlias(tuple, item_types)
     return TypeAdapter(cursor_type)
 
