@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/commands';
+import { checkAccessibility } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 /** A spinner never stops moving, so the last attempt is accepted as it is. */
@@ -19,12 +20,13 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
-/** Saves screenshots/<name>-<width>-dark.png and -light.png, and leaves the page light. */
+/** Saves and checks screenshots/<name>-<width>-dark.png and -light.png, and leaves the page light. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     const fileName = `${name}-${page.viewportSize()?.width}-${colorScheme}.png`;
     await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
+    await checkAccessibility(page, fileName);
   }
 }
