@@ -4,7 +4,6 @@ import type { PointCreate, PointDetail, ShiftDetail } from '@/services/generated
 
 import { pressButton } from './setupSteps';
 import {
-  captureScreen,
   controlDevice,
   createEmployee,
   createPoint,
@@ -58,13 +57,4 @@ export async function waitForPunch(page: Page, message: string | RegExp): Promis
 export async function scanAfterPress(page: Page, button: string, qrCode: string): Promise<void> {
   await controlDevice(page, 'presentQrValue', qrCode);
   await pressButton(page, button);
-}
-
-export async function captureWithText(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
 }

@@ -1,6 +1,7 @@
-import { captureWithText, planShift, scanAfterPress } from '../clockSteps';
+import { planShift, scanAfterPress } from '../clockSteps';
 import { pressButton } from '../setupSteps';
 import {
+  captureAtText,
   captureScreen,
   controlDevice,
   createEmployee,
@@ -18,27 +19,27 @@ test('the clock-in sheet', async ({ company, openApp }) => {
   });
   await createShift(company, { employee, point, startsInMinutes: MINUTES_PER_DAY });
   const page = await openApp(employee);
-  await captureWithText(page, 'Start shift', 'home-before-shift');
+  await captureAtText(page, 'Start shift', 'home-before-shift');
 
   await pressButton(page, 'Start shift');
-  await captureWithText(page, 'Scan QR code', 'clock-methods');
+  await captureAtText(page, 'Scan QR code', 'clock-methods');
   await pressButton(page, /Scan QR code/);
-  await captureWithText(page, 'Point your camera at the code', 'clock-qr');
+  await captureAtText(page, 'Point your camera at the code', 'clock-qr');
   await pressButton(page, 'Use another method');
   await pressButton(page, /Tap NFC tag/);
-  await captureWithText(page, 'Keep it still until it vibrates.', 'clock-nfc');
+  await captureAtText(page, 'Keep it still until it vibrates.', 'clock-nfc');
   await controlDevice(page, 'setAvailability', 'beaconScanner', 'denied');
   await pressButton(page, 'Use another method');
   await controlDevice(page, 'setPosition', { lat: 52.53335, lng: 13.3682 });
   await pressButton(page, /Use my location/);
-  await captureWithText(page, /m from North Gate/, 'clock-too-far');
+  await captureAtText(page, /m from North Gate/, 'clock-too-far');
 
   // Holds the success message, which otherwise closes before both themes are captured.
   await page.clock.install();
   await pressButton(page, /Scan QR code/);
   await page.clock.pauseAt(Date.now() + 2000);
   await controlDevice(page, 'presentQrValue', point.qrCode);
-  await captureWithText(page, /Clocked in at/, 'clock-done');
+  await captureAtText(page, /Clocked in at/, 'clock-done');
 });
 
 test('a shift without a connection', async ({ company, openApp }) => {
@@ -52,33 +53,33 @@ test('a shift without a connection', async ({ company, openApp }) => {
   await captureScreen(page, 'home-offline');
 
   await pressButton(page, 'End shift');
-  await captureWithText(page, 'End your shift early?', 'clock-end-early');
+  await captureAtText(page, 'End your shift early?', 'clock-end-early');
   await pressButton(page, 'Keep working');
   await pressButton(page, /On shift/);
-  await captureWithText(page, 'Will send when online', 'shift-detail-offline');
+  await captureAtText(page, 'Will send when online', 'shift-detail-offline');
 });
 
 test('Home without shifts', async ({ company, openApp }) => {
   const page = await openApp(await createEmployee(company));
-  await captureWithText(page, 'No shifts planned', 'home-empty');
+  await captureAtText(page, 'No shifts planned', 'home-empty');
 });
 
 test("an employee's shifts in the demo company", async ({ openApp }) => {
   const page = await openApp(await signIn('lena@example.com'));
-  await captureWithText(page, 'Break out', 'home-on-break');
+  await captureAtText(page, 'Break out', 'home-on-break');
   await pressButton(page, /On break/);
-  await captureWithText(page, 'Clocked in', 'shift-detail-active');
+  await captureAtText(page, 'Clocked in', 'shift-detail-active');
   await pressButton(page, 'Back');
 
   await page.getByText('My shifts').click();
-  await captureWithText(page, 'Upcoming', 'my-shifts');
+  await captureAtText(page, 'Upcoming', 'my-shifts');
   await page.getByText('Past', { exact: true }).click();
-  await captureWithText(page, 'Completed', 'my-shifts-past');
+  await captureAtText(page, 'Completed', 'my-shifts-past');
   await page.getByText('Completed').first().click();
-  await captureWithText(page, 'Clocked out', 'shift-detail-completed');
+  await captureAtText(page, 'Clocked out', 'shift-detail-completed');
 });
 
 test("the manager's Home in the demo company", async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
-  await captureWithText(page, 'On shift now', 'home-manager');
+  await captureAtText(page, 'On shift now', 'home-manager');
 });

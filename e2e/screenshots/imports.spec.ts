@@ -1,7 +1,6 @@
 import { chooseCsv, HEADER, openStaffImport } from '../importSteps';
 import { pressButton } from '../setupSteps';
-import { controlDevice, createEmployee, test } from '../support';
-import { captureWhenShown, holdRequests } from './transferSteps';
+import { captureAtText, controlDevice, createEmployee, holdRequests, test } from '../support';
 
 test('importing staff', async ({ company, openApp }) => {
   const { email } = await createEmployee(company);
@@ -17,28 +16,28 @@ test('importing staff', async ({ company, openApp }) => {
   ];
   const page = await openApp(company.manager);
   await openStaffImport(page);
-  await captureWhenShown(page, 'Add everyone at once', 'import-start');
+  await captureAtText(page, 'Add everyone at once', 'import-start');
   await chooseCsv(page, ['Name;E-mail', 'Ada Berg;ada@example.net']);
-  await captureWhenShown(page, /Add these columns/, 'import-missing-columns');
+  await captureAtText(page, /Add these columns/, 'import-missing-columns');
 
   const releaseCheck = await holdRequests(page, '**/imports/staff/preview');
   await chooseCsv(page, lines);
-  await captureWhenShown(page, /Step 1 of 2/, 'import-checking');
+  await captureAtText(page, /Step 1 of 2/, 'import-checking');
   releaseCheck();
-  await captureWhenShown(page, /Which date is/, 'import-date-question');
+  await captureAtText(page, /Which date is/, 'import-date-question');
   await pressButton(page, /Day first/);
-  await captureWhenShown(page, /Row 6/, 'import-preview-bad');
+  await captureAtText(page, /Row 6/, 'import-preview-bad');
   await pressButton(page, 'New, 3');
-  await captureWhenShown(page, 'Jürgen Weiß', 'import-preview-new');
+  await captureAtText(page, 'Jürgen Weiß', 'import-preview-new');
   await pressButton(page, 'Existing, 1');
   await controlDevice(page, 'setAirplaneMode', true);
   await pressButton(page, 'Add 3 people');
-  await captureWhenShown(page, 'Needs a connection.', 'import-preview-existing-offline');
+  await captureAtText(page, 'Needs a connection.', 'import-preview-existing-offline');
   await controlDevice(page, 'setAirplaneMode', false);
 
   const releaseImport = await holdRequests(page, '**/imports/staff');
   await pressButton(page, 'Add 3 people');
-  await captureWhenShown(page, /Step 2 of 2/, 'import-importing');
+  await captureAtText(page, /Step 2 of 2/, 'import-importing');
   releaseImport();
-  await captureWhenShown(page, '3 people added', 'import-done');
+  await captureAtText(page, '3 people added', 'import-done');
 });

@@ -1,14 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { pressButton } from '../setupSteps';
-import { captureScreen, controlDevice, expect, signIn, test } from '../support';
-
-async function captureAtText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  await expect(element).toBeVisible();
-  await element.scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
+import { captureAtText, controlDevice, signIn, test } from '../support';
 
 test('reports of the demo company', async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));

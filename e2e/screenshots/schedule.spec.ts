@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createApprovedLeave, createSeries } from '../scheduleSteps';
 import { openPicker, pickDateOrTime, pickOption, pressButton } from '../setupSteps';
-import { captureScreen, createEmployee, createPoint, expect, getLocalTime, test } from '../support';
+import { captureAtText, createEmployee, createPoint, getLocalTime, test } from '../support';
 import type { Company } from '../support/company';
 
 const NAMES = [
@@ -14,11 +14,6 @@ const NAMES = [
 
 function getDate(company: Company, dayOffset: number): string {
   return getLocalTime(company.timeZone, dayOffset * 24 * 60).date;
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 function selectSegment(page: Page, name: string): Promise<void> {
@@ -50,27 +45,27 @@ async function openPlannedWeek(company: Company, page: Page): Promise<void> {
 test('week view', async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openPlannedWeek(company, page);
-  await captureWithText(page, 'Omar Haddad', 'schedule');
+  await captureAtText(page, 'Omar Haddad', 'schedule');
   await selectSegment(page, 'Away');
-  await captureWithText(page, /Unpaid leave/, 'schedule-away');
+  await captureAtText(page, /Unpaid leave/, 'schedule-away');
   await selectSegment(page, 'To cover');
-  await captureWithText(page, 'Maya Demir', 'schedule-cover');
+  await captureAtText(page, 'Maya Demir', 'schedule-cover');
   await pickOption(page, 'Verification point', 'North Gate');
-  await captureWithText(page, 'Nothing to cover', 'schedule-filtered');
+  await captureAtText(page, 'Nothing to cover', 'schedule-filtered');
   await pressButton(page, 'Copy a week');
-  await captureWithText(page, 'To the week of', 'copy-week');
+  await captureAtText(page, 'To the week of', 'copy-week');
   await pressButton(page, 'Preview');
-  await captureWithText(page, 'Check before saving', 'copy-week-preview');
+  await captureAtText(page, 'Check before saving', 'copy-week-preview');
 });
 
 test('shift batches', async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openPlannedWeek(company, page);
   await pressButton(page, 'Plan a shift');
-  await captureWithText(page, 'Ends the same day', 'shift-form');
+  await captureAtText(page, 'Ends the same day', 'shift-form');
   await selectSegment(page, 'Many shifts');
   await pressButton(page, 'Preview');
-  await captureWithText(page, 'Choose at least one person.', 'shift-batch-errors');
+  await captureAtText(page, 'Choose at least one person.', 'shift-batch-errors');
   await openPicker(page, 'People');
   await pressButton(page, /Maya Demir/);
   await pressButton(page, /Daniel Okafor/);
@@ -79,13 +74,13 @@ test('shift batches', async ({ company, openApp }) => {
   await pickDateOrTime(page, 'End', '06:00');
   await pickDateOrTime(page, 'Until', getDate(company, 35));
   await selectSegment(page, 'Rotation');
-  await captureWithText(page, 'Days on', 'shift-batch-rotation');
+  await captureAtText(page, 'Days on', 'shift-batch-rotation');
   await pressButton(page, 'Preview');
-  await captureWithText(page, /will be left out/, 'shift-batch-preview');
+  await captureAtText(page, /will be left out/, 'shift-batch-preview');
   await pressButton(page, /^Save \d+ shifts/);
 
   await pressButton(page, /Lena Fischer/);
   await pressButton(page, 'Edit shift');
   await selectSegment(page, 'This and later');
-  await captureWithText(page, 'Edit shifts', 'shift-series');
+  await captureAtText(page, 'Edit shifts', 'shift-series');
 });

@@ -12,6 +12,7 @@ import {
   saveUnit,
 } from '../setupSteps';
 import {
+  captureAtText,
   captureScreen,
   controlDevice,
   createEmployee,
@@ -26,14 +27,6 @@ import {
 import type { Company } from '../support/company';
 
 const LONG_NAME = 'Maria Alexandra Konstantinopoulou-Featherstonehaugh da Silva';
-
-/** Scrolls `text` into view on the top screen or sheet, then captures it. */
-async function captureAtText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  await expect(element).toBeVisible();
-  await element.scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
 
 async function createStaff(company: Company) {
   const { api } = company.manager;

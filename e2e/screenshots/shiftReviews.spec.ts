@@ -1,24 +1,32 @@
-import { captureWithText, planShift } from '../clockSteps';
+import { planShift } from '../clockSteps';
 import { pickOption, pressButton } from '../setupSteps';
 import { fillAccidentForm, openFlaggedShifts, openShiftCard } from '../shiftReviewSteps';
-import { captureScreen, controlDevice, createPunch, expect, signIn, test } from '../support';
+import {
+  captureAtText,
+  captureScreen,
+  controlDevice,
+  createPunch,
+  expect,
+  signIn,
+  test,
+} from '../support';
 
 test('flagged shifts in the demo company', async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
   await openFlaggedShifts(page);
-  await captureWithText(page, 'No clock-out', 'shift-reviews');
+  await captureAtText(page, 'No clock-out', 'shift-reviews');
 
   await pressButton(page, /Jonas Silva.*Correction/);
-  await captureWithText(page, 'Requested times', 'shift-review-request');
+  await captureAtText(page, 'Requested times', 'shift-review-request');
   await pressButton(page, 'Decline');
-  await captureWithText(page, 'The recorded times stay as they are.', 'shift-review-decline');
+  await captureAtText(page, 'The recorded times stay as they are.', 'shift-review-decline');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
   await pressButton(page, /Mateo García.*No clock-out/);
-  await captureWithText(page, 'Approve', 'shift-review-auto-closed');
+  await captureAtText(page, 'Approve', 'shift-review-auto-closed');
   await pressButton(page, 'Correct times');
-  await captureWithText(page, 'Breaks in minutes', 'shift-correction');
+  await captureAtText(page, 'Breaks in minutes', 'shift-correction');
   await page.getByLabel('Reason').fill('The gate log shows when he left.');
   await pressButton(page, 'Save correction');
   await page.getByText('Corrected by Daniel Okafor').scrollIntoViewIfNeeded();
@@ -29,17 +37,17 @@ test('a late shift', async ({ company, openApp }) => {
   const { employee, point, shift } = await planShift(company, { startsInMinutes: -25 });
   const managerPage = await openApp(company.manager);
   await openFlaggedShifts(managerPage);
-  await captureWithText(managerPage, 'No shifts to review', 'shift-reviews-empty');
+  await captureAtText(managerPage, 'No shifts to review', 'shift-reviews-empty');
   await createPunch(employee, { shift, point, kind: 'in' });
   await pressButton(managerPage, /Maya Demir.*m late/);
-  await captureWithText(managerPage, 'Send late-arrival report', 'shift-review-late');
+  await captureAtText(managerPage, 'Send late-arrival report', 'shift-review-late');
   await pressButton(managerPage, 'Send late-arrival report');
   await pressButton(managerPage, 'Send report');
 
   const page = await openApp(employee);
   await openShiftCard(page);
   await pressButton(page, /Late-arrival report/);
-  await captureWithText(page, 'Planned start', 'late-report');
+  await captureAtText(page, 'Planned start', 'late-report');
   await pressButton(page, 'Open shift');
   await controlDevice(page, 'setAirplaneMode', true);
   await pressButton(page, 'Request a correction');
@@ -53,22 +61,22 @@ test('a late shift', async ({ company, openApp }) => {
 test('accidents', async ({ company, openApp }) => {
   const emptyPage = await openApp(company.manager);
   await pressButton(emptyPage, /Open accident/);
-  await captureWithText(emptyPage, 'No open accidents', 'accidents-empty');
+  await captureAtText(emptyPage, 'No open accidents', 'accidents-empty');
 
   const page = await openApp(await signIn('priya@example.com'));
   await pressButton(page, /Open accident/);
-  await captureWithText(page, 'Investigating', 'accidents');
+  await captureAtText(page, 'Investigating', 'accidents');
   await pressButton(page, /Mateo García.*Lost time/);
-  await captureWithText(page, 'What happened', 'accident-detail');
+  await captureAtText(page, 'What happened', 'accident-detail');
   await pressButton(page, 'Update status');
-  await captureWithText(page, 'Only managers can read it.', 'accident-status');
+  await captureAtText(page, 'Only managers can read it.', 'accident-status');
   await pressButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Report an accident');
   await pressButton(page, 'Send report');
-  await captureWithText(page, 'Severity', 'accident-form-errors');
+  await captureAtText(page, 'Severity', 'accident-form-errors');
   await pickOption(page, 'Injured employee', 'Ana Popescu');
   await fillAccidentForm(page);
   await captureScreen(page, 'accident-form');

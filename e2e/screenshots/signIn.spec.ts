@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  captureAtText,
   captureScreen,
   controlDevice,
   createCompany,
@@ -13,11 +14,6 @@ import {
 } from '../support';
 import { enterMailedCode, requestCode } from '../signInSteps';
 
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureScreen(page, name);
-}
-
 async function captureWelcomePages(page: Page, role: string): Promise<void> {
   for (const number of [1, 2, 3]) {
     if (number > 1) await page.getByRole('button', { name: 'Next' }).click();
@@ -28,17 +24,17 @@ async function captureWelcomePages(page: Page, role: string): Promise<void> {
 
 test('e-mail screen', async ({ openApp }) => {
   const page = await openApp();
-  await captureWithText(page, 'Welcome to Shiftmark', 'sign-in-employee');
+  await captureAtText(page, 'Welcome to Shiftmark', 'sign-in-employee');
   await page.getByRole('radio', { name: 'Manager' }).click();
   await captureScreen(page, 'sign-in-manager');
 
   await page.getByRole('button', { name: 'Send code' }).click();
-  await captureWithText(page, 'Enter an e-mail address', 'sign-in-invalid');
+  await captureAtText(page, 'Enter an e-mail address', 'sign-in-invalid');
 
   await page.getByLabel('Work e-mail').fill(generateEmail());
   await controlDevice(page, 'setAirplaneMode', true);
   await page.getByRole('button', { name: 'Send code' }).click();
-  await captureWithText(page, 'Needs a connection.', 'sign-in-offline');
+  await captureAtText(page, 'Needs a connection.', 'sign-in-offline');
 });
 
 test('slow server', async ({ openApp }) => {
@@ -60,13 +56,13 @@ test('rate limit', async ({ company, openApp }) => {
   const page = await openApp();
   await page.getByLabel('Work e-mail').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  await captureWithText(page, 'Too many codes', 'sign-in-rate-limit');
+  await captureAtText(page, 'Too many codes', 'sign-in-rate-limit');
 });
 
 test('ended session', async ({ company, openApp }) => {
   await getData(company.manager.api.POST('/auth/sign-out'));
   const page = await openApp(company.manager, { skipWelcome: false });
-  await captureWithText(page, 'Your sign-in has expired', 'sign-in-session-ended');
+  await captureAtText(page, 'Your sign-in has expired', 'sign-in-session-ended');
 });
 
 test('code screen', async ({ openApp }) => {
@@ -78,10 +74,10 @@ test('code screen', async ({ openApp }) => {
 
   const wrongCode = (await readCode(email)) === '000000' ? '111111' : '000000';
   await page.getByLabel('Six-digit code').fill(wrongCode);
-  await captureWithText(page, "That code isn't right", 'sign-in-code-wrong');
+  await captureAtText(page, "That code isn't right", 'sign-in-code-wrong');
 
   await enterMailedCode(page, email);
-  await captureWithText(page, 'Ask your manager to add you.', 'sign-in-unmatched');
+  await captureAtText(page, 'Ask your manager to add you.', 'sign-in-unmatched');
 });
 
 test('choice between companies', async ({ company, openApp }) => {
@@ -92,7 +88,7 @@ test('choice between companies', async ({ company, openApp }) => {
   const page = await openApp();
   await requestCode(page, email, 'Employee');
   await enterMailedCode(page, email);
-  await captureWithText(page, 'Choose a company', 'company-choice');
+  await captureAtText(page, 'Choose a company', 'company-choice');
 });
 
 test('company setup', async ({ company, openApp }) => {
@@ -100,18 +96,18 @@ test('company setup', async ({ company, openApp }) => {
   const page = await openApp();
   await requestCode(page, email, 'Manager');
   await enterMailedCode(page, email);
-  await captureWithText(page, 'Continue as an employee', 'company-choice-employee');
+  await captureAtText(page, 'Continue as an employee', 'company-choice-employee');
 
   await page.getByRole('button', { name: 'Create a company' }).click();
-  await captureWithText(page, 'Company name', 'company-setup');
+  await captureAtText(page, 'Company name', 'company-setup');
   await page.getByRole('button', { name: 'Create company' }).click();
   await expect(page.getByText('Fill this in.')).toHaveCount(2);
   await captureScreen(page, 'company-setup-invalid');
 
   await page.getByRole('button', { name: /^Time zone/ }).click();
-  await captureWithText(page, 'Abidjan', 'company-setup-time-zone');
+  await captureAtText(page, 'Abidjan', 'company-setup-time-zone');
   await page.getByRole('searchbox').fill('Atlantis');
-  await captureWithText(page, 'No matches', 'company-setup-no-match');
+  await captureAtText(page, 'No matches', 'company-setup-no-match');
 });
 
 test("manager's welcome and profile", async ({ company, openApp }) => {
@@ -121,9 +117,9 @@ test("manager's welcome and profile", async ({ company, openApp }) => {
 
   await controlDevice(page, 'setAirplaneMode', true);
   await page.getByRole('button', { name: 'Open profile' }).click();
-  await captureWithText(page, 'Personal data', 'profile-offline');
+  await captureAtText(page, 'Personal data', 'profile-offline');
   await controlDevice(page, 'setAirplaneMode', false);
-  await captureWithText(page, company.manager.email, 'profile-manager');
+  await captureAtText(page, company.manager.email, 'profile-manager');
 });
 
 test("employee's welcome and profile", async ({ company, openApp }) => {
@@ -133,7 +129,7 @@ test("employee's welcome and profile", async ({ company, openApp }) => {
   await page.getByRole('button', { name: 'Get started' }).click();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await captureWithText(page, employee.email, 'profile-employee');
+  await captureAtText(page, employee.email, 'profile-employee');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await captureWithText(page, 'Sign out?', 'profile-sign-out');
+  await captureAtText(page, 'Sign out?', 'profile-sign-out');
 });

@@ -1,17 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { openPicker, openStaffTab, pickDateOrTime, pressButton } from '../setupSteps';
-import { captureScreen, controlDevice, expect, getLocalTime, signIn, test } from '../support';
+import { captureAtText, controlDevice, expect, getLocalTime, signIn, test } from '../support';
 
 const NEXT_WEEK = getLocalTime('Europe/Berlin', 7 * 24 * 60).date;
-
-/** Scrolls `text` to the middle of the top screen or sheet, then captures it. */
-async function captureAround(page: Page, text: string | RegExp, name: string): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  await expect(element).toBeVisible();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, name);
-}
 
 async function openPerson(page: Page, name: string): Promise<void> {
   await page.getByRole('searchbox').fill(name);
@@ -21,29 +13,29 @@ async function openPerson(page: Page, name: string): Promise<void> {
 test("a person's page, transfer and exit", async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
   await openStaffTab(page);
-  await captureAround(page, 'All departments', 'staff-filters');
+  await captureAtText(page, 'All departments', 'staff-filters');
   await openPerson(page, 'Yuki Tanaka');
-  await captureAround(page, 'Scheduled', 'person-scheduled');
+  await captureAtText(page, 'Scheduled', 'person-scheduled');
   await pressButton(page, 'Transfer');
   await pickDateOrTime(page, 'Effective from', NEXT_WEEK);
-  await captureAround(page, 'This replaces', 'transfer-form');
+  await captureAtText(page, 'This replaces', 'transfer-form');
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Cancel transfer');
-  await captureAround(page, 'Cancel this transfer?', 'transfer-cancel');
+  await captureAtText(page, 'Cancel this transfer?', 'transfer-cancel');
   await pressButton(page, 'Keep it');
   await pressButton(page, 'Back');
 
   await openPerson(page, 'Katarzyna Nowak');
-  await captureAround(page, 'Upcoming shifts', 'person-shifts');
+  await captureAtText(page, 'Upcoming shifts', 'person-shifts');
   await pressButton(page, 'Show IBAN');
-  await captureAround(page, 'Before: ', 'person-history');
+  await captureAtText(page, 'Before: ', 'person-history');
   await pressButton(page, 'Record exit');
   await page.getByLabel('Reason').fill('Moving to Hamburg');
-  await captureAround(page, 'Last working day', 'exit-form');
-  await captureAround(page, 'Shifts after the last day', 'exit-form-lists');
+  await captureAtText(page, 'Last working day', 'exit-form');
+  await captureAtText(page, 'Shifts after the last day', 'exit-form-lists');
   await pressButton(page, 'Save exit');
-  await captureAround(page, 'Record the exit of', 'exit-confirmation');
+  await captureAtText(page, 'Record the exit of', 'exit-confirmation');
 });
 
 test('former staff and assets', async ({ openApp }) => {
@@ -51,40 +43,40 @@ test('former staff and assets', async ({ openApp }) => {
   await openStaffTab(page);
   await page.getByRole('radio', { name: 'Former' }).click();
   await pressButton(page, /Tobias Krüger/);
-  await captureAround(page, 'Last day', 'person-exited');
+  await captureAtText(page, 'Last day', 'person-exited');
   await pressButton(page, 'Rehire');
-  await captureAround(page, 'First day back', 'rehire-form');
+  await captureAtText(page, 'First day back', 'rehire-form');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await pressButton(page, /Assets handed out/);
-  await captureAround(page, 'Body camera', 'assets');
+  await captureAtText(page, 'Body camera', 'assets');
   await pressButton(page, /^Body camera/);
-  await captureAround(page, 'Edit asset', 'asset-form-edit');
+  await captureAtText(page, 'Edit asset', 'asset-form-edit');
 });
 
 test('assets of a new company', async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openStaffTab(page);
   await pressButton(page, /Assets handed out/);
-  await captureAround(page, 'Nothing is handed out', 'assets-empty');
+  await captureAtText(page, 'Nothing is handed out', 'assets-empty');
   await pressButton(page, 'Assign an asset');
   await pressButton(page, 'Save');
-  await captureAround(page, 'Fill this in.', 'asset-form-errors');
+  await captureAtText(page, 'Fill this in.', 'asset-form-errors');
 });
 
 test('assets and the IBAN on Profile', async ({ openApp }) => {
   const page = await openApp(await signIn('maya@example.com'));
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await captureAround(page, 'My assets', 'profile-assets');
+  await captureAtText(page, 'My assets', 'profile-assets');
   await pressButton(page, /Add your IBAN/);
   await page.getByRole('textbox', { name: 'IBAN' }).fill('DE89 3704 0044 0532 0130');
   await pressButton(page, 'Save');
-  await captureAround(page, 'has 22 characters', 'iban-invalid');
+  await captureAtText(page, 'has 22 characters', 'iban-invalid');
   await controlDevice(page, 'setAirplaneMode', true);
   await page.getByRole('textbox', { name: 'IBAN' }).fill('DE89 3704 0044 0532 0130 00');
   await pressButton(page, 'Save');
-  await captureAround(page, 'Needs a connection.', 'iban-offline');
+  await captureAtText(page, 'Needs a connection.', 'iban-offline');
 });
 
 test('company settings', async ({ company, openApp }) => {
@@ -95,5 +87,5 @@ test('company settings', async ({ company, openApp }) => {
   await page.getByRole('searchbox').fill('Lisbon');
   await pressButton(page, /Lisbon/);
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureAround(page, 'keep their clock times', 'company-settings');
+  await captureAtText(page, 'keep their clock times', 'company-settings');
 });

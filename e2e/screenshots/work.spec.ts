@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from '../setupSteps';
-import { captureScreen, controlDevice, createEmployee, expect, signIn, test } from '../support';
+import {
+  captureAtText,
+  captureScreen,
+  controlDevice,
+  createEmployee,
+  expect,
+  signIn,
+  test,
+} from '../support';
 import {
   addQuickItem,
   answerItem,
@@ -13,11 +21,10 @@ import {
 
 const TOAST_PATTERN = /Inspection saved|was not accepted\./;
 
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  await element.scrollIntoViewIfNeeded();
+async function captureAfterToast(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
   await expect(page.getByText(TOAST_PATTERN)).toBeHidden();
-  await captureScreen(page, `work-${name}`);
+  await captureAtText(page, text, `work-${name}`);
 }
 
 function pressRow(page: Page, name: string): Promise<void> {
@@ -35,60 +42,60 @@ async function finishQuickInspection(page: Page, name: string, photo?: Uint8Arra
 
 test("an employee's tasks and checklist", async ({ openApp }) => {
   const page = await openApp(await signIn('maya@example.com'));
-  await captureWithText(page, 'Test car park cameras', 'home');
+  await captureAfterToast(page, 'Test car park cameras', 'home');
   await openWorkSegment(page, 'Tasks');
-  await captureWithText(page, 'Upcoming', 'tasks-employee');
+  await captureAfterToast(page, 'Upcoming', 'tasks-employee');
   await pressRow(page, 'Check fire doors');
-  await captureWithText(page, 'Assigned by', 'task');
+  await captureAfterToast(page, 'Assigned by', 'task');
   await pressButton(page, 'Back');
 
   await openWorkSegment(page, 'Inspections');
   await pressRow(page, PLAN_NAME);
-  await captureWithText(page, 'Checklist', 'plan');
+  await captureAfterToast(page, 'Checklist', 'plan');
   await pressButton(page, 'Start inspection');
   await answerItem(page, EXITS_ITEM, 'Pass');
   await answerItem(page, 'Fire doors close by themselves', 'Fail');
   await page.getByLabel('Note on Fire doors').fill('Door 3 stays open by a few centimetres.');
   await attachPhoto(page);
-  await captureWithText(page, EXITS_ITEM, 'run');
+  await captureAfterToast(page, EXITS_ITEM, 'run');
   await pressButton(page, 'Finish inspection');
-  await captureWithText(page, 'Choose Pass, Fail or N/A.', 'run-incomplete');
+  await captureAfterToast(page, 'Choose Pass, Fail or N/A.', 'run-incomplete');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await captureWithText(page, 'In progress', 'plans-employee');
+  await captureAfterToast(page, 'In progress', 'plans-employee');
 
   // The page stays offline, so the demo task is never changed on the server.
   await controlDevice(page, 'setAirplaneMode', true);
   await openWorkSegment(page, 'Tasks');
   await pressRow(page, 'Check fire doors');
   await pressButton(page, 'Mark done');
-  await captureWithText(page, 'Will send when online', 'task-done-offline');
+  await captureAfterToast(page, 'Will send when online', 'task-done-offline');
   await pressButton(page, 'Back');
-  await captureWithText(page, 'Will send when online', 'tasks-offline');
+  await captureAfterToast(page, 'Will send when online', 'tasks-offline');
 });
 
 test("a manager's tasks, plans and results", async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
   await openWorkSegment(page, 'Tasks');
-  await captureWithText(page, 'Replace barrier lamp', 'tasks-manager');
+  await captureAfterToast(page, 'Replace barrier lamp', 'tasks-manager');
   await pressRow(page, 'Replace barrier lamp');
-  await captureWithText(page, 'Assigned by', 'task-overdue');
+  await captureAfterToast(page, 'Assigned by', 'task-overdue');
   await pressButton(page, 'Edit task');
-  await captureWithText(page, 'Due time', 'task-form');
+  await captureAfterToast(page, 'Due time', 'task-form');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await openWorkSegment(page, 'Inspections');
-  await captureWithText(page, 'Plant room check', 'plans-manager');
+  await captureAfterToast(page, 'Plant room check', 'plans-manager');
   await pressRow(page, 'Plant room check');
   await pressButton(page, 'Edit plan');
-  await captureWithText(page, 'Add item', 'plan-form');
+  await captureAfterToast(page, 'Add item', 'plan-form');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Results' }).click();
-  await captureWithText(page, 'With failures', 'results');
+  await captureAfterToast(page, 'With failures', 'results');
   await pressRow(page, '2 failed');
-  await captureWithText(page, 'Boxes are stacked', 'result');
+  await captureAfterToast(page, 'Boxes are stacked', 'result');
   await pressButton(page, 'Open photo');
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'work-result-photo');
@@ -97,30 +104,30 @@ test("a manager's tasks, plans and results", async ({ openApp }) => {
 test('empty lists, Quick Start and pending records', async ({ company, openApp }) => {
   const page = await openApp(await createEmployee(company));
   await openWorkSegment(page, 'Tasks');
-  await captureWithText(page, 'No open tasks', 'tasks-empty');
+  await captureAfterToast(page, 'No open tasks', 'tasks-empty');
   await pressButton(page, 'Pending records');
-  await captureWithText(page, 'Everything is sent', 'pending-empty');
+  await captureAfterToast(page, 'Everything is sent', 'pending-empty');
   await pressButton(page, 'Back');
   await openWorkSegment(page, 'Inspections');
-  await captureWithText(page, 'No inspection plans', 'plans-empty');
+  await captureAfterToast(page, 'No inspection plans', 'plans-empty');
   await pressRow(page, 'Quick Start');
-  await captureWithText(page, 'New item', 'quick-empty');
+  await captureAfterToast(page, 'New item', 'quick-empty');
   await addQuickItem(page, 'Gate locks');
   await addQuickItem(page, 'The fence between the loading dock and the railway line is intact');
   await answerItem(page, 'Gate locks', 'N/A');
-  await captureWithText(page, 'New item', 'quick');
+  await captureAfterToast(page, 'New item', 'quick');
   await pressButton(page, 'Back');
 
   await finishQuickInspection(page, 'Loading dock');
   await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
   await pressButton(page, 'Back');
   await finishQuickInspection(page, 'Bicycle store', new TextEncoder().encode('not an image'));
-  await captureWithText(page, 'Send without photos', 'result-refused');
+  await captureAfterToast(page, 'Send without photos', 'result-refused');
   await pressButton(page, 'Back');
   await controlDevice(page, 'setAirplaneMode', true);
   await finishQuickInspection(page, 'Basement level 2');
-  await captureWithText(page, 'Photo saved on this phone', 'result-unsent');
+  await captureAfterToast(page, 'Photo saved on this phone', 'result-unsent');
   await pressButton(page, 'Back');
   await pressRow(page, 'Pending records');
-  await captureWithText(page, 'Patrols and inspections', 'pending');
+  await captureAfterToast(page, 'Patrols and inspections', 'pending');
 });

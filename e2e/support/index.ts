@@ -5,6 +5,7 @@ export { createCompany, createEmployee, createPoint, createPunch, createShift } 
 export { controlDevice, presentFile } from './device';
 export { test } from './fixtures';
 export { listMail, readCode } from './mail';
-export { captureScreen } from './screenshots';
+export { holdRequests } from './network';
+export { captureAtText, captureScreen } from './screenshots';
 export { getLocalTime } from './time';
 export { generateEmail, signIn } from './users';

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/commands';
 import { checkAccessibility } from './accessibility';
@@ -29,4 +29,16 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
     await checkAccessibility(page, fileName);
   }
+}
+
+/** Waits for `text` on the topmost screen or sheet, scrolls it into view and captures the screen. */
+export async function captureAtText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  const element = page.getByText(text).filter({ visible: true }).last();
+  // A render can replace the element between its lookup and the scroll.
+  await expect(() => element.scrollIntoViewIfNeeded()).toPass({ timeout: 15_000 });
+  await captureScreen(page, name);
 }

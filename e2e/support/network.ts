@@ -1,16 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect } from '../support';
-
-export async function captureWhenShown(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 /** Keeps matching requests waiting, to show a progress state, until the result is called. */
 export async function holdRequests(page: Page, url: string): Promise<() => void> {
   let releaseRequests = (): void => undefined;
