@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { encode } from 'uqr';
 
 import { t } from '@/i18n';
 import { brandColors, radii, textStyles } from '@/theme';
@@ -20,23 +20,28 @@ interface QrPosterProps {
   ref?: Ref<Svg>;
 }
 
+/** One unit square for each dark module. */
+function buildModulePath(modules: boolean[][]): string {
+  return modules
+    .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')))
+    .join('');
+}
+
 /** The code and the point's name, black on white in both themes, as they are printed. */
 export function QrPoster({ name, value, ref }: QrPosterProps): ReactElement {
   const { fontFamily, fontSize, lineHeight } = textStyles.heading;
   const lines = (name.match(LINE_PATTERN) ?? []).slice(0, MAX_LINE_COUNT);
+  const modules = encode(value, { border: 0, ecc: 'M' }).data;
   const height = WIDTH + (lines.length + 1) * lineHeight;
   return (
     <View accessible role="img" aria-label={t('points.qr.image', { name })} style={styles.poster}>
       <Svg ref={ref} width={WIDTH} height={height} viewBox={`0 0 ${WIDTH} ${height}`}>
         <Rect width={WIDTH} height={height} fill={brandColors.paper} />
-        <G transform={`translate(${MARGIN} ${MARGIN})`}>
-          <QRCode
-            value={value}
-            size={CODE_SIZE}
-            color={brandColors.ink}
-            backgroundColor={brandColors.paper}
-          />
-        </G>
+        <Path
+          d={buildModulePath(modules)}
+          transform={`translate(${MARGIN} ${MARGIN}) scale(${CODE_SIZE / modules.length})`}
+          fill={brandColors.ink}
+        />
         {lines.map((line, index) => (
           <Text
             key={index}
