@@ -12,6 +12,13 @@ from shiftmark.shifts.models import Shift
 from tests.factories.polling import wait_until
 from tests.factories.records import post_record
 from tests.factories.requests import create_step
+from tests.factories.scheduling import (
+    build_change_plan,
+    build_repeat_plan,
+    create_batch,
+    post_batch,
+)
+from tests.factories.shifts import create_point
 
 WAITING_COUNT = text(
     "SELECT count(*) FROM pg_stat_activity "
@@ -53,6 +60,14 @@ def build_exit_locks(employee, shift):
 
 async def test_shift_update_locks_the_employee_first(manager, employee, shift, can_lock_beside):
     request = manager.patch(f"/shifts/{shift['id']}", json={"endTime": "18:00"})
+
+    assert await can_lock_beside(request, *build_exit_locks(employee, shift))
+
+
+async def test_series_change_locks_the_employee_first(manager, employee, can_lock_beside):
+    await create_batch(manager, build_repeat_plan(await create_point(manager), employee))
+    shift, *_ = await employee.list_items("/shifts")
+    request = post_batch(manager, build_change_plan(shift, endTime="18:00"))
 
     assert await can_lock_beside(request, *build_exit_locks(employee, shift))
 

@@ -20,6 +20,7 @@ from shiftmark.scheduling.rules import AcceptedShift, CheckedBatch, ShiftDraft
 from shiftmark.scheduling.schemas import ChangeSeriesPlan, ShiftSeriesRest
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.rules import validate_not_started
+from shiftmark.shifts.service import delete_review_entries, lock_shift
 
 # Further than any two dates that the API accepts are apart.
 TEMPORARY_OFFSET = timedelta(days=100_000)
@@ -56,7 +57,9 @@ async def get_series_rest(
 async def check_series_change(
     session: AsyncSession, *, actor: Actor, plan: ChangeSeriesPlan, lock: bool
 ) -> CheckedBatch:
-    first = await get_record(session, Shift, plan.shift_id, actor=actor, lock=lock)
+    if lock:
+        await lock_shift(session, actor=actor, shift_id=plan.shift_id, employee_id=plan.employee_id)
+    first = await get_record(session, Shift, plan.shift_id, actor=actor)
     validate_not_started(first)
     await get_record(session, Employee, plan.employee_id, actor=actor)
     await get_record(session, VerificationPoint, plan.point_id, actor=actor)
@@ -119,6 +122,7 @@ async def save_series_change(
         session, actor=actor, employee_id=previous_employee_id, planned_ends=planned_ends, now=now
     )
     if plan.employee_id != previous_employee_id:
+        await delete_review_entries(session, [shift.draft.id for shift in shifts])
         await notify_of_assignment(session, shifts, actor=actor, now=now)
 
 
@@ -129,7 +133,7 @@ async def delete_series_rest(
     await lock_key(session, shift_id)
     if await session.get(Shift, shift_id) is None:
         return
-    first = await get_record(session, Shift, shift_id, actor=actor, lock=True)
+    first = await lock_shift(session, actor=actor, shift_id=shift_id)
     validate_not_started(first)
     shifts = await _load_rest(session, first, lock=True)
     await session.execute(delete(Shift).where(Shift.id.in_([shift.id for shift in shifts])))

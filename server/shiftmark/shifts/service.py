@@ -31,6 +31,11 @@ async def lock_shift(
     return await get_record(session, Shift, shift_id, actor=actor, lock=True)
 
 
+async def delete_review_entries(session: AsyncSession, shift_ids: list[UUID]) -> None:
+    """For reassigned shifts: declined correction requests are the previous employee's records."""
+    await session.execute(delete(ShiftReviewEntry).where(ShiftReviewEntry.shift_id.in_(shift_ids)))
+
+
 async def _lock_assignment(
     session: AsyncSession, *, actor: Actor, employee_id: UUID, point_id: UUID
 ) -> None:
@@ -141,8 +146,7 @@ async def update_shift(
     if (employee_id, shift.planned_start) != (before.employee_id, before.planned_start):
         shift.absence_alerted = False
     if employee_id != before.employee_id:
-        # Declined correction requests are the previous employee's records.
-        await session.execute(delete(ShiftReviewEntry).where(ShiftReviewEntry.shift_id == shift_id))
+        await delete_review_entries(session, [shift_id])
     shift.needs_cover = await _is_away(session, employee_id=employee_id, shift_date=shift.date)
 
     after = await get_shift(session, actor=actor, shift_id=shift_id)

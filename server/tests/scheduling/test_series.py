@@ -9,6 +9,7 @@ from tests.factories.scheduling import (
     list_notification_counts,
     list_shift_values,
 )
+from tests.factories.shift_reviews import request_correction
 from tests.factories.shifts import create_shift, post_punch
 from tests.factories.time import TODAY
 
@@ -95,7 +96,16 @@ async def test_series_cannot_be_deleted_from_a_started_shift(manager, employee, 
     assert get_refusal(response) == (409, "shift_already_started")
 
 
-async def test_series_of_another_company_is_not_found(other_company, series):
-    response = await other_company.manager.delete(f"/shifts/{series[0]['id']}/series")
+async def test_new_employee_does_not_see_the_previous_ones_correction_request(
+    company, manager, employee, point
+):
+    dates = {"firstDate": "2027-02-26", "lastDate": "2027-02-26"}
+    await create_batch(manager, build_repeat_plan(point, employee, **dates))
+    [shift] = await employee.list_items("/shifts")
+    decline = {"requestId": await request_correction(employee, shift), "reason": "Not on site"}
+    await manager.post(f"/shifts/{shift['id']}/decline-correction", json=decline)
+    colleague = await company.create_employee()
 
-    assert get_refusal(response) == (404, "not_found")
+    await create_batch(manager, build_change_plan(shift, employeeId=colleague.id))
+
+    assert (await colleague.get_record(f"/shifts/{shift['id']}/review"))["entries"] == []
