@@ -93,22 +93,36 @@ async def get_step_holders(
     return await _summarize_holders(session, Step(query.department_id, query.title_id))
 
 
-async def get_workflow(
-    session: AsyncSession, *, actor: Actor, request_type: RequestType
-) -> Workflow:
-    steps = await load_workflow_steps(
-        session, company_id=actor.company_id, request_type=request_type
+async def _load_held_steps(session: AsyncSession, steps: Sequence[Step]) -> set[Step]:
+    placements = await session.execute(
+        select(Employee.department_id, Employee.title_id)
+        .distinct()
+        .where(
+            Employee.title_id.in_([step.title_id for step in steps]),
+            Employee.department_id.is_not(None),
+            Employee.status == EmployeeStatus.ACTIVE,
+        )
     )
-    holder_counts = [(await _summarize_holders(session, step)).count for step in steps]
-    return Workflow(
-        type=request_type,
-        steps=await describe_steps(session, steps),
-        has_vacant_step=0 in holder_counts,
-    )
+    held_steps = {Step(*placement) for placement in placements}
+    return held_steps | {Step(None, step.title_id) for step in held_steps}
 
 
 async def list_workflows(session: AsyncSession, *, actor: Actor) -> list[Workflow]:
-    return [await get_workflow(session, actor=actor, request_type=type_) for type_ in RequestType]
+    stored_workflows = await session.scalars(
+        select(ApprovalWorkflow).where(ApprovalWorkflow.company_id == actor.company_id)
+    )
+    steps_by_type = {workflow.type: workflow.steps for workflow in stored_workflows}
+    all_steps = [step for steps in steps_by_type.values() for step in steps]
+    descriptions = dict(zip(all_steps, await describe_steps(session, all_steps), strict=True))
+    held_steps = await _load_held_steps(session, all_steps)
+    return [
+        Workflow(
+            type=request_type,
+            steps=[descriptions[step] for step in steps_by_type.get(request_type, [])],
+            has_vacant_step=not held_steps.issuperset(steps_by_type.get(request_type, [])),
+        )
+        for request_type in RequestType
+    ]
 
 
 async def save_workflow(
@@ -131,4 +145,5 @@ async def save_workflow(
     await publish_change(
         session, Collection.WORKFLOWS, company_id=actor.company_id, to_everyone=True
     )
-    return await get_workflow(session, actor=actor, request_type=request_type)
+    workflows = await list_workflows(session, actor=actor)
+    return next(workflow for workflow in workflows if workflow.type is request_type)
