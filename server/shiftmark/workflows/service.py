@@ -103,7 +103,9 @@ async def _load_held_steps(session: AsyncSession, steps: Sequence[Step]) -> set[
             Employee.status == EmployeeStatus.ACTIVE,
         )
     )
-    held_steps = {Step(*placement) for placement in placements}
+    held_steps = {
+        Step(department_id, title_id) for department_id, title_id in placements if title_id
+    }
     return held_steps | {Step(None, step.title_id) for step in held_steps}
 
 
