@@ -11,9 +11,9 @@ from demo.punches import add_punches, generate_punch_times
 from demo.records import derive_id, insert_missing, is_seeded
 from shiftmark.punches.closing import close_shift
 from shiftmark.punches.models import PunchKind
-from shiftmark.shift_reviews.jobs import CLOSING_DELAY
 from shiftmark.shift_reviews.models import LateReport, ShiftReviewAction, ShiftReviewEntry
 from shiftmark.shifts.models import Shift, ShiftStatus
+from shiftmark.shifts.rules import OPEN_SHIFT_TIMEOUT
 
 REVIEW_PERIOD = timedelta(days=4)
 MINUTES_LATE = 24
@@ -82,7 +82,7 @@ async def seed_flagged_shifts(session: AsyncSession, now: datetime) -> None:
             select(Shift)
             .where(
                 Shift.employee_id == PEOPLE_BY_NAME[full_name].id,
-                Shift.planned_end <= now - CLOSING_DELAY,
+                Shift.planned_end <= now - OPEN_SHIFT_TIMEOUT,
             )
             .order_by(Shift.planned_end.desc())
             .limit(1)

@@ -1,6 +1,6 @@
 """Decides when an employment is over, whether or not the job has applied its exit yet."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -9,9 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.clock import get_local_date
 from shiftmark.shifts.models import Shift, ShiftStatus
-
-# A shift still open this long after its planned end was forgotten, and delays no exit.
-OPEN_SHIFT_TIMEOUT = timedelta(hours=4)
+from shiftmark.shifts.rules import OPEN_SHIFT_TIMEOUT
 
 
 async def is_exit_due(

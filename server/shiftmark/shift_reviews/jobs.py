@@ -17,9 +17,9 @@ from shiftmark.punches.closing import close_shift
 from shiftmark.shift_reviews.emails import build_absence_email
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.queries import SHIFT_DETAILS, load_punches
+from shiftmark.shifts.rules import OPEN_SHIFT_TIMEOUT
 
 ALERT_DELAY = timedelta(minutes=15)
-CLOSING_DELAY = timedelta(hours=4)
 # A clock-in waits for the job that has locked its shift, so each run is kept short.
 BATCH_SIZE = 500
 
@@ -83,7 +83,7 @@ async def mark_missed_shifts(session: AsyncSession, *, now: datetime) -> None:
 
 async def close_forgotten_shifts(session: AsyncSession, *, now: datetime) -> None:
     statement = SHIFT_BATCH.where(
-        Shift.status == ShiftStatus.ACTIVE, Shift.planned_end <= now - CLOSING_DELAY
+        Shift.status == ShiftStatus.ACTIVE, Shift.planned_end <= now - OPEN_SHIFT_TIMEOUT
     )
     shifts = (await session.scalars(statement)).all()
     punches_by_shift = await load_punches(session, shifts)

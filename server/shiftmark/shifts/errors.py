@@ -14,6 +14,12 @@ class ShiftDurationError(RuleError):
     field = "endTime"
 
 
+class ShiftAfterExitError(RuleError):
+    code = "shift_after_exit"
+    template = "The shift follows the employee's scheduled exit, which has date={date}"
+    field = "date"
+
+
 class ShiftAlreadyStartedError(ConflictError):
     code = "shift_already_started"
     template = "shift_id={shift_id} has a clock-in"

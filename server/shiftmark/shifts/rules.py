@@ -4,12 +4,15 @@ from zoneinfo import ZoneInfo
 from shiftmark.clock import convert_to_utc
 from shiftmark.shifts.errors import (
     CorrectionPendingError,
+    ShiftAfterExitError,
     ShiftAlreadyStartedError,
     ShiftDurationError,
 )
 from shiftmark.shifts.models import Shift
 
 MAX_SHIFT_DURATION = timedelta(hours=24)
+# A shift still open this long after its planned end is closed by a job, and delays no exit.
+OPEN_SHIFT_TIMEOUT = timedelta(hours=4)
 
 
 def compute_planned_period(
@@ -23,6 +26,11 @@ def compute_planned_period(
     if not timedelta() < duration <= MAX_SHIFT_DURATION:
         raise ShiftDurationError(duration_minutes=duration // timedelta(minutes=1))
     return planned_start, planned_end
+
+
+def validate_not_after_exit(shift_date: date, exit_date: date | None) -> None:
+    if exit_date and shift_date > exit_date:
+        raise ShiftAfterExitError(date=exit_date.isoformat())
 
 
 def validate_not_started(shift: Shift) -> None:

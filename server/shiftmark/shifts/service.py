@@ -18,7 +18,11 @@ from shiftmark.records import find_replayed_record, get_record, lock_key
 from shiftmark.shift_reviews.models import ShiftReviewEntry
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.queries import get_shift
-from shiftmark.shifts.rules import compute_planned_period, validate_not_started
+from shiftmark.shifts.rules import (
+    compute_planned_period,
+    validate_not_after_exit,
+    validate_not_started,
+)
 from shiftmark.shifts.schemas import ShiftCreate, ShiftDetail, ShiftPatch
 
 
@@ -37,10 +41,11 @@ async def delete_review_entries(session: AsyncSession, shift_ids: list[UUID]) ->
 
 
 async def _lock_assignment(
-    session: AsyncSession, *, actor: Actor, employee_id: UUID, point_id: UUID
+    session: AsyncSession, *, actor: Actor, employee_id: UUID, point_id: UUID, shift_date: date
 ) -> None:
     """Blocks the employee's exit and the point's archiving until the transaction ends."""
-    await get_active_employee(session, actor=actor, employee_id=employee_id, lock=True)
+    employee = await get_active_employee(session, actor=actor, employee_id=employee_id, lock=True)
+    validate_not_after_exit(shift_date, employee.exit_date)
     await get_record(session, VerificationPoint, point_id, actor=actor, lock=True)
 
 
@@ -91,7 +96,11 @@ async def create_shift(
     if await find_replayed_record(session, Shift, body.id, actor=actor):
         return await get_shift(session, actor=actor, shift_id=body.id)
     await _lock_assignment(
-        session, actor=actor, employee_id=body.employee_id, point_id=body.point_id
+        session,
+        actor=actor,
+        employee_id=body.employee_id,
+        point_id=body.point_id,
+        shift_date=body.date,
     )
     planned_start, planned_end = compute_planned_period(
         body.date, body.start_time, body.end_time, actor.time_zone
@@ -125,7 +134,10 @@ async def update_shift(
     before = await get_shift(session, actor=actor, shift_id=shift_id)
     employee_id = body.employee_id or shift.employee_id
     point_id = body.point_id or shift.point_id
-    await _lock_assignment(session, actor=actor, employee_id=employee_id, point_id=point_id)
+    shift_date = body.date or shift.date
+    await _lock_assignment(
+        session, actor=actor, employee_id=employee_id, point_id=point_id, shift_date=shift_date
+    )
     await publish_change(
         session,
         Collection.SHIFTS,
@@ -136,7 +148,7 @@ async def update_shift(
     shift.employee_id = employee_id
     shift.point_id = point_id
     shift.status = ShiftStatus.PLANNED
-    shift.date = body.date or shift.date
+    shift.date = shift_date
     shift.planned_start, shift.planned_end = compute_planned_period(
         shift.date,
         body.start_time or shift.planned_start.astimezone(actor.time_zone).time(),

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.factories.company import get_refusal
+from tests.factories.employment import post_exit
 from tests.factories.records import post_record
 from tests.factories.shifts import create_shift, post_punch
 
@@ -49,6 +50,25 @@ async def test_exited_employee_cannot_be_planned(company, manager, employee):
     response = await post_record(manager, "/shifts", employeeId=employee.id)
 
     assert get_refusal(response) == (409, "employee_not_active")
+
+
+@pytest.mark.parametrize(
+    ("date", "expected"), [("2027-03-31", (201, None)), ("2027-04-01", (422, "shift_after_exit"))]
+)
+async def test_shift_cannot_follow_a_scheduled_exit(manager, employee, date, expected):
+    await post_exit(manager, employee, "2027-03-31")
+
+    response = await post_record(manager, "/shifts", employeeId=employee.id, date=date)
+
+    assert get_refusal(response) == expected
+
+
+async def test_shift_cannot_be_moved_past_a_scheduled_exit(manager, employee, shift):
+    await post_exit(manager, employee, "2027-03-31")
+
+    response = await manager.patch(f"/shifts/{shift['id']}", json={"date": "2027-04-01"})
+
+    assert get_refusal(response) == (422, "shift_after_exit")
 
 
 @pytest.mark.parametrize(

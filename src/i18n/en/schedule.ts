@@ -128,6 +128,7 @@ export const scheduleErrors = {
   batch_too_large:
     'That makes %{shiftCount} shifts, and up to %{limit} can be saved at once. Choose fewer people or days.',
   repeat_period: 'Shifts can repeat for up to a year.',
+  shift_after_exit: "This is after this person's last working day.",
   shift_already_started: 'This shift has started, so it can no longer be changed or deleted.',
   shift_duration: 'A shift can last up to 24 hours.',
   shift_overlap: 'This person already has a shift at that time.',
