@@ -14,6 +14,7 @@ from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.employment.errors import (
     EmployeeStillActiveError,
     EntryAlreadyAppliedError,
+    ExitFromResignationError,
     TransferAfterExitError,
     TransferUnchangedError,
 )
@@ -99,8 +100,11 @@ async def cancel_entry(
     await session.refresh(entry)
     if entry.status is EntryStatus.CANCELLED:
         return
-    if not (await get_entry_summary(session, actor=actor, entry_id=entry_id, now=now)).is_upcoming:
+    summary = await get_entry_summary(session, actor=actor, entry_id=entry_id, now=now)
+    if not summary.is_upcoming:
         raise EntryAlreadyAppliedError(entry_id=str(entry_id))
+    if summary.request_id:
+        raise ExitFromResignationError(request_id=str(summary.request_id))
 
     entry.status = EntryStatus.CANCELLED
     if entry.kind in (EmploymentEntryKind.HIRE, EmploymentEntryKind.EXIT):

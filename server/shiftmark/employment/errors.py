@@ -33,3 +33,8 @@ class EmployeeStillActiveError(ConflictError):
 class EntryAlreadyAppliedError(ConflictError):
     code = "entry_already_applied"
     template = "entry_id={entry_id} has taken effect"
+
+
+class ExitFromResignationError(ConflictError):
+    code = "exit_from_resignation"
+    template = "The exit is cancelled through its resignation, which has request_id={request_id}"

@@ -14,6 +14,7 @@ from shiftmark.employment.schemas import EmploymentEntryQuery, EmploymentEntrySu
 from shiftmark.organization.models import Department, Title
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.records import get_record
+from shiftmark.requests.models import StaffRequest
 
 HISTORY_ORDER = (EmploymentEntry.effective_date, EmploymentEntry.sequence)
 IS_PENDING = EmploymentEntry.status == EntryStatus.PENDING
@@ -35,12 +36,15 @@ def _select_summaries(actor: Actor, now: datetime) -> Select[*tuple[Any, ...]]:
         select(
             *EmploymentEntry.__table__.columns,
             _is_upcoming(get_local_date(now, actor.time_zone)).label("is_upcoming"),
+            StaffRequest.id.label("request_id"),
             Department.name.label("department_name"),
             Title.name.label("title_name"),
             previous_department.name.label("previous_department_name"),
             previous_title.name.label("previous_title_name"),
         )
         .outerjoin_from(EmploymentEntry, Department, EmploymentEntry.department_id == Department.id)
+        # An exit that a resignation scheduled has the id of that request.
+        .outerjoin(StaffRequest, EmploymentEntry.id == StaffRequest.id)
         .outerjoin(Title, EmploymentEntry.title_id == Title.id)
         .outerjoin(
             previous_department, EmploymentEntry.previous_department_id == previous_department.id

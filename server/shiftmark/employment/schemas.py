@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from shiftmark.employment.models import EmploymentEntryKind
 from shiftmark.pagination import PageQuery
@@ -36,6 +36,7 @@ class EmploymentEntrySummary(ResponseModel):
     kind: EmploymentEntryKind
     effective_date: date
     is_upcoming: bool
+    request_id: UUID | None = Field(description="The resignation that scheduled this exit.")
     department_name: str | None
     title_name: str | None
     previous_department_name: str | None

@@ -9,12 +9,19 @@ from tests.factories.auth import verify_email
 from tests.factories.company import get_json, get_refusal
 from tests.factories.employment import (
     get_employee_field,
+    list_entries,
     list_history,
     post_cancellation,
     post_exit,
     post_transfer,
 )
-from tests.factories.requests import build_advance, create_request, get_request
+from tests.factories.requests import (
+    build_advance,
+    build_resignation,
+    create_approved_request,
+    create_request,
+    get_request,
+)
 from tests.factories.shifts import create_point, create_shift, post_punch
 from tests.factories.time import TODAY, parse_local
 
@@ -178,3 +185,19 @@ async def test_only_the_exit_with_the_given_date_is_cancelled(
     await call_as_manager(cancel_scheduled_exit, exit_date=exit_date)
 
     assert await get_employee_field(manager, employee, "exitDate") == expected
+
+
+async def test_exit_names_the_resignation_that_scheduled_it(manager, employee):
+    request = await create_approved_request(manager, employee, build_resignation())
+
+    entries = await list_entries(manager, employee)
+
+    assert [entry["requestId"] for entry in entries] == [request["id"], None]
+
+
+async def test_exit_from_a_resignation_cannot_be_cancelled_alone(manager, employee):
+    request = await create_approved_request(manager, employee, build_resignation())
+
+    response = await post_cancellation(manager, request)
+
+    assert get_refusal(response) == (409, "exit_from_resignation")

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/Icon';
@@ -28,7 +29,8 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, employeeName, canCancel = false }: EntryRowProps): ReactElement {
-  const { id, employeeId, kind } = entry;
+  const { id, employeeId, kind, requestId } = entry;
+  const navigation = useNavigation();
   const outbox = useOutbox();
   const cancelLabel = t(`employment.cancelLabel.${kind}`);
   const cancellation = useConfirmedAction({
@@ -65,8 +67,14 @@ export function EntryRow({ entry, employeeName, canCancel = false }: EntryRowPro
         date: formatDate(entry.effectiveDate),
       })}
       subtitle={kind === 'exit' ? entry.reason : describeJob(entry) || t('employment.noJob')}
-      action={canCancel ? cancelAction : undefined}
+      action={canCancel && !requestId ? cancelAction : undefined}
+      onPress={requestId ? () => navigation.navigate('RequestDetail', { requestId }) : undefined}
     >
+      {requestId ? (
+        <Text variant="caption" color="secondary">
+          {t(entry.isUpcoming ? 'employment.resignedUpcoming' : 'employment.resigned')}
+        </Text>
+      ) : null}
       {kind === 'transfer' && previousJob ? (
         <Text variant="caption" color="secondary">
           {t('employment.previousJob', { job: previousJob })}
