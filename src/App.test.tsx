@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { InMemoryServer } from '../dev/fakes/inMemoryServer';
 import { renderApp } from '../dev/testing/renderApp';
+import { buildEmployee } from '../dev/testing/setupFactories';
 
 test('a later launch refreshes Home with one request', async () => {
-  const { server, restartApp } = await renderApp();
+  const server = new InMemoryServer();
+  server.setResponse('get', '/employees/{id}', buildEmployee());
+  const { restartApp } = await renderApp({ server });
   jest.setSystemTime(Date.now() + 60_000);
   server.requests.length = 0;
 

@@ -15,7 +15,12 @@ import { useServices } from './useServices';
 
 export type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
-interface SharedOptions extends QueryMeta {
+export interface PreloadOptions {
+  /** Fetches only while the cache has no result, and never refetches. */
+  isPreload?: boolean;
+}
+
+interface SharedOptions extends QueryMeta, PreloadOptions {
   queryKey: QueryKey;
   isEnabled?: boolean;
   /** Shows the previous key's result while the new one loads, as when typing a search. */
@@ -29,18 +34,19 @@ function buildSharedOptions({
   collections,
   isPersisted,
   isEnabled = true,
+  isPreload = false,
   staleTimeMs = 0,
 }: SharedOptions): {
   queryKey: QueryKey;
   meta: QueryMeta;
-  enabled: boolean;
+  enabled(query: { state: { data: unknown } }): boolean;
   staleTime: number;
   gcTime?: number;
 } {
   return {
     queryKey,
     meta: { collections, isPersisted },
-    enabled: isEnabled,
+    enabled: ({ state }) => isEnabled && (!isPreload || state.data === undefined),
     staleTime: staleTimeMs,
     ...(isPersisted && { gcTime: Infinity }),
   };

@@ -7,7 +7,8 @@ import type {
   PageEmployeeSummary,
 } from '@/services/generated/api';
 
-import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
+import { useApiQuery, usePagedQuery, type PagedQuery, type PreloadOptions } from './useApiQuery';
+import { useAccount } from './useServices';
 
 export type EmployeeFilters = NonNullable<operations['list_employees']['parameters']['query']>;
 
@@ -22,10 +23,15 @@ export function useEmployees(filters: EmployeeFilters = {}): PagedQuery<PageEmpl
   });
 }
 
-export function useEmployee(employeeId: string): UseQueryResult<EmployeeDetail> {
+export function useEmployee(
+  employeeId: string,
+  options?: PreloadOptions,
+): UseQueryResult<EmployeeDetail> {
   return useApiQuery({
+    ...options,
     queryKey: ['employee', employeeId],
     collections: ['employees', 'departments', 'titles'],
+    isPersisted: useAccount().employeeId === employeeId,
     fetchData: (api) => api.GET('/employees/{id}', { params: { path: { id: employeeId } } }),
   });
 }

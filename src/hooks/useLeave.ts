@@ -8,13 +8,18 @@ import type {
   PageLeaveAdjustmentSummary,
 } from '@/services/generated/api';
 
-import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
+import { useApiQuery, usePagedQuery, type PagedQuery, type PreloadOptions } from './useApiQuery';
 import { useAccount } from './useServices';
 
 export type LeavePreviewQuery = operations['preview_leave']['parameters']['query'];
 
-export function useLeaveBalance(employeeId: string, year: number): UseQueryResult<LeaveBalance> {
+export function useLeaveBalance(
+  employeeId: string,
+  year: number,
+  options?: PreloadOptions,
+): UseQueryResult<LeaveBalance> {
   return useApiQuery({
+    ...options,
     queryKey: ['leaveBalance', employeeId, year],
     collections: ['leave_balances', 'requests', 'employees'],
     isPersisted: useAccount().employeeId === employeeId,

@@ -5,6 +5,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useHome } from '@/hooks/useHome';
+import { usePreloadProfile } from '@/hooks/usePreloadProfile';
 import { PendingRecordsBanner } from '@/screens/outbox/PendingRecordsBanner';
 
 import { EmployeeHome } from './EmployeeHome';
@@ -13,6 +14,7 @@ import { ManagerHome } from './ManagerHome';
 
 export function HomeScreen(): ReactElement {
   const query = useHome();
+  usePreloadProfile();
   const skeleton = (
     <>
       <Skeleton height={180} radius="shiftCard" />

@@ -4,12 +4,14 @@ import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { emptyPatrolsHome } from '../../../dev/testing/home/patrols';
 import { buildPatrolRoute, getTagId } from '../../../dev/testing/patrolFactories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { buildEmployee } from '../../../dev/testing/setupFactories';
 import { pressButton, pressControl } from '../../../dev/testing/userActions';
 
 /** Starts the app with one route, which is due until 09:30. */
 function renderWithRoute(options = {}) {
   const route = buildPatrolRoute();
   const server = new InMemoryServer();
+  server.setResponse('get', '/employees/{id}', buildEmployee());
   server.addRecords('/patrol-routes', [route]);
   const duePatrol = {
     id: 'due',

@@ -36,7 +36,7 @@ async function answerSignOut(answer: 'Sign out' | 'Cancel') {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-test('it shows the personal data', async () => {
+function buildProfileServer() {
   const server = new InMemoryServer();
   server.setResponse('get', '/employees/{id}', {
     id: account.employeeId,
@@ -54,10 +54,22 @@ test('it shows the personal data', async () => {
     workingDays: [1, 3, 7],
     worksOnHolidays: false,
   });
-  await renderProfile(server);
+  return server;
+}
+
+test('it shows the personal data', async () => {
+  await renderProfile(buildProfileServer());
   for (const text of ['maya@example.com', 'Operations', 'Not set', '6 May 2024', 'Mon, Wed, Sun']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('the personal data is stored on the phone before Profile is opened', async () => {
+  await renderApp({ account, server: buildProfileServer() });
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(await AsyncStorage.getItem(`queries:${account.employeeId}`)).toContain('2024-05-06');
 });
 
 test('the chosen theme reaches the system, even when the profile failed to load', async () => {

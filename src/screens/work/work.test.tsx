@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { buildEmployee } from '../../../dev/testing/setupFactories';
 import { pressButton, pressControl } from '../../../dev/testing/userActions';
 import { buildInspectionPlan, buildTask } from '../../../dev/testing/workFactories';
 
@@ -11,6 +12,7 @@ import { buildInspectionPlan, buildTask } from '../../../dev/testing/workFactori
 async function renderWork(account = buildAccount()) {
   const task = buildTask({ assigneeId: account.employeeId });
   const server = new InMemoryServer();
+  server.setResponse('get', '/employees/{id}', buildEmployee());
   const plans = { items: [buildInspectionPlan()], nextCursor: null, version: 1 };
   server.setResponse('get', '/inspection-plans', plans);
   const tasks = { openTasks: { items: [task], nextCursor: null }, inspectionPlansVersion: 1 };
