@@ -27,6 +27,7 @@ export const staff = {
   exited: 'Left',
   leaving: 'Leaving',
   starting: 'Starts soon',
+  timesheetHint: 'Hours worked, month by month',
   upcomingShifts: 'Upcoming shifts',
   noUpcomingShifts: 'No shifts planned',
   sendInvitation: 'Send an invitation',

@@ -20,6 +20,7 @@ import { BankAccountSection } from './BankAccountSection';
 import { DetailsSection } from './DetailsSection';
 import { EmployeeActions } from './EmployeeActions';
 import { IdentityCard } from './IdentityCard';
+import { TimesheetLink } from './TimesheetLink';
 import { UpcomingShiftsSection } from './UpcomingShiftsSection';
 
 function EmployeeSections({ employee }: { employee: EmployeeDetail }): ReactElement {
@@ -33,6 +34,7 @@ function EmployeeSections({ employee }: { employee: EmployeeDetail }): ReactElem
       <DetailsSection employee={employee} />
       <LeaveBalanceSection employeeId={employeeId} />
       {isActive && <UpcomingShiftsSection employeeId={employeeId} />}
+      <TimesheetLink employeeId={employeeId} />
       <EmployeeRequestsSection employeeId={employeeId} />
       {employee.exitDate && <OpenTasksSection employeeId={employeeId} />}
       <EmployeeAssetsSection employee={employee} />
