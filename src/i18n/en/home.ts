@@ -20,7 +20,7 @@ export const home = {
   onShiftOfTotal: '%{onShift} of %{total} on shift',
   notInAndLater: '%{notIn} not in · %{later} later',
   noShiftsTitle: 'No shifts today',
-  noShiftsMessage: 'Plan one and see who clocks in.',
+  noShiftsMessage: 'See who clocks in, live.',
   planShift: 'Plan a shift',
   setup: {
     title: 'Set up your company',

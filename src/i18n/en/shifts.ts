@@ -30,7 +30,7 @@ export const shifts = {
   nextDay: '%{range} next day',
   startsIn: 'Starts in %{duration}',
   startsNow: 'Starts now',
-  startedAgo: 'Started %{duration} ago',
+  startedAgo: 'Due %{duration} ago',
   opensAt: 'Clock-in opens at %{time}',
   inAt: 'In %{time}',
   outAt: 'Out %{time}',
