@@ -100,6 +100,7 @@ async function startDev(): Promise<void> {
     smtp: await requireFreePort('SMTP_PORT', 2525),
   };
   if (isPhone) rejectConflictingApiUrl(`http://${host}:${ports.api}`);
+  console.log('Migrating the database and adding the demo companies…');
   const databaseUrl = runPythonModule('devtools.database').trim();
 
   console.log(
