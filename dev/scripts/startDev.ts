@@ -83,6 +83,8 @@ function buildAppCommand(ports: Ports, host: string): ConcurrentlyCommandInput {
     command: `expo start ${isPhone ? '--dev-client' : 'dev --web --localhost'} --port ${ports.app}`,
     env: {
       ...EXPO_ENV,
+      // Metro cannot serve a lazy bundle from outside dev/, such as the preview's PDF renderer.
+      EXPO_NO_METRO_LAZY: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       EXPO_PUBLIC_API_URL: `http://${host}:${ports.api}`,
       EXPO_PUBLIC_DEV_SERVER_URL: `http://127.0.0.1:${ports.devServer}`,
