@@ -17,7 +17,7 @@ test('a manager answers the date question, reviews the rows and imports them', a
   ]);
   await pressButton(page, /3 February 2024/);
   await expect(page.getByText('“omar@” is not an e-mail address.')).toBeVisible();
-  await pressButton(page, 'Add 1 person');
+  await page.getByRole('button', { name: 'Add 1 person' }).dblclick();
 
   await expect(page.getByText('1 person added')).toBeVisible();
   const { api, employeeId } = await signIn(email);
