@@ -12,7 +12,8 @@ export function useEmploymentHistory(employeeId: string): PagedQuery<PageEmploym
   });
 }
 
+/** Soonest first. */
 export function useUpcomingEntries(employeeId: string): EmploymentEntrySummary[] {
   const newestEntries = useEmploymentHistory(employeeId).data?.pages[0]?.items ?? [];
-  return newestEntries.filter((entry) => entry.isUpcoming);
+  return newestEntries.filter((entry) => entry.isUpcoming).reverse();
 }

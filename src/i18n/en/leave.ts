@@ -28,6 +28,7 @@ export const leave = {
     title: 'Leave days',
     screenTitle: 'Leave balance',
     titleWithPending: 'Leave days · %{pending} pending',
+    titleWithYear: 'Leave days · %{year}',
     earned: 'Earned',
     used: 'Used',
     remaining: 'Remaining',

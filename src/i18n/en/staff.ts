@@ -14,7 +14,7 @@ export const staff = {
     other: '%{count} people chosen',
   },
   noMatchTitle: 'Nobody found',
-  noMatchMessage: 'Try part of the name.',
+  noMatchMessage: 'Try part of the name, or another filter.',
   noMatchInFilter: 'Try another department or status.',
   add: 'Add employee',
   addMissing: 'Add someone new',

@@ -13,17 +13,26 @@ import { getYear } from '@/utils/leaveDates';
 
 import { BalanceSkeleton, BalanceTiles, getBalanceLabel } from './BalanceTiles';
 
-export function LeaveBalanceSection({ employeeId }: { employeeId: string }): ReactElement {
+interface LeaveBalanceSectionProps {
+  employeeId: string;
+  year?: number;
+}
+
+export function LeaveBalanceSection({
+  employeeId,
+  year = getYear(),
+}: LeaveBalanceSectionProps): ReactElement {
   const navigation = useNavigation();
   const isManager = useIsManager();
-  const year = getYear();
   const query = useLeaveBalance(employeeId, year);
   const adjustment = {
     label: t('leave.adjustments.adjust'),
     onPress: () => navigation.navigate('LeaveAdjustmentForm', { employeeId, year }),
   };
+  const label =
+    year === getYear() ? getBalanceLabel(query.data) : t('leave.balance.titleWithYear', { year });
   return (
-    <Section label={getBalanceLabel(query.data)} action={isManager ? adjustment : undefined}>
+    <Section label={label} action={isManager ? adjustment : undefined}>
       <QueryContent query={query} skeleton={<BalanceSkeleton />}>
         {(balance) => <BalanceTiles balance={balance} />}
       </QueryContent>

@@ -9,6 +9,7 @@ import { useEmployee } from '@/hooks/useEmployees';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { t } from '@/i18n';
 import type { EmployeeDetail } from '@/services/generated/api';
+import { getYear } from '@/utils/leaveDates';
 
 import { EmployeeAssetsSection } from '../assets/EmployeeAssetsSection';
 import { HistorySection } from '../employment/HistorySection';
@@ -26,13 +27,14 @@ import { UpcomingShiftsSection } from './UpcomingShiftsSection';
 function EmployeeSections({ employee }: { employee: EmployeeDetail }): ReactElement {
   const employeeId = employee.id;
   const isActive = employee.status === 'active';
+  const balanceYear = !isActive && employee.exitDate ? getYear(employee.exitDate) : getYear();
   return (
     <>
       <IdentityCard person={employee} />
       <EmployeeActions employee={employee} />
       <UpcomingEntries employee={employee} />
       <DetailsSection employee={employee} />
-      <LeaveBalanceSection employeeId={employeeId} />
+      <LeaveBalanceSection employeeId={employeeId} year={balanceYear} />
       {isActive && <UpcomingShiftsSection employeeId={employeeId} />}
       <TimesheetLink employeeId={employeeId} />
       <EmployeeRequestsSection employeeId={employeeId} />
