@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button, type ButtonVariant } from '@/components/Button';
@@ -7,6 +8,7 @@ import { Row } from '@/components/Row';
 import { showToast } from '@/components/showToast';
 import { t } from '@/i18n';
 import type { PunchKind, ShiftDetail } from '@/services/generated/api';
+import { spacing } from '@/theme';
 import {
   countMinutesBetween,
   formatDuration,
@@ -76,6 +78,7 @@ export function PunchControls({ shift, now }: { shift: ShiftDetail; now: string 
               icon={PUNCH_ICONS[kind]}
               variant={variant}
               onPress={() => openSheet(kind)}
+              style={styles.button}
             />
           ))}
         </Row>
@@ -91,3 +94,6 @@ export function PunchControls({ shift, now }: { shift: ShiftDetail; now: string 
     </>
   );
 }
+
+// Two buttons with their icons fit one line on a 320-wide phone.
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.xs } });
