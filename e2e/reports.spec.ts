@@ -43,7 +43,7 @@ test('a manager filters a report by department', async ({ company, openApp }) =>
   await pressButton(page, 'Late arrivals, 2');
   await expect(page.getByRole('img', { name: /by month\. \w+, 2 late arrivals/ })).toBeVisible();
 
-  await pressButton(page, 'Filter by department');
+  await pressButton(page, /^Filter by department/);
   await pressButton(page, /^Facilities/);
 
   await expect(page.getByRole('img', { name: /by month\. \w+, 1 late arrival\./ })).toBeVisible();

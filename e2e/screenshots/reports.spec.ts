@@ -14,7 +14,7 @@ test('reports of the demo company', async ({ openApp }) => {
   await pressButton(page, /^Overtime, /);
   await captureAtText(page, /^Each person's hours/, 'reports-departments');
 
-  await pressButton(page, 'Filter by department');
+  await pressButton(page, /^Filter by department/);
   await captureAtText(page, /^\d+ people$/, 'reports-filter');
   await pressButton(page, /^People/);
   await captureAtText(page, /^No overtime in/, 'reports-filtered-empty');

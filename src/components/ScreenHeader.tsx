@@ -5,12 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** The subtitle is one small line, so its touch target extends over the title. */
+const SUBTITLE_HIT_SLOP = { top: spacing.xxl };
 
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string | null;
+  /** Makes the subtitle a button that opens a choice. `label` names what is chosen. */
+  subtitleAction?: { label: string; onPress(): void };
   /** `home` has a larger title, with the subtitle above it. */
   variant?: 'regular' | 'home';
   /** Icon buttons or a status pill. */
@@ -28,9 +35,34 @@ function useGoBack(): (() => void) | undefined {
   return isPushed ? navigation?.goBack : undefined;
 }
 
+function Subtitle({
+  subtitle,
+  subtitleAction,
+}: Pick<ScreenHeaderProps, 'subtitle' | 'subtitleAction'>): ReactNode {
+  if (!subtitle) return null;
+  const text = (
+    <Text variant="detail" color="secondary" numberOfLines={2} style={styles.subtitle}>
+      {subtitle}
+    </Text>
+  );
+  if (!subtitleAction) return text;
+  return (
+    <Touchable
+      aria-label={t('components.labelWithValue', { label: subtitleAction.label, value: subtitle })}
+      hitSlop={SUBTITLE_HIT_SLOP}
+      onPress={subtitleAction.onPress}
+      style={styles.subtitleButton}
+    >
+      {text}
+      <Icon name="caret-down" size={12} color="secondary" />
+    </Touchable>
+  );
+}
+
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleAction,
   variant = 'regular',
   trailing,
   onBack,
@@ -52,11 +84,7 @@ export function ScreenHeader({
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="detail" color="secondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle subtitle={subtitle} subtitleAction={subtitleAction} />
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -73,6 +101,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - 1,
   },
   texts: { flex: 1 },
+  subtitle: { flexShrink: 1 },
+  subtitleButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reversed: { flexDirection: 'column-reverse' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -7,14 +7,13 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { t } from '@/i18n';
 import { PayrollExport } from '@/screens/timesheets/PayrollExport';
 import type { Reference } from '@/validators/references';
 
 import { DepartmentBreakdown } from './DepartmentBreakdown';
-import { DepartmentFilter } from './DepartmentFilter';
+import { DepartmentHeader } from './DepartmentHeader';
 import { MetricChart } from './MetricChart';
 import { METRICS, type Metric } from './metrics';
 import { MetricTiles } from './MetricTiles';
@@ -42,15 +41,11 @@ export function ReportsScreen(): ReactElement {
     <Screen
       onRefresh={query.refetch}
       header={
-        <ScreenHeader
+        <DepartmentHeader
           title={t('reports.title')}
-          subtitle={department?.name ?? t('reports.allDepartments')}
-          trailing={
-            <>
-              <DepartmentFilter department={department} onChange={setDepartment} />
-              <PayrollExport month={month} />
-            </>
-          }
+          department={department}
+          onChange={setDepartment}
+          trailing={<PayrollExport month={month} />}
         />
       }
     >

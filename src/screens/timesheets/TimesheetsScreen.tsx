@@ -4,11 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { useSearch } from '@/hooks/useSearch';
 import { t } from '@/i18n';
-import { DepartmentFilter } from '@/screens/reports/DepartmentFilter';
+import { DepartmentHeader } from '@/screens/reports/DepartmentHeader';
 import { getCurrentMonth } from '@/screens/reports/periods';
 import { PeriodStepper } from '@/screens/reports/PeriodStepper';
 import { formatMonth } from '@/utils/dates';
@@ -29,15 +28,11 @@ export function TimesheetsScreen({ route }: TimesheetsScreenProps): ReactElement
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader
+        <DepartmentHeader
           title={t('timesheets.title')}
-          subtitle={department?.name ?? t('reports.allDepartments')}
-          trailing={
-            <>
-              <DepartmentFilter department={department} onChange={setDepartment} />
-              <PayrollExport month={month} />
-            </>
-          }
+          department={department}
+          onChange={setDepartment}
+          trailing={<PayrollExport month={month} />}
         />
       }
     >

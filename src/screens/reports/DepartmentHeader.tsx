@@ -1,23 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { IconButton } from '@/components/IconButton';
 import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnitList } from '@/components/UnitList';
 import { useSheet } from '@/hooks/useSheet';
 import { t } from '@/i18n';
 import type { Reference } from '@/validators/references';
 
-interface DepartmentFilterProps {
+interface DepartmentHeaderProps {
+  title: string;
+  trailing: ReactNode;
   /** Null stands for all departments. */
   department: Reference | null;
   onChange(department: Reference | null): void;
 }
 
-/** A header button, and the sheet that it opens. */
-export function DepartmentFilter({ department, onChange }: DepartmentFilterProps): ReactElement {
+/** A screen header whose subtitle names the chosen department and opens a sheet to change it. */
+export function DepartmentHeader({
+  department,
+  onChange,
+  ...headerProps
+}: DepartmentHeaderProps): ReactElement {
   const sheet = useSheet();
 
   function selectDepartment(selection: Reference | null): void {
@@ -27,11 +33,10 @@ export function DepartmentFilter({ department, onChange }: DepartmentFilterProps
 
   return (
     <>
-      <IconButton
-        icon={department ? 'funnel' : 'funnel-outline'}
-        color={department ? 'accent' : 'default'}
-        label={t('reports.filter')}
-        onPress={sheet.open}
+      <ScreenHeader
+        {...headerProps}
+        subtitle={department?.name ?? t('reports.allDepartments')}
+        subtitleAction={{ label: t('reports.filter'), onPress: sheet.open }}
       />
       <BottomSheet
         isScrollable={false}
