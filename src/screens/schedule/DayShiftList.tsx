@@ -23,8 +23,7 @@ export function DayShiftList({
       {...listProps}
       query={query}
       getSectionLabel={(shift) => shift.pointName}
-      // The section's label names the point.
-      renderItem={(shift) => <ShiftRow shift={{ ...shift, pointName: '' }} variant="staff" />}
+      renderItem={(shift) => <ShiftRow shift={shift} variant="staff" showsPoint={false} />}
       onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
     />
   );

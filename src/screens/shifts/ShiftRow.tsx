@@ -32,9 +32,11 @@ interface ShiftRowProps {
   shift: ShiftSummary;
   /** `staff` leads with the person, `own` with the date. */
   variant: 'staff' | 'own';
+  /** False in a list that is grouped by point. */
+  showsPoint?: boolean;
 }
 
-export function ShiftRow({ shift, variant }: ShiftRowProps): ReactElement {
+export function ShiftRow({ shift, variant, showsPoint = true }: ShiftRowProps): ReactElement {
   const navigation = useNavigation();
   const phase = getShiftPhase(shift, getNow());
   const isOvernight = getDatePart(shift.plannedEnd) !== shift.date;
@@ -56,7 +58,7 @@ export function ShiftRow({ shift, variant }: ShiftRowProps): ReactElement {
         )
       }
       title={variant === 'staff' ? shift.employeeName : formatRelativeDate(shift.date)}
-      subtitle={[shift.pointName, times, shift.late && t('shifts.late')]
+      subtitle={[showsPoint && shift.pointName, times, shift.late && t('shifts.late')]
         .filter(Boolean)
         .join(' · ')}
       trailing={
