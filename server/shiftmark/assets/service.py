@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.assets.errors import ReturnedBeforeGivenError
@@ -16,7 +16,7 @@ from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.records import apply_patch, find_replayed_record, get_record, lock_key
-from shiftmark.text import fold_text
+from shiftmark.text import build_search_conditions, fold_text
 
 ASSET_SUMMARIES: Select[*tuple[Any, ...]] = select(
     *Asset.__table__.columns,
@@ -45,7 +45,6 @@ async def _publish_asset_change(session: AsyncSession, asset: Asset) -> None:
 async def list_assets(
     session: AsyncSession, *, actor: Actor, query: AssetQuery
 ) -> Page[AssetSummary]:
-    """Each word of the search has to occur in the item, the serial or the holder's name."""
     conditions = [Asset.company_id == actor.company_id]
     if not actor.is_manager:
         conditions.append(Asset.employee_id == actor.employee_id)
@@ -55,13 +54,7 @@ async def list_assets(
         conditions.append(
             Asset.returned_at.is_not(None) if query.is_returned else Asset.returned_at.is_(None)
         )
-    conditions += [
-        or_(
-            Asset.folded_text.contains(word, autoescape=True),
-            Employee.folded_name.contains(word, autoescape=True),
-        )
-        for word in fold_text(query.search).split()
-    ]
+    conditions += build_search_conditions(query.search, Asset.folded_text, Employee.folded_name)
     return await fetch_page(
         session,
         ASSET_SUMMARIES.where(*conditions),

@@ -18,13 +18,12 @@ from shiftmark.errors import ForbiddenError, NotFoundError
 from shiftmark.organization.models import Department, Title
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.records import get_record
-from shiftmark.text import fold_text
+from shiftmark.text import build_search_conditions
 
 NAME_ORDER = (Employee.folded_name, Employee.id)
 
 
 def _select_employees(actor: Actor, search: str = "") -> Select[*tuple[Any, ...]]:
-    """Each word of `search` has to occur in the name, in any order."""
     return (
         select(
             *Employee.__table__.columns,
@@ -35,10 +34,7 @@ def _select_employees(actor: Actor, search: str = "") -> Select[*tuple[Any, ...]
         .outerjoin(Title, Employee.title_id == Title.id)
         .where(
             Employee.company_id == actor.company_id,
-            *(
-                Employee.folded_name.contains(word, autoescape=True)
-                for word in fold_text(search).split()
-            ),
+            *build_search_conditions(search, Employee.folded_name),
         )
     )
 

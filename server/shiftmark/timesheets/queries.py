@@ -17,7 +17,7 @@ from shiftmark.points.models import VerificationPoint
 from shiftmark.records import get_record
 from shiftmark.reports.facts import ABSENCES, OVERTIME, SHIFTS, DateRange, build_parameters
 from shiftmark.schemas import ResponseModel
-from shiftmark.text import fold_text
+from shiftmark.text import build_search_conditions
 from shiftmark.timesheets.rules import get_day_state
 from shiftmark.timesheets.schemas import (
     Timesheet,
@@ -52,9 +52,9 @@ class EmployeeKey(ResponseModel):
 async def list_timesheets(
     session: AsyncSession, *, actor: Actor, query: TimesheetQuery
 ) -> Page[TimesheetSummary]:
-    statement = EMPLOYEES.where(IS_ON_PAYROLL)
-    for word in fold_text(query.search).split():
-        statement = statement.where(Employee.folded_name.contains(word, autoescape=True))
+    statement = EMPLOYEES.where(
+        IS_ON_PAYROLL, *build_search_conditions(query.search, Employee.folded_name)
+    )
     if query.department_id:
         statement = statement.where(department_id_at_month_end == query.department_id)
     parameters = build_parameters(actor, query.dates)
