@@ -15,6 +15,7 @@ from demo.records import insert_missing, is_seeded
 from demo.roster import ROSTER, Assignment
 from demo.shift_reviews import seed_flagged_shifts
 from shiftmark.clock import get_local_date
+from shiftmark.scheduling.models import SeriesMember
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.rules import compute_planned_period
 
@@ -46,6 +47,7 @@ def is_overlapping(shift: Shift, start: datetime, end: datetime) -> bool:
 
 
 async def seed_regular_shifts(session: AsyncSession, now: datetime) -> None:
+    """The regular shifts of each person form one series."""
     today = get_local_date(now, TIME_ZONE)
     for assignment in ROSTER:
         stored_shifts = await load_shifts(session, assignment)
@@ -59,7 +61,11 @@ async def seed_regular_shifts(session: AsyncSession, now: datetime) -> None:
             is_working_day = day.isoweekday() in assignment.person.working_days
             if is_working_day and is_free and not start <= now < end:
                 shifts.append(build_shift(assignment, start, end))
-        await insert_missing(session, shifts)
+        series_id = assignment.person.company.derive_id("series", assignment.full_name)
+        session.add_all(
+            SeriesMember(shift_id=shift.id, series_id=series_id)
+            for shift in await insert_missing(session, shifts)
+        )
 
 
 async def complete_past_shifts(session: AsyncSession, now: datetime) -> None:
