@@ -20,7 +20,7 @@ from shiftmark.employment.service import cancel_pending_entries
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.records import get_record
-from shiftmark.requests.service import cancel_pending_requests
+from shiftmark.requests.service import cancel_requests_at_exit
 from shiftmark.shifts.models import Shift
 
 
@@ -41,9 +41,7 @@ async def deactivate_employee(session: AsyncSession, employee: Employee, *, now:
     """Keeps the auth sessions, so that their tokens get the exit's 403 and not a bare 401."""
     employee.status = EmployeeStatus.EXITED
     await cancel_pending_entries(session, employee, *EmploymentEntryKind)
-    await cancel_pending_requests(
-        session, company_id=employee.company_id, employee_id=employee.id, now=now
-    )
+    await cancel_requests_at_exit(session, employee, now=now)
     await _delete_later_shifts(session, employee, now=now)
 
 

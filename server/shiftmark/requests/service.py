@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import and_, bindparam, delete, insert, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -138,15 +138,25 @@ def record_event(
     )
 
 
-async def cancel_pending_requests(
-    session: AsyncSession, *, company_id: UUID, employee_id: UUID, now: datetime
+async def cancel_requests_at_exit(
+    session: AsyncSession, employee: Employee, *, now: datetime
 ) -> None:
-    """For an exit. The caller holds the employee's lock."""
+    """Cancels what is pending, and what payroll would count after `employee.exit_date`.
+
+    The caller holds the employee's lock.
+    """
+    # A cancelled hire has no exit date, and no date of employment.
+    last_date = employee.exit_date or date.min
+    is_approved_after_exit = and_(
+        StaffRequest.status == RequestStatus.APPROVED,
+        StaffRequest.type.in_([RequestType.LEAVE, RequestType.OVERTIME, RequestType.VISIT]),
+        StaffRequest.start_date > last_date,
+    )
     requests = await session.scalars(
         select(StaffRequest).where(
-            StaffRequest.company_id == company_id,
-            StaffRequest.employee_id == employee_id,
-            StaffRequest.status == RequestStatus.PENDING,
+            StaffRequest.company_id == employee.company_id,
+            StaffRequest.employee_id == employee.id,
+            or_(StaffRequest.status == RequestStatus.PENDING, is_approved_after_exit),
         )
     )
     for request in requests.all():
@@ -155,3 +165,9 @@ async def cancel_pending_requests(
         record_event(session, request, RequestAction.CANCELLED, actor_id=None, note=None, now=now)
         await delete_absence_dates(session, request.id)
         await publish_request_change(session, request, approver_ids=approver_ids)
+    # An absence that spans the exit stays approved for its earlier dates.
+    await session.execute(
+        delete(AbsenceDate).where(
+            AbsenceDate.employee_id == employee.id, AbsenceDate.date > last_date
+        )
+    )

@@ -4,7 +4,8 @@ from uuid import UUID
 
 import pytest
 
-from shiftmark.requests.service import cancel_pending_requests
+from shiftmark.employees.models import Employee
+from shiftmark.requests.service import cancel_requests_at_exit
 from tests.factories.company import generate_id, get_invalid_field, get_json, get_refusal
 from tests.factories.files import build_photo, post_file
 from tests.factories.notifications import list_queued_emails
@@ -131,16 +132,12 @@ async def test_second_resignation_is_refused(employee):
     assert get_refusal(response) == (409, "already_resigning")
 
 
-async def test_exit_cancels_pending_requests(session_factory, company, employee):
+async def test_exit_cancels_pending_requests(session_factory, employee):
     request = await create_request(employee, build_leave())
 
     async with session_factory.begin() as session:
-        await cancel_pending_requests(
-            session,
-            company_id=UUID(company.id),
-            employee_id=UUID(employee.id),
-            now=datetime.now(UTC),
-        )
+        record = await session.get_one(Employee, UUID(employee.id))
+        await cancel_requests_at_exit(session, record, now=datetime.now(UTC))
 
     assert (await get_request(employee, request))["status"] == "cancelled"
     assert (await get_balance(employee))["pending"] == 0

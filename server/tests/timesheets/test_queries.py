@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories.company import get_invalid_field, get_json
 from tests.factories.employment import post_exit, post_transfer
+from tests.factories.requests import build_leave, build_overtime, create_approved_request
 from tests.factories.time import parse_local
 from tests.factories.timesheets import get_timesheet, pick_fields, record_shift
 
@@ -38,6 +39,30 @@ async def test_exited_employee_is_listed_up_to_the_month_of_the_exit(manager, em
 
     assert await list_names(manager, "2027-03") == ["Daniel Okafor", "Maya Demir"]
     assert await list_names(manager, "2027-04") == ["Daniel Okafor"]
+
+
+@pytest.mark.parametrize(
+    "payload",
+    [build_leave("2027-04-05"), build_overtime(date="2027-04-05")],
+    ids=["leave", "overtime"],
+)
+async def test_request_approved_for_after_the_exit_is_not_on_the_payroll(
+    manager, employee, payload
+):
+    await create_approved_request(manager, employee, payload)
+
+    get_json(await post_exit(manager, employee))
+
+    assert await list_names(manager, "2027-04") == ["Daniel Okafor"]
+
+
+async def test_leave_that_spans_the_exit_counts_up_to_the_last_day(clock, manager, employee):
+    await create_approved_request(manager, employee, build_leave("2027-04-05", "2027-04-09"))
+    clock.move_to(parse_local("2027-04-06 12:00"))
+
+    get_json(await post_exit(manager, employee, "2027-04-06"))
+
+    assert (await get_timesheet(manager, employee))["summary"]["leaveDays"] == 2
 
 
 async def test_filter_uses_the_department_at_the_end_of_the_month(clock, manager, employee):

@@ -60,9 +60,9 @@ export const employment = {
     confirmTitle: 'Record the exit of %{name}?',
     confirm: 'Record exit',
     immediate:
-      'They are signed out at once. Their later shifts are removed and pending requests cancelled. Past records stay in reports.',
+      'They are signed out at once. Their later shifts, leave and overtime are removed and pending requests cancelled. Past records stay in reports.',
     scheduled:
-      'They keep access until this day ends. Then their later shifts are removed and pending requests cancelled. You can cancel until then.',
+      'They keep access until this day ends. Then their later shifts, leave and overtime are removed and pending requests cancelled. You can cancel until then.',
     laterShifts: 'Shifts after the last day',
     noLaterShifts: 'No shifts to reassign',
     openTasks: 'Open tasks',
