@@ -3,7 +3,6 @@
 from io import BytesIO
 
 from PIL import Image, ImageOps
-from pypdf import PasswordType, PdfReader
 
 from shiftmark.files.errors import (
     DamagedPdfError,
@@ -37,6 +36,9 @@ def sanitize_photo(content: bytes) -> bytes:
 
 
 def validate_pdf(content: bytes) -> None:
+    # Imported on first use, because pypdf adds about 8 MB to the process.
+    from pypdf import PasswordType, PdfReader
+
     if b"%PDF-" not in content[:PDF_HEADER_RANGE]:
         raise NotAPdfError
     try:

@@ -9,7 +9,6 @@ from shiftmark.database import Session
 from shiftmark.pagination import Page, PageQuery
 from shiftmark.patrols import queries, routes, sync
 from shiftmark.patrols.report import load_report
-from shiftmark.patrols.report_pdf import render_report
 from shiftmark.patrols.schemas import (
     PatrolReportQuery,
     PatrolRouteCheck,
@@ -105,6 +104,9 @@ async def get_scheduled_patrol(
 async def export_patrol_report(
     query: Annotated[PatrolReportQuery, Query()], actor: CurrentManager, session: Session, now: Now
 ) -> Response:
+    # Imported on first use, because fpdf adds about 16 MB to the process.
+    from shiftmark.patrols.report_pdf import render_report
+
     report = await load_report(session, actor=actor, query=query, now=now)
     content = await run_in_threadpool(render_report, report)
     return Response(content, media_type="application/pdf")
