@@ -17,6 +17,15 @@ from starlette.requests import HTTPConnection
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
+CONNECTION_SETTINGS = [
+    # Loaded instants are in UTC, so subtracting two of them gives elapsed time.
+    "timezone=UTC",
+    # Compiling a statement takes longer than running any of the lists.
+    "jit=off",
+    # The default of 4 models rotating disks, and favors reading whole tables over index lookups.
+    "random_page_cost=1.1",
+]
+
 # Enums are stored by value as text, so a new member needs no migration.
 TEXT_ENUM = Enum(
     StrEnum,
@@ -72,8 +81,7 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=10,
         hide_parameters=True,
-        # Loaded instants are in UTC, so subtracting two of them gives elapsed time.
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": " ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS)},
     )
 
 

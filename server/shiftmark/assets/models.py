@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftmark.database import AuthoredRecord
@@ -14,6 +14,11 @@ class Asset(AuthoredRecord):
     __table_args__ = (
         CheckConstraint("returned_at >= given_at", name="returned_after_given"),
         Index(None, "company_id", "given_at", "id"),
+        Index(
+            "ix_assets_returned",
+            *("company_id", "given_at", "id"),
+            postgresql_where=text("returned_at IS NOT NULL"),
+        ),
         Index(None, "employee_id", "given_at", "id"),
     )
 

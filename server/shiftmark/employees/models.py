@@ -28,6 +28,7 @@ class Employee(AuthoredRecord):
     __table_args__ = (
         UniqueConstraint("email", "company_id"),
         Index(None, "company_id", "folded_name", "id"),
+        Index(None, "department_id", "title_id", "status"),
     )
 
     email: Mapped[str]
@@ -35,9 +36,7 @@ class Employee(AuthoredRecord):
     folded_name: Mapped[str] = mapped_column(Text(collation="C"))
     role: Mapped[Role]
     status: Mapped[EmployeeStatus] = mapped_column(default=EmployeeStatus.ACTIVE)
-    department_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("departments.id", use_alter=True), index=True
-    )
+    department_id: Mapped[UUID | None] = mapped_column(ForeignKey("departments.id", use_alter=True))
     title_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("titles.id", use_alter=True), index=True
     )

@@ -1,8 +1,10 @@
 """The shift sections of Home."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -32,6 +34,19 @@ async def list_own_shifts(
     )
 
 
+async def _list_first_shifts(
+    session: AsyncSession,
+    condition: ColumnElement[bool],
+    *,
+    order_by: Sequence[SQLColumnExpression[Any]],
+    limit: int,
+) -> list[ShiftSummary]:
+    """Selects the ids first, so that names are joined to `limit` shifts, not to the whole day's."""
+    shift_ids = select(Shift.id).where(condition).order_by(*order_by).limit(limit).correlate(None)
+    rows = await session.execute(SHIFT_SUMMARIES.where(Shift.id.in_(shift_ids)).order_by(*order_by))
+    return [ShiftSummary.model_validate(row) for row in rows]
+
+
 async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) -> Attendance:
     today = get_local_date(now, actor.time_zone)
     is_active = Shift.status == ShiftStatus.ACTIVE
@@ -39,11 +54,10 @@ async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) 
         (Shift.status == ShiftStatus.PLANNED) & (Shift.planned_end > now) & ~Shift.needs_cover
     )
     is_not_in = is_pending & (Shift.planned_start <= now)
-    is_today = (
-        (Shift.company_id == actor.company_id)
-        & Shift.date.between(today - timedelta(days=1), today + timedelta(days=1))
-        & or_(Shift.date == today, is_active, is_not_in)
+    is_near_today = (Shift.company_id == actor.company_id) & Shift.date.between(
+        today - timedelta(days=1), today + timedelta(days=1)
     )
+    is_today = is_near_today & or_(Shift.date == today, is_active, is_not_in)
 
     counts = await session.execute(
         select(
@@ -53,18 +67,17 @@ async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) 
             func.count().filter(is_pending, ~is_not_in).label("later"),
         ).where(is_today)
     )
-    not_in_rows = await session.execute(
-        SHIFT_SUMMARIES.where(is_today, is_not_in).order_by(*SHIFT_ORDER).limit(NOT_IN_LIMIT)
-    )
     # The latest punch comes first, so a manager sees a clock-in as it happens.
     last_punch_at = func.greatest(Shift.clock_in_at, Shift.break_started_at, Shift.clock_out_at)
-    other_rows = await session.execute(
-        SHIFT_SUMMARIES.where(is_today, ~is_not_in)
-        .order_by(last_punch_at.desc().nulls_last(), *SHIFT_ORDER)
-        .limit(TODAY_LIMIT)
-    )
     return Attendance(
         counts=ShiftCounts.model_validate(counts.one()),
-        not_in_shifts=[ShiftSummary.model_validate(row) for row in not_in_rows],
-        shifts=[ShiftSummary.model_validate(row) for row in other_rows],
+        not_in_shifts=await _list_first_shifts(
+            session, is_near_today & is_not_in, order_by=SHIFT_ORDER, limit=NOT_IN_LIMIT
+        ),
+        shifts=await _list_first_shifts(
+            session,
+            is_today & ~is_not_in,
+            order_by=[last_punch_at.desc().nulls_last(), *SHIFT_ORDER],
+            limit=TODAY_LIMIT,
+        ),
     )

@@ -60,6 +60,7 @@ class PatrolRun(AuthoredRecord):
             ["patrol_route_versions.route_id", "patrol_route_versions.version"],
         ),
         Index(None, "company_id", "started_at", "id"),
+        Index(None, "company_id", "status", "started_at", "id"),
         Index(None, "created_by", "started_at", "id"),
         Index(None, "route_id", "started_at", "id"),
         Index(

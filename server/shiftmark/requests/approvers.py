@@ -63,7 +63,7 @@ def _has_colleague(condition: ColumnElement[bool]) -> ColumnElement[bool]:
 AWAITS_APPROVER = (StaffRequest.status == PENDING) & or_(
     _holds_step(Approver),
     _is_active_manager(Approver)
-    & ~_has_colleague(_holds_step(Colleague))
+    & (STEP_TITLE_ID.is_(None) | ~_has_colleague(_holds_step(Colleague)))
     & ((Approver.id != Requester.id) | ~_has_colleague(_is_active_manager(Colleague))),
 )
 

@@ -3,7 +3,18 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric, UniqueConstraint, Uuid, column, func, text
+from sqlalchemy import (
+    ForeignKey,
+    Index,
+    Integer,
+    Numeric,
+    UniqueConstraint,
+    Uuid,
+    column,
+    func,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -47,6 +58,7 @@ class StaffRequest(StepColumns, AuthoredRecord):
             where=text("type = 'overtime' AND status IN ('pending', 'approved')"),
         ),
         Index(None, "employee_id", "updated_at", "id"),
+        Index(None, "employee_id", "type", "start_date"),
         Index(None, "created_by", "updated_at", "id"),
         Index(None, "company_id", "updated_at", "id"),
         Index(None, "company_id", "status", "updated_at", "id"),
@@ -85,6 +97,15 @@ class StaffRequest(StepColumns, AuthoredRecord):
     clinic_name: Mapped[str | None]
     report_days: Mapped[int | None]
     photo_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"), index=True)
+
+
+# Leave stores its last date, and a medical visit its number of report days. The 1 is a literal,
+# because a bound value would not match the index's expression.
+ABSENCE_LAST_DATE = func.coalesce(
+    StaffRequest.end_date,
+    StaffRequest.start_date + StaffRequest.report_days - literal_column("1", Integer),
+).label("last_date")
+Index("ix_requests_absence_last_date", StaffRequest.company_id, ABSENCE_LAST_DATE)
 
 
 class RequestEvent(CompanyRecord):

@@ -12,8 +12,8 @@ from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.leave.absences import load_away_dates
 from shiftmark.leave.rules import list_dates
 from shiftmark.points.models import VerificationPoint
-from shiftmark.requests.models import StaffRequest
-from shiftmark.scheduling.queries import ABSENCE_LAST_DATE, is_absence_between
+from shiftmark.requests.models import ABSENCE_LAST_DATE, StaffRequest
+from shiftmark.scheduling.queries import is_absence_between
 from shiftmark.scheduling.rules import ONE_DAY, Availability, CheckedBatch, ShiftDraft, check_drafts
 from shiftmark.shifts.models import Shift
 

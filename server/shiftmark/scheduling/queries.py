@@ -1,16 +1,16 @@
 """The week view."""
 
-from datetime import date, timedelta
+from datetime import date
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
-from shiftmark.leave.rules import MAX_LEAVE_DAYS, list_dates
+from shiftmark.leave.rules import list_dates
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.points.models import VerificationPoint
-from shiftmark.requests.models import RequestStatus, StaffRequest
+from shiftmark.requests.models import ABSENCE_LAST_DATE, RequestStatus, StaffRequest
 from shiftmark.scheduling.rules import DAYS_PER_WEEK
 from shiftmark.scheduling.schemas import (
     ScheduleAbsence,
@@ -26,33 +26,35 @@ from shiftmark.shifts.queries import SHIFT_SUMMARIES
 from shiftmark.shifts.schemas import ShiftSummary
 from shiftmark.workflows.models import RequestType
 
-# Leave stores its last date, and a medical visit its number of report days.
-ABSENCE_LAST_DATE = func.coalesce(
-    StaffRequest.end_date, StaffRequest.start_date + StaffRequest.report_days - 1
-).label("last_date")
-
 
 def is_absence_between(actor: Actor, first_date: date, last_date: date) -> ColumnElement[bool]:
     return and_(
         StaffRequest.company_id == actor.company_id,
         StaffRequest.type.in_([RequestType.LEAVE, RequestType.VISIT]),
         StaffRequest.status == RequestStatus.APPROVED,
-        # The lower bound keeps earlier years out of the index scan.
-        StaffRequest.start_date.between(first_date - timedelta(days=MAX_LEAVE_DAYS), last_date),
-        ABSENCE_LAST_DATE >= func.greatest(first_date, StaffRequest.start_date),  # noqa: SIM300 (SQL)
+        StaffRequest.start_date <= last_date,
+        first_date <= ABSENCE_LAST_DATE,
+        # A visit without report days is no absence.
+        StaffRequest.start_date <= ABSENCE_LAST_DATE,
     )
 
 
-def build_shift_conditions(
-    actor: Actor, filters: ScheduleFilters, dates: list[date]
+def _build_filter_conditions(
+    filters: ScheduleFilters, dates: list[date]
 ) -> list[ColumnElement[bool]]:
-    conditions = [Shift.company_id == actor.company_id, Shift.date.between(dates[0], dates[-1])]
+    conditions: list[ColumnElement[bool]] = [Shift.date.between(dates[0], dates[-1])]
     if filters.point_id:
         conditions.append(Shift.point_id == filters.point_id)
     if filters.department_id:
         members = select(Employee.id).where(Employee.department_id == filters.department_id)
         conditions.append(Shift.employee_id.in_(members.correlate(None)))
     return conditions
+
+
+def build_shift_conditions(
+    actor: Actor, filters: ScheduleFilters, dates: list[date]
+) -> list[ColumnElement[bool]]:
+    return [Shift.company_id == actor.company_id, *_build_filter_conditions(filters, dates)]
 
 
 def _build_absence_conditions(
@@ -68,36 +70,41 @@ def _build_absence_conditions(
     return conditions
 
 
+async def _count_shifts_by_date(
+    session: AsyncSession, *conditions: SQLColumnExpression[bool]
+) -> dict[date, int]:
+    statement = select(Shift.date, func.count()).where(*conditions).group_by(Shift.date)
+    return dict((await session.execute(statement)).all())
+
+
 async def get_week(
     session: AsyncSession, *, actor: Actor, query: ScheduleWeekQuery
 ) -> ScheduleWeek:
     """An absence has no point, so `point_id` filters only the shifts."""
     dates = list_dates(query.first_date, DAYS_PER_WEEK)
-    shift_rows = await session.execute(
-        select(Shift.date, func.count(), func.count().filter(Shift.needs_cover))
-        .where(*build_shift_conditions(actor, query, dates))
-        .group_by(Shift.date)
-    )
-    shift_counts = {day: counts for day, *counts in shift_rows}
+    # Counted apart, each total is read from an index without visiting the table.
+    conditions = build_shift_conditions(actor, query, dates)
+    shift_counts = await _count_shifts_by_date(session, *conditions)
+    needs_cover_counts = await _count_shifts_by_date(session, *conditions, Shift.needs_cover)
     absent_columns = [
-        func.count(StaffRequest.employee_id.distinct()).filter(is_absence_between(actor, day, day))
+        func.count(StaffRequest.employee_id.distinct()).filter(
+            StaffRequest.start_date <= day, day <= ABSENCE_LAST_DATE
+        )
         for day in dates
     ]
     absent_counts = await session.execute(
         select(*absent_columns).where(*_build_absence_conditions(actor, query, dates))
     )
 
-    days = []
-    for day, absent_count in zip(dates, absent_counts.one(), strict=True):
-        shift_count, needs_cover_count = shift_counts.get(day, (0, 0))
-        days.append(
-            ScheduleDay(
-                date=day,
-                shift_count=shift_count,
-                needs_cover_count=needs_cover_count,
-                absent_count=absent_count,
-            )
+    days = [
+        ScheduleDay(
+            date=day,
+            shift_count=shift_counts.get(day, 0),
+            needs_cover_count=needs_cover_counts.get(day, 0),
+            absent_count=absent_count,
         )
+        for day, absent_count in zip(dates, absent_counts.one(), strict=True)
+    ]
     return ScheduleWeek(days=days)
 
 
@@ -105,7 +112,9 @@ async def list_day_shifts(
     session: AsyncSession, *, actor: Actor, query: ScheduleShiftQuery
 ) -> Page[ShiftSummary]:
     statement = SHIFT_SUMMARIES.add_columns(VerificationPoint.name, Employee.folded_name).where(
-        *build_shift_conditions(actor, query, [query.date])
+        # Scoped by the point's company, PostgreSQL reads point by point until the page is full.
+        VerificationPoint.company_id == actor.company_id,
+        *_build_filter_conditions(query, [query.date]),
     )
     if query.only_needing_cover:
         statement = statement.where(Shift.needs_cover)

@@ -33,6 +33,13 @@ class Shift(AuthoredRecord):
         ),
         Index(None, "company_id", "date", "planned_start", "id"),
         Index(None, "employee_id", "date", "planned_start", "id"),
+        Index(None, "point_id", "date"),
+        Index(
+            "ix_shifts_not_completed",
+            *("company_id", "status", "date", "planned_start", "id"),
+            postgresql_where=text("status <> 'completed'"),
+        ),
+        Index("ix_shifts_needs_cover", "company_id", "date", postgresql_where=text("needs_cover")),
         Index(
             "ix_shifts_awaiting_clock_in",
             "planned_start",
@@ -48,7 +55,7 @@ class Shift(AuthoredRecord):
     )
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
-    point_id: Mapped[UUID] = mapped_column(ForeignKey("verification_points.id"), index=True)
+    point_id: Mapped[UUID] = mapped_column(ForeignKey("verification_points.id"))
     # The company-local date of planned_start.
     date: Mapped[dt.date]
     planned_start: Mapped[dt.datetime]

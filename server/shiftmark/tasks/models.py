@@ -17,6 +17,7 @@ class Task(AuthoredRecord):
     __tablename__ = "tasks"
     __table_args__ = (
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="has_whole_position"),
+        Index(None, "company_id", "due_at", "id"),
         Index(None, "company_id", "status", "due_at", "id"),
         Index(None, "assignee_id", "status", "due_at", "id"),
     )
