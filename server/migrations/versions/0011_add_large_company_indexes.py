@@ -28,7 +28,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_requests_absence_last_date",
         "requests",
-        ["company_id", sa.literal_column("coalesce(end_date, (start_date + report_days) - 1)")],
+        ["company_id", sa.literal_column("coalesce(end_date, start_date + (report_days - 1))")],
     )
     op.create_index(
         "ix_requests_employee_id_type_start_date", "requests", ["employee_id", "type", "start_date"]

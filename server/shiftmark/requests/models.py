@@ -103,7 +103,7 @@ class StaffRequest(StepColumns, AuthoredRecord):
 # because a bound value would not match the index's expression.
 ABSENCE_LAST_DATE = func.coalesce(
     StaffRequest.end_date,
-    StaffRequest.start_date + StaffRequest.report_days - literal_column("1", Integer),
+    StaffRequest.start_date + (StaffRequest.report_days - literal_column("1", Integer)),
 ).label("last_date")
 Index("ix_requests_absence_last_date", StaffRequest.company_id, ABSENCE_LAST_DATE)
 
