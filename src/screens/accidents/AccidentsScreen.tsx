@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { EditableEntries } from '@/components/EditableEntries';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { IconSquare } from '@/components/IconSquare';
@@ -12,8 +11,8 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { UnsentEntries } from '@/components/UnsentEntries';
 import { useAccidents } from '@/hooks/useAccidents';
-import { useUnsentEntries } from '@/hooks/useOutbox';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { AccidentSummary } from '@/services/generated/api';
@@ -51,7 +50,6 @@ export function AccidentsScreen(): ReactElement {
   const isManager = useIsManager();
   const [filter, setFilter] = useState<Filter>('open');
   const query = useAccidents(isManager ? filter === 'closed' : undefined);
-  const unsentEntries = useUnsentEntries(createAccident);
   const emptyKey = isManager ? filter : 'own';
   const reportAction = {
     label: t('accidents.report'),
@@ -85,9 +83,9 @@ export function AccidentsScreen(): ReactElement {
                 onChange={setFilter}
               />
             )}
-            <EditableEntries
-              entries={unsentEntries}
-              onEdit={(entryId) => navigation.navigate('AccidentForm', { entryId })}
+            <UnsentEntries
+              operations={[createAccident]}
+              onEdit={({ id: entryId }) => navigation.navigate('AccidentForm', { entryId })}
             />
           </>
         }

@@ -1,3 +1,4 @@
+import { compareEntries } from '@/services/outbox/compareEntries';
 import type { OutboxEntry } from '@/services/outbox/types';
 
 /** These stay listed for a week after they are synced, as proof that they arrived. */
@@ -7,12 +8,6 @@ export type SectionName = 'others' | 'runs';
 
 /** A section's name, followed by its entries. */
 export type PendingRow = SectionName | OutboxEntry;
-
-/** Failed entries come first. The rest are newest first, so no row moves while the queue syncs. */
-function compareEntries(first: OutboxEntry, second: OutboxEntry): number {
-  const failureOrder = Number(second.state === 'failed') - Number(first.state === 'failed');
-  return failureOrder || second.sequence - first.sequence;
-}
 
 function buildSection(name: SectionName, entries: OutboxEntry[]): PendingRow[] {
   return entries.length === 0 ? [] : [name, ...entries.sort(compareEntries)];
