@@ -7,22 +7,24 @@ import type { LocalRun } from '@/services/patrols/localRun';
 import { useSensorAvailability } from './useSensorAvailability';
 import { useServices } from './useServices';
 
-/** The run in progress on this phone, restored after a restart. */
 export function useActiveRun(): LocalRun | null {
+  return useStore(useServices().patrolRecorder.store, (state) => state.run);
+}
+
+/**
+ * Restores the run in progress after a restart, and records its track under every screen. Without
+ * a position the run has no track.
+ */
+export function usePatrolRecording(): void {
   const { patrolRecorder } = useServices();
-  const { crashReporter } = useDevice();
+  const { crashReporter, location } = useDevice();
+  const runId = useStore(patrolRecorder.store, (state) => state.run?.id);
+  const isAvailable = useSensorAvailability(location) === 'available';
+
   useEffect(() => {
     patrolRecorder.restoreRun().catch(crashReporter.recordError);
   }, [crashReporter, patrolRecorder]);
-  return useStore(patrolRecorder.store, (state) => state.run);
-}
 
-/** Records the walked track while a run is in progress. Without a position the run has no track. */
-export function useTrackRecording(): void {
-  const { patrolRecorder } = useServices();
-  const { crashReporter, location } = useDevice();
-  const runId = useActiveRun()?.id;
-  const isAvailable = useSensorAvailability(location) === 'available';
   useEffect(() => {
     if (!runId || !isAvailable) return undefined;
     const subscription = location

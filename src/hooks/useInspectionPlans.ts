@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import type { InspectionPlanDetail, InspectionPlanPage } from '@/services/generated/api';
 import { pickNewerData, replaceQueryData } from '@/utils/cachedQuery';
 
 import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
 import { useHome } from './useHome';
+import { useVersionedPrefetch } from './useVersionedPrefetch';
 
 /** The largest page that the server allows. The first page is what works offline. */
 const PAGE_SIZE = 200;
@@ -29,16 +29,13 @@ export function useInspectionPlans(): PagedQuery<InspectionPlanPage> {
   return replaceQueryData(query, query.data ?? emptyData);
 }
 
-/** Keeps the plans on the phone. It makes a request only when Home reports a newer version. */
 export function useInspectionPlanPrefetch(): void {
-  const { data: home, dataUpdatedAt: homeUpdatedAt } = useHome();
   const { data, refetch } = usePlanPages({ isEnabled: false });
-  const storedVersion = (data?.pages[0] ?? NO_PLANS).version;
-  const isOutdated = home !== undefined && home.tasks.inspectionPlansVersion > storedVersion;
-  // Each refresh of Home repeats a prefetch that failed.
-  useEffect(() => {
-    if (isOutdated) void refetch({ cancelRefetch: false });
-  }, [isOutdated, homeUpdatedAt, refetch]);
+  useVersionedPrefetch({
+    storedVersion: data?.pages[0]?.version,
+    getLatestVersion: (home) => home.tasks.inspectionPlansVersion,
+    refetch,
+  });
 }
 
 export function useInspectionPlan(planId: string): UseQueryResult<InspectionPlanDetail> {

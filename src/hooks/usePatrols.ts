@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { readData, type Api } from '@/services/api';
 import type {
@@ -21,6 +20,7 @@ import { useHome } from './useHome';
 import { useNow } from './useNow';
 import { useUnsentEntries } from './useOutbox';
 import { useServices } from './useServices';
+import { useVersionedPrefetch } from './useVersionedPrefetch';
 
 const ROUTES_STALE_TIME_MS = 60_000;
 
@@ -55,16 +55,13 @@ export function usePatrolRoutes({ isEnabled = true } = {}): UseQueryResult<Cache
   });
 }
 
-/** Keeps the routes on the phone current, with a request only when Home reports a change. */
 export function usePatrolRoutePrefetch(): void {
-  const { data: home, dataUpdatedAt } = useHome();
-  const { data: cached, refetch } = usePatrolRoutes({ isEnabled: false });
-  const latestVersion = home?.patrols.routesVersion ?? 0;
-  const cachedVersion = cached?.routesVersion ?? 0;
-  // With `dataUpdatedAt`, each refresh of Home repeats a fetch that failed.
-  useEffect(() => {
-    if (cachedVersion < latestVersion) void refetch();
-  }, [cachedVersion, dataUpdatedAt, latestVersion, refetch]);
+  const { data, refetch } = usePatrolRoutes({ isEnabled: false });
+  useVersionedPrefetch({
+    storedVersion: data?.routesVersion,
+    getLatestVersion: (home) => home.patrols.routesVersion,
+    refetch,
+  });
 }
 
 /** For managers, with the tag ids. */

@@ -2,9 +2,11 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactElement } from 'react';
 
+import { usePatrolRecording } from '@/hooks/useActivePatrol';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useAccountRefresh } from '@/hooks/useHome';
 import { useInspectionPlanPrefetch } from '@/hooks/useInspectionPlans';
+import { usePatrolRoutePrefetch } from '@/hooks/usePatrols';
 import { AccountContext, ServicesContext, useConfig } from '@/hooks/useServices';
 import { usePushMessages } from '@/screens/notifications/usePushMessages';
 import { WelcomeGate } from '@/screens/welcome/WelcomeGate';
@@ -23,6 +25,8 @@ function SignedInScreens(): ReactElement {
   useBackgroundSync();
   useAccountRefresh();
   useInspectionPlanPrefetch();
+  usePatrolRoutePrefetch();
+  usePatrolRecording();
   usePushMessages();
   return (
     <WelcomeGate>

@@ -3,6 +3,7 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { showToast } from '@/components/showToast';
 import type { AppConfig } from '@/config';
 import { t } from '@/i18n';
+import { InspectionDraftStore } from '@/stores/inspectionDraftStore';
 
 import { createApi, type Api } from './api';
 import { describeError } from './errors';
@@ -19,6 +20,7 @@ export interface AccountServices {
   queryClient: QueryClient;
   outbox: Outbox;
   patrolRecorder: PatrolRecorder;
+  inspectionDraftStore: InspectionDraftStore;
 }
 
 export function createAccountServices(
@@ -50,5 +52,9 @@ export function createAccountServices(
       showToast({ tone: 'danger', message });
     },
   });
-  return { token, api, queryClient, outbox, patrolRecorder: new PatrolRecorder(accountId, outbox) };
+  const patrolRecorder = new PatrolRecorder(accountId, outbox);
+  const inspectionDraftStore = new InspectionDraftStore(accountId, outbox, (error) =>
+    showToast({ tone: 'danger', message: describeError(error) }),
+  );
+  return { token, api, queryClient, outbox, patrolRecorder, inspectionDraftStore };
 }

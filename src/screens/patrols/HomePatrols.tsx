@@ -6,19 +6,16 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useActiveRun, useTrackRecording } from '@/hooks/useActivePatrol';
+import { useActiveRun } from '@/hooks/useActivePatrol';
 import { useHome } from '@/hooks/useHome';
-import { useDuePatrols, usePatrolRoutePrefetch } from '@/hooks/usePatrols';
+import { useDuePatrols } from '@/hooks/usePatrols';
 import { t } from '@/i18n';
 
 import { ActiveRunRow, DuePatrolRow } from './CurrentPatrolRows';
 
 const MAX_DUE_ROW_COUNT = 3;
 
-/** Home stays mounted under every screen, so this also hosts the patrols' background work. */
 export function HomePatrols(): ReactElement | null {
-  usePatrolRoutePrefetch();
-  useTrackRecording();
   const navigation = useNavigation();
   const run = useActiveRun();
   const duePatrols = useDuePatrols();
