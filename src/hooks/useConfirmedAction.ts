@@ -1,41 +1,17 @@
-import { useState } from 'react';
-
 import { confirmAction, type ConfirmationOptions } from '@/components/confirmAction';
-import { showToast } from '@/components/showToast';
-import { describeError } from '@/services/errors';
-import type { SubmitOutcome } from '@/services/outbox/types';
 
-import { showOutcome } from './useFormSubmission';
+import { useOutboxAction, type OutboxAction, type OutboxActionOptions } from './useOutboxAction';
 
-interface ConfirmedActionOptions {
-  confirmation: ConfirmationOptions;
-  submit(): Promise<SubmitOutcome>;
-  sentMessage: string;
-  /** Runs once the write is sent or queued. */
-  onDone?(): void;
-}
-
-/** A write without a form, such as a deletion. Spread the result into its `Button`. */
+/** An outbox action that asks first, such as a deletion. */
 export function useConfirmedAction({
   confirmation,
-  submit,
-  sentMessage,
-  onDone,
-}: ConfirmedActionOptions): { onPress(): void; isBusy: boolean } {
-  const [isBusy, setIsBusy] = useState(false);
+  ...options
+}: OutboxActionOptions & { confirmation: ConfirmationOptions }): OutboxAction {
+  const action = useOutboxAction(options);
 
-  async function runAction(): Promise<void> {
-    if (!(await confirmAction(confirmation))) return;
-    setIsBusy(true);
-    try {
-      showOutcome(await submit(), sentMessage);
-      onDone?.();
-    } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
-    } finally {
-      setIsBusy(false);
-    }
+  async function runAfterConfirmation(): Promise<void> {
+    if (await confirmAction(confirmation)) action.onPress();
   }
 
-  return { onPress: () => void runAction(), isBusy };
+  return { ...action, onPress: () => void runAfterConfirmation() };
 }

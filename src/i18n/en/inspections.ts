@@ -91,6 +91,9 @@ export const inspections = {
     sendWithoutPhotosMessage: 'The answers and notes are sent. The photos are deleted.',
     createTask: 'Create task',
     createTaskFor: 'Create task for %{label}',
+    taskDefaults: 'For %{name}, due tomorrow %{time}',
+    changeTask: 'Change',
+    changeTaskFor: 'Change the new task for %{label}',
     taskStatuses: { open: 'Task open', done: 'Task done', unsent: 'Task not sent yet' },
   },
 };

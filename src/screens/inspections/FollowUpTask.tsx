@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { useUnsentEntries } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
-import type { InspectionDetail, InspectionItemDetail } from '@/services/generated/api';
 import { createTask } from '@/services/operations/tasks';
 
-interface FollowUpTaskProps {
-  inspection: InspectionDetail;
-  item: InspectionItemDetail;
-}
+import { CreateTaskButton, type FailedItemProps } from './CreateTaskButton';
 
-/** For managers: the task of a failed item, or the button that opens one ready to save. */
-export function FollowUpTask({ inspection, item }: FollowUpTaskProps): ReactElement {
+/** For managers: the task of a failed item, or the button that creates one. */
+export function FollowUpTask({ inspection, item }: FailedItemProps): ReactElement {
   const { taskId, taskStatus } = item;
   const navigation = useNavigation();
   const hasUnsentTask = useUnsentEntries(createTask).some(
@@ -41,19 +36,5 @@ export function FollowUpTask({ inspection, item }: FollowUpTaskProps): ReactElem
       />
     );
   }
-  const values = {
-    title: item.label,
-    description: item.note,
-    assignee: { id: inspection.employeeId, name: inspection.employeeName },
-  };
-  return (
-    <Button
-      variant="tinted"
-      size="small"
-      icon="add"
-      label={t('inspections.result.createTask')}
-      accessibilityLabel={t('inspections.result.createTaskFor', { label: item.label })}
-      onPress={() => navigation.navigate('TaskForm', { inspectionItemId: item.id, values })}
-    />
-  );
+  return <CreateTaskButton inspection={inspection} item={item} />;
 }

@@ -10,7 +10,7 @@ import { buildNewTaskValues, toTaskValues, type TaskValues } from '@/validators/
 import { TaskForm } from './TaskForm';
 
 type TaskFormParams =
-  { taskId?: string; inspectionItemId?: string; values?: Partial<TaskValues> } | undefined;
+  { taskId?: string; inspectionItemId?: string; values?: TaskValues } | undefined;
 
 function TaskEditor({ taskId }: { taskId: string }): ReactElement {
   const query = useTask(taskId);
@@ -27,7 +27,7 @@ export function TaskFormScreen({ route }: StaticScreenProps<TaskFormParams>): Re
   return (
     <TaskForm
       inspectionItemId={inspectionItemId}
-      defaultValues={{ ...buildNewTaskValues(getToday()), ...values }}
+      defaultValues={values ?? buildNewTaskValues(getToday())}
     />
   );
 }

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { showToast } from '@/components/showToast';
+import { describeError } from '@/services/errors';
+import type { SubmitOutcome } from '@/services/outbox/types';
+
+import { showOutcome } from './useFormSubmission';
+
+export interface OutboxActionOptions {
+  submit(): Promise<SubmitOutcome>;
+  sentMessage: string;
+  /** Runs once the write is sent or queued. */
+  onDone?(): void;
+}
+
+export interface OutboxAction {
+  onPress(): void;
+  isBusy: boolean;
+}
+
+/** A write without a form, with its outcome in a toast. Spread the result into its `Button`. */
+export function useOutboxAction({
+  submit,
+  sentMessage,
+  onDone,
+}: OutboxActionOptions): OutboxAction {
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function runAction(): Promise<void> {
+    setIsBusy(true);
+    try {
+      showOutcome(await submit(), sentMessage);
+      onDone?.();
+    } catch (error) {
+      showToast({ tone: 'danger', message: describeError(error) });
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  return { onPress: () => void runAction(), isBusy };
+}
