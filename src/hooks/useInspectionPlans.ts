@@ -1,10 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { InspectionPlanDetail, InspectionPlanPage } from '@/services/generated/api';
+import { syncInspection } from '@/services/operations/inspections';
 import { pickNewerData, replaceQueryData } from '@/utils/cachedQuery';
 
 import { useApiQuery, usePagedQuery, type PagedQuery } from './useApiQuery';
 import { useHome } from './useHome';
+import { useUnsentEntries } from './useOutbox';
 import { useVersionedPrefetch } from './useVersionedPrefetch';
 
 /** The largest page that the server allows. The first page is what works offline. */
@@ -50,4 +52,12 @@ export function useInspectionPlan(planId: string): UseQueryResult<InspectionPlan
     dataUpdatedAt: list.dataUpdatedAt,
   });
   return replaceQueryData(query, plan);
+}
+
+/** The plan as it will be once the outbox is sent. A refused inspection has no effect. */
+export function usePlanWithQueuedRuns(plan: InspectionPlanDetail): InspectionPlanDetail {
+  const lastRun = useUnsentEntries(syncInspection)
+    .filter(({ state, payload }) => state !== 'failed' && payload.planId === plan.id)
+    .at(-1)?.payload;
+  return lastRun ? { ...plan, isInspected: true, lastInspectedAt: lastRun.completedAt } : plan;
 }

@@ -4,6 +4,7 @@ import { DetailRow } from '@/components/DetailRow';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { usePlanWithQueuedRuns } from '@/hooks/useInspectionPlans';
 import { useInspections } from '@/hooks/useInspections';
 import { t } from '@/i18n';
 import type { InspectionPlanDetail } from '@/services/generated/api';
@@ -30,7 +31,7 @@ function LatestResults({ planId }: { planId: string }): ReactElement | null {
 }
 
 export function PlanFacts({ plan }: { plan: InspectionPlanDetail }): ReactElement {
-  const { dueDate, lastInspectedAt } = plan;
+  const { dueDate, lastInspectedAt } = usePlanWithQueuedRuns(plan);
   return (
     <>
       <ListCard>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { StatusPill } from '@/components/StatusPill';
-import { useUnsentEntries } from '@/hooks/useOutbox';
+import { usePlanWithQueuedRuns } from '@/hooks/useInspectionPlans';
 import { t } from '@/i18n';
 import type { InspectionPlanDetail } from '@/services/generated/api';
-import { syncInspection } from '@/services/operations/inspections';
 import { getToday } from '@/utils/dates';
 
 const STATE_TONES = { due: 'warning', overdue: 'danger', done: 'success' } as const;
@@ -17,10 +16,8 @@ export function PlanStatusPill({
   plan: InspectionPlanDetail;
   dueDate: string;
 }): ReactElement {
-  const hasQueuedRun = useUnsentEntries(syncInspection).some(
-    ({ state, payload }) => state !== 'failed' && payload.planId === plan.id,
-  );
+  const { isInspected } = usePlanWithQueuedRuns(plan);
   const openState = dueDate < getToday() ? 'overdue' : 'due';
-  const state = plan.isInspected || hasQueuedRun ? 'done' : openState;
+  const state = isInspected ? 'done' : openState;
   return <StatusPill label={t(`inspections.plan.states.${state}`)} tone={STATE_TONES[state]} />;
 }

@@ -80,6 +80,18 @@ test('an inspection with an unanswered item is not sent', async () => {
   expect(server.getBodies('post', '/sync/inspections')).toEqual([]);
 });
 
+test("an inspection finished offline counts as the plan's last one", async () => {
+  const { device } = await renderWork();
+  act(() => device.setAirplaneMode(true));
+  await startPlan();
+  await pressControl('radio', 'Pass');
+
+  await pressButton('Finish inspection');
+  await pressButton('Back');
+
+  expect(screen.getByText('Today 09:00')).toBeOnTheScreen();
+});
+
 test('a failed write of an answer is shown', async () => {
   await renderWork();
   await startPlan();
