@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useActiveRun } from '@/hooks/useActivePatrol';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
 import { describeError, describeRefusal } from '@/services/errors';
@@ -39,6 +40,8 @@ export function OutboxEntryRow({ entry, action }: OutboxEntryRowProps): ReactEle
   const outbox = useOutbox();
   const { icon, tone } = STATE_STYLES[entry.state];
   const { title, detail } = entry.label;
+  // The next scan would queue the patrol in progress again.
+  const canDiscard = useActiveRun()?.id !== entry.id;
 
   async function discardAfterConfirmation(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -69,11 +72,13 @@ export function OutboxEntryRow({ entry, action }: OutboxEntryRowProps): ReactEle
               label={t('common.retry')}
               onPress={() => outbox.retryEntry(entry.id).catch(showFailure)}
             />
-            <TextLink
-              label={t('common.discard')}
-              color="danger"
-              onPress={() => discardAfterConfirmation().catch(showFailure)}
-            />
+            {canDiscard && (
+              <TextLink
+                label={t('common.discard')}
+                color="danger"
+                onPress={() => discardAfterConfirmation().catch(showFailure)}
+              />
+            )}
           </View>
         </View>
       )}

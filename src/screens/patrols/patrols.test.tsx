@@ -91,6 +91,18 @@ test('finishing with checkpoints left asks first and ends as incomplete', async 
   expect(screen.getByText('Patrol incomplete')).toBeOnTheScreen();
 });
 
+test('the run in progress cannot be discarded from Pending records', async () => {
+  const { device } = await renderWithRoute();
+  act(() => device.setAirplaneMode(true));
+  await startDuePatrol();
+  await pressButton('Back');
+
+  await pressButton(/1 record is waiting/);
+
+  expect(screen.getByText('Local')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+});
+
 test('a refused run says so and can still be walked', async () => {
   const { server, device } = await renderWithRoute();
   server.setRefusal('post', '/sync/patrols', { code: 'patrol_time_in_future' });
