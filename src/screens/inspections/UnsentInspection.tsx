@@ -53,7 +53,7 @@ export function UnsentInspection({ entry }: UnsentInspectionProps): ReactElement
       {refusal ? (
         <Banner
           tone="danger"
-          title={t('outbox.states.failed')}
+          title={t('outbox.totals.failed')}
           message={describeRefusal(refusal)}
           onPress={() => navigation.navigate('PendingRecords')}
         />
