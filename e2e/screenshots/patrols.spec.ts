@@ -5,6 +5,7 @@ import {
   openPatrols,
   openRoute,
   scanCheckpoints,
+  startPatrol,
   turnOnContinuousScan,
 } from '../patrolSteps';
 import { pressButton } from '../setupSteps';
@@ -44,6 +45,17 @@ test("a guard's run", async ({ company, openApp }) => {
   await captureAtText(page, 'Patrol incomplete', 'patrols-run-summary');
 });
 
+test('a complete run', async ({ company, openApp }) => {
+  await createRoute(company);
+  const page = await openApp(await createEmployee(company));
+  await openPatrols(page);
+  await startPatrol(page);
+  await scanCheckpoints(page);
+  await pressButton(page, 'Finish patrol');
+  await expect(page.getByText('Generator room scanned')).toBeHidden();
+  await captureAtText(page, 'Patrol complete', 'patrols-run-complete');
+});
+
 test("a manager's first route", async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openPatrols(page, 'History');
@@ -68,6 +80,9 @@ test("a manager's first route", async ({ company, openApp }) => {
 test("the demo manager's patrols", async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
   await captureAtText(page, /^Start by/, 'patrols-home');
+  await pressButton(page, /incomplete patrol/);
+  await captureAtText(page, /^Incomplete$/, 'patrols-incomplete');
+  await pressButton(page, 'Back');
   await openPatrols(page);
   await captureAtText(page, 'All routes', 'patrols-routes');
   await openRoute(page);
