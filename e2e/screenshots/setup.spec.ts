@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import {
   fillEmployeeForm,
