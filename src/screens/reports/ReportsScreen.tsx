@@ -89,7 +89,7 @@ export function ReportsScreen(): ReactElement {
           leading={<IconSquare icon="calendar-number-outline" tone="success" />}
           title={t('timesheets.title')}
           subtitle={t('reports.timesheetsHint')}
-          onPress={() => navigation.navigate('Timesheets', { month })}
+          onPress={() => navigation.navigate('Timesheets', { month, department })}
         />
       </ListCard>
     </Screen>

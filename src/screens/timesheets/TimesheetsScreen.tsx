@@ -17,11 +17,13 @@ import { PayrollExport } from './PayrollExport';
 import { TimesheetRow } from './TimesheetRow';
 import { useTimesheets } from './useTimesheets';
 
-type TimesheetsScreenProps = StaticScreenProps<{ month?: string } | undefined>;
+type TimesheetsScreenProps = StaticScreenProps<
+  { month?: string; department?: Reference | null } | undefined
+>;
 
 export function TimesheetsScreen({ route }: TimesheetsScreenProps): ReactElement {
   const [month, setMonth] = useState(route.params?.month ?? getCurrentMonth);
-  const [department, setDepartment] = useState<Reference | null>(null);
+  const [department, setDepartment] = useState(route.params?.department ?? null);
   const search = useSearch();
   const query = useTimesheets({ month, search: search.term, departmentId: department?.id });
   return (
