@@ -2,7 +2,7 @@ export const components = {
   loading: 'Loading',
   labelWithCount: '%{label}, %{count}',
   labelWithValue: '%{label}, %{value}',
-  offlineBanner: "You're offline. Showing saved data.",
+  offlineBanner: "You're offline. Updates are paused.",
   loadFailed: "This didn't load",
   offline: { title: "You're offline", message: "This will load as soon as you're connected." },
   crash: {
