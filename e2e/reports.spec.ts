@@ -71,6 +71,18 @@ test('a manager exports a month', async ({ company, openApp }) => {
   );
 });
 
+test('a timesheet leads to the shifts that are still to review', async ({ company, openApp }) => {
+  await createLateArrival(company, 'Maya Demir', 'Operations');
+  const page = await openApp(company.manager);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await pressButton(page, /^Timesheets Each/);
+  await pressButton(page, /Maya Demir.*1 to review/);
+
+  await pressButton(page, /^\w+day \d+ \w+ North Gate$/);
+
+  await expect(page.getByText('Clocked in', { exact: true })).toBeVisible();
+});
+
 test('a manager follows a timesheet down to a punch', async ({ company, openApp }) => {
   await createLateArrival(company, 'Maya Demir', 'Operations');
   const page = await openApp(company.manager);

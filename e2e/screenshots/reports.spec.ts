@@ -34,6 +34,14 @@ test('timesheets of the demo company', async ({ openApp }) => {
   await captureAtText(page, 'Mon', 'timesheet-current');
   await pressButton(page, 'Back');
 
+  await pressButton(page, 'Next month');
+  await page
+    .getByRole('button', { name: /\d+ to review/ })
+    .first()
+    .click();
+  await captureAtText(page, 'Shifts this month', 'timesheet-to-review');
+  await pressButton(page, 'Back');
+
   await page.getByPlaceholder('Search by name').filter({ visible: true }).fill('zzz');
   await captureAtText(page, 'Nobody matches', 'timesheets-no-match');
 });

@@ -17,6 +17,7 @@ import { getToday } from '@/utils/dates';
 import { DayDetail } from './DayDetail';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthTotals } from './MonthTotals';
+import { ShiftsToReview } from './ShiftsToReview';
 import { useTimesheet } from './useTimesheets';
 
 /** `month` is `yyyy-MM`. The defaults are the user and the current month. */
@@ -67,6 +68,7 @@ export function TimesheetScreen({ route }: TimesheetScreenProps): ReactElement {
               onSelect={setSelectedDate}
             />
             {selectedDay && <DayDetail day={selectedDay} />}
+            <ShiftsToReview days={timesheet.days} />
             <MonthTotals summary={timesheet.summary} />
           </>
         )}
