@@ -17,6 +17,7 @@ from shiftmark.employment.transitions import lock_current_employee
 from shiftmark.leave.allowances import preserve_past_allowances
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
+from shiftmark.notifications.sending import EmailText, queue_email
 from shiftmark.organization.service import lock_units
 from shiftmark.records import apply_patch, find_replayed_record
 
@@ -46,6 +47,24 @@ async def create_employee(
     return await get_employee(session, actor=actor, employee_id=body.id)
 
 
+async def _release_email_address(
+    session: AsyncSession, employee: Employee, *, actor: Actor, now: datetime
+) -> None:
+    """Call it before the address changes. Whoever holds the new one can edit the IBAN."""
+    await revoke_all_auth_sessions(session, employee=employee)
+    notice = EmailText(
+        subject="Your Shiftmark sign-in address was changed",
+        body=(
+            f"{actor.full_name} changed the e-mail address of your Shiftmark account, "
+            "so this address no longer signs in to it.\n\n"
+            "If you didn't expect this, contact your company.\n"
+        ),
+    )
+    await queue_email(
+        session, notice, company_id=actor.company_id, recipients=Employee.id == employee.id, now=now
+    )
+
+
 async def update_employee(
     session: AsyncSession, *, actor: Actor, employee_id: UUID, body: EmployeePatch, now: datetime
 ) -> EmployeeDetail:
@@ -54,7 +73,7 @@ async def update_employee(
     if body.role is Role.EMPLOYEE:
         await validate_other_manager_remains(session, employee)
     if body.email and body.email != employee.email:
-        await revoke_all_auth_sessions(session, employee=employee)
+        await _release_email_address(session, employee, actor=actor, now=now)
     if body.annual_leave_days is not None:
         today = get_local_date(now, actor.time_zone)
         await preserve_past_allowances(session, employee=employee, today=today)
