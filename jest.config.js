@@ -17,6 +17,8 @@ function createProject(displayName, preset, testPattern) {
 module.exports = {
   // The first render in a test file transforms React Native's lazily required modules.
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: 2,
   projects: [
     createProject('ios', iosPreset, '*.test.{ts,tsx}'),
     // Logic tests (.test.ts) do not depend on the platform, so they run once.
