@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from pathlib import Path
 from typing import Any
 
 from sqlalchemy import ColumnElement, Numeric, Select, SQLColumnExpression, case, cast, select
@@ -127,16 +128,21 @@ async def _build_table(
     )
 
 
-async def export_xlsx(session: AsyncSession, *, actor: Actor, dates: DateRange) -> bytes:
-    return await write_xlsx(
-        [await _build_table(session, table, actor=actor, dates=dates) for table in PayrollTable]
-    )
+async def export_xlsx(
+    session: AsyncSession, *, actor: Actor, dates: DateRange, output_path: Path
+) -> None:
+    tables = [
+        await _build_table(session, table, actor=actor, dates=dates) for table in PayrollTable
+    ]
+    await write_xlsx(tables, output_path)
 
 
 async def export_csv(
-    session: AsyncSession, *, actor: Actor, dates: DateRange, table: PayrollTable
-) -> bytes:
+    session: AsyncSession, *, actor: Actor, dates: DateRange, table: PayrollTable, output_path: Path
+) -> None:
     company = await session.get_one(Company, actor.company_id)
-    return await write_csv(
-        await _build_table(session, table, actor=actor, dates=dates), country=company.country
+    await write_csv(
+        await _build_table(session, table, actor=actor, dates=dates),
+        output_path,
+        country=company.country,
     )

@@ -1,6 +1,10 @@
+from collections.abc import Iterator
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
+from fastapi.responses import FileResponse
 
 from shiftmark.auth.dependencies import CurrentActor, CurrentManager
 from shiftmark.database import Session
@@ -26,11 +30,18 @@ class CsvResponse(Response):
     media_type = "text/csv"
 
 
-def _build_download_headers(file_name: str) -> dict[str, str]:
-    return {
-        "Cache-Control": "private, no-store",
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-    }
+def create_output_path() -> Iterator[Path]:
+    """A large company's export is tens of megabytes. The file is removed after the response."""
+    with TemporaryDirectory() as output_directory:
+        yield Path(output_directory, "export")
+
+
+OutputPath = Annotated[Path, Depends(create_output_path)]
+
+
+def _build_download(path: Path, *, media_type: str, file_name: str) -> FileResponse:
+    headers = {"Cache-Control": "private, no-store"}
+    return FileResponse(path, headers=headers, media_type=media_type, filename=file_name)
 
 
 @router.get("/timesheets")
@@ -56,18 +67,27 @@ async def get_timesheet(
 
 @router.get("/exports/payroll.xlsx", response_class=XlsxResponse)
 async def export_payroll_xlsx(
-    query: Annotated[MonthQuery, Query()], actor: CurrentManager, session: Session
-) -> XlsxResponse:
+    query: Annotated[MonthQuery, Query()],
+    actor: CurrentManager,
+    session: Session,
+    output_path: OutputPath,
+) -> FileResponse:
     """One sheet with a row per employee, and one with a row per shift."""
-    content = await payroll.export_xlsx(session, actor=actor, dates=query.dates)
-    return XlsxResponse(content, headers=_build_download_headers(f"payroll-{query.month}.xlsx"))
+    await payroll.export_xlsx(session, actor=actor, dates=query.dates, output_path=output_path)
+    file_name = f"payroll-{query.month}.xlsx"
+    return _build_download(output_path, media_type=XlsxResponse.media_type, file_name=file_name)
 
 
 @router.get("/exports/payroll.csv", response_class=CsvResponse)
 async def export_payroll_csv(
-    query: Annotated[PayrollCsvQuery, Query()], actor: CurrentManager, session: Session
-) -> CsvResponse:
+    query: Annotated[PayrollCsvQuery, Query()],
+    actor: CurrentManager,
+    session: Session,
+    output_path: OutputPath,
+) -> FileResponse:
     """UTF-8, with semicolons if the company's country writes decimal commas."""
-    content = await payroll.export_csv(session, actor=actor, dates=query.dates, table=query.table)
+    await payroll.export_csv(
+        session, actor=actor, dates=query.dates, table=query.table, output_path=output_path
+    )
     file_name = f"payroll-{query.month}-{query.table}.csv"
-    return CsvResponse(content, headers=_build_download_headers(file_name))
+    return _build_download(output_path, media_type=CsvResponse.media_type, file_name=file_name)

@@ -1,13 +1,13 @@
 """Writes tables as XLSX or CSV, in batches and in a thread, so that memory use stays flat."""
 
 import csv
-import io
 from asyncio import to_thread
 from collections.abc import AsyncIterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from enum import Enum
+from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any
 
@@ -67,15 +67,13 @@ async def _add_sheet(workbook: Workbook, table: Table) -> None:
     sheet.autofilter(0, 0, row_count - 1, len(table.formats_by_heading) - 1)
 
 
-async def write_xlsx(tables: Sequence[Table]) -> bytes:
-    output = io.BytesIO()
+async def write_xlsx(tables: Sequence[Table], output_path: Path) -> None:
     # XlsxWriter buffers rows in files, and removes them only when it succeeds.
     with TemporaryDirectory() as buffer_directory:
-        workbook = Workbook(output, {"constant_memory": True, "tmpdir": buffer_directory})
+        workbook = Workbook(output_path, {"constant_memory": True, "tmpdir": buffer_directory})
         for table in tables:
             await _add_sheet(workbook, table)
         await to_thread(workbook.close)
-    return output.getvalue()
 
 
 def has_decimal_comma(country: str) -> bool:
@@ -99,11 +97,10 @@ def format_csv_cell(value: object, *, decimal_comma: bool) -> object:
             return value
 
 
-async def write_csv(table: Table, *, country: str) -> bytes:
+async def write_csv(table: Table, output_path: Path, *, country: str) -> None:
     """Excel needs a byte order mark, and semicolons in countries that write decimal commas."""
     decimal_comma = has_decimal_comma(country)
-    output = io.BytesIO()
-    with io.TextIOWrapper(output, "utf-8-sig", newline="") as text:
+    with await to_thread(output_path.open, "w", encoding="utf-8-sig", newline="") as text:
         writer = csv.writer(text, delimiter=";" if decimal_comma else ",")
         writer.writerow(table.formats_by_heading)
         async for rows in table.batches:
@@ -114,5 +111,3 @@ async def write_csv(table: Table, *, country: str) -> bytes:
                     for row in rows
                 ),
             )
-        text.flush()
-        return output.getvalue()
