@@ -4,7 +4,10 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import type { AppConfig } from '@/config';
 import { createNativeDevice } from '@/device/native';
+import { startCrashReporting } from '@/device/native/crashReporter';
 import { createSocketPushGateway } from '@/device/socketPushGateway';
+
+startCrashReporting();
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 if (!apiUrl) {

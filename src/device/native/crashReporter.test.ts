@@ -1,7 +1,7 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 
-import { crashReporter } from './crashReporter';
+import { crashReporter, startCrashReporting } from './crashReporter';
 
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(),
@@ -12,6 +12,7 @@ jest.mock('expo-constants', () => ({ expoConfig: {} }));
 beforeEach(() => {
   getCrashlytics.mockReset().mockReturnValue('crashlytics');
   recordError.mockReset();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
   Constants.expoConfig.extra = { hasFirebase: true };
 });
 
@@ -22,6 +23,7 @@ test('a thrown string is reported as an Error', () => {
 
 test('a build without Firebase never calls it', () => {
   Constants.expoConfig.extra = { hasFirebase: false };
+  startCrashReporting();
   crashReporter.recordError(new Error('render failed'));
   expect(getCrashlytics).not.toHaveBeenCalled();
 });
@@ -31,4 +33,19 @@ test('a report is dropped when Crashlytics throws', () => {
     throw new Error("No Firebase App '[DEFAULT]' has been created");
   });
   expect(() => crashReporter.recordError(new Error('render failed'))).not.toThrow();
+});
+
+test('Crashlytics is constructed at launch, before any error is recorded', () => {
+  startCrashReporting();
+  expect(getCrashlytics).toHaveBeenCalledTimes(1);
+});
+
+test('an unhandled promise rejection is reported', () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  startCrashReporting();
+  const [{ onUnhandled }] = HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+
+  onUnhandled(1, new Error('save failed'));
+
+  expect(recordError).toHaveBeenCalledWith('crashlytics', new Error('save failed'));
 });
