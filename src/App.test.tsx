@@ -1,9 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { SignInNavigator } from '@/navigation/SignInNavigator';
 
 import { InMemoryServer } from '../dev/fakes/inMemoryServer';
 import { renderApp } from '../dev/testing/renderApp';
 import { buildEmployee } from '../dev/testing/setupFactories';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('@/navigation/SignInNavigator', () => ({ SignInNavigator: jest.fn() }));
+
+beforeEach(() => {
+  SignInNavigator.mockReset();
+  SplashScreen.hide.mockClear();
+});
 
 test('a later launch refreshes Home with one request', async () => {
   const server = new InMemoryServer();
@@ -41,4 +52,16 @@ test.each([
     /^(account|queries):/.test(key),
   );
   expect([await adapters.tokenStore.getToken(), accountKeys]).toEqual([null, []]);
+});
+
+test('a render error in the first screen hides the splash screen', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  SignInNavigator.mockImplementation(() => {
+    throw new Error('render failed');
+  });
+
+  await renderApp({ account: null });
+
+  logError.mockRestore();
+  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });

@@ -69,6 +69,12 @@ export function App({ config }: { config: AppConfig }): ReactElement {
     void restoreSession(config);
   }, [config]);
 
+  function handleRenderError(error: unknown): void {
+    // After an error in the first screen, the splash screen would cover the error message.
+    SplashScreen.hide();
+    config.device.crashReporter.recordError(error);
+  }
+
   return (
     <ConfigContext value={config}>
       <DeviceContext value={config.device}>
@@ -76,7 +82,7 @@ export function App({ config }: { config: AppConfig }): ReactElement {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <ErrorBoundary onError={config.device.crashReporter.recordError}>
+                <ErrorBoundary onError={handleRenderError}>
                   <SessionScreens />
                 </ErrorBoundary>
               </ThemeProvider>
