@@ -59,11 +59,25 @@ export function createApi(
   return api;
 }
 
+/** On Android, Expo's fetch resolves with the bytes received so far when the connection drops. */
+function assertCompleteBody(body: ArrayBuffer, headers: Headers): void {
+  // The length of a compressed body says nothing about the decoded one.
+  if (headers.has('Content-Encoding')) return;
+  const contentLength = Number(headers.get('Content-Length'));
+  if (body.byteLength < contentLength) {
+    throw new Error(`byteLength=${body.byteLength} is below Content-Length=${contentLength}`);
+  }
+}
+
 /** Resolves to the body of a successful call. Rejects with an `ApiError` or a `NetworkError`. */
-export async function readData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+export async function readData<Data>(
+  call: Promise<{ data?: Data; response?: Response }>,
+): Promise<Data> {
   try {
+    const { data, response } = await call;
+    if (data instanceof ArrayBuffer && response) assertCompleteBody(data, response.headers);
     // The middleware throws on every error status, so `data` is present.
-    return (await call).data as Data;
+    return data as Data;
   } catch (error) {
     throw error instanceof ApiError ? error : new NetworkError({ cause: error });
   }
