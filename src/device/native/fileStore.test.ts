@@ -61,3 +61,9 @@ test('a slash in a shared name does not form a path', async () => {
   await fileStore.shareFile({ name: 'A/B.png', mimeType: 'image/png', bytes: Uint8Array.of(1) });
   expect(new File(shareAsync.mock.lastCall[0]).name).toBe('A_B.png');
 });
+
+test('a shared name loses the characters that are illegal in a Java URI', async () => {
+  const name = 'Gate [A|B^2].png';
+  await fileStore.shareFile({ name, mimeType: 'image/png', bytes: Uint8Array.of(1) });
+  expect(new File(shareAsync.mock.lastCall[0]).name).toBe('Gate _A_B_2_.png');
+});

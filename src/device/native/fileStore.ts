@@ -6,12 +6,14 @@ import type { FileStore, LocalFile } from '../files';
 
 const ATTACHMENTS_DIRECTORY = 'attachments';
 const DOWNLOADS_DIRECTORY = 'downloads';
+/** A slash would form a path. Android's `URI.create` rejects the others, which Expo leaves as is. */
+const UNSAFE_NAME_CHARACTERS = /[/[\]^|]/g;
 
 /** Returns a file in the directory `directoryName`, which it creates if needed. */
 function prepareFile(parent: Directory, directoryName: string, fileName: string): File {
   const directory = new Directory(parent, directoryName);
   directory.create({ idempotent: true, intermediates: true });
-  return new File(directory, fileName.replaceAll('/', '_'));
+  return new File(directory, fileName.replace(UNSAFE_NAME_CHARACTERS, '_'));
 }
 
 /** iOS moves the app's container on an update, so a persisted file is found by its name. */
