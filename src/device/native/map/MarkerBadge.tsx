@@ -29,7 +29,11 @@ export function MarkerBadge({ marker }: { marker: MapMarker }): ReactElement {
   const isFinished = variant === 'done' || variant === 'skipped';
   const hasHalo = variant === 'next' || variant === 'pin';
   return (
-    <View style={[styles.halo, hasHalo && { backgroundColor: getCircleFill(colors) }]}>
+    // A map sizes a marker by its first native child, so this view must not be flattened.
+    <View
+      collapsable={false}
+      style={[styles.halo, hasHalo && { backgroundColor: getCircleFill(colors) }]}
+    >
       <View style={[styles.disc, { backgroundColor: getDiscColor(variant, colors) }]}>
         {label && !isFinished ? (
           <Text allowFontScaling={false} style={[textStyles.pill, { color: colors.onAccent }]}>
