@@ -66,6 +66,25 @@ test('a confirmation is presented from the open sheet', async () => {
   expect(within(sheetModal).getByText('Delete this task?')).toBeOnTheScreen();
 });
 
+test('a closing sheet stays presented under its confirmation', async () => {
+  render(createApp('First'));
+  await openConfirmation();
+
+  screen.rerender(createApp());
+
+  expect(screen.getByText('First')).toBeOnTheScreen();
+});
+
+test('a closing sheet is dismissed after its confirmation', async () => {
+  render(createApp('First'));
+  await openConfirmation();
+  screen.rerender(createApp());
+
+  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
 test('a toast outlives the sheet that raised it', async () => {
   render(createApp('First'));
   act(() => showToast({ tone: 'success', message: 'Saved' }));

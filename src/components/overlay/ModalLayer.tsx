@@ -49,8 +49,11 @@ export function ModalLayer({
   const id = useId();
   const parentId = useContext(LayerContext);
   const isPresented = useLayerStore(({ layers }) => layers.some((layer) => layer.id === id));
+  const hasChild = useLayerStore(({ layers }) => layers.some((layer) => layer.parentId === id));
   const [needsLayer, setNeedsLayer] = useState(isVisible);
   if (isVisible && !needsLayer) setNeedsLayer(true);
+  // If a modal is dismissed while it presents another, iOS dismisses only that other one.
+  const isExiting = !isVisible && needsLayer && !hasChild;
 
   const getDismissedHandler = useEffectEvent(() => onDismissed);
   useEffect(() => {
@@ -62,14 +65,14 @@ export function ModalLayer({
 
   useEffect(() => {
     if (isVisible && isPresented) progress.set(withTiming(1, ENTER_TIMING));
-    if (!isVisible && needsLayer) {
+    if (isExiting) {
       progress.set(
         withTiming(0, EXIT_TIMING, (isFinished) => {
           if (isFinished) scheduleOnRN(setNeedsLayer, false);
         }),
       );
     }
-  }, [isVisible, isPresented, needsLayer, progress]);
+  }, [isVisible, isPresented, isExiting, progress]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -83,8 +86,10 @@ export function ModalLayer({
     >
       <LayerContext value={id}>
         <GestureHandlerRootView
+          // If flattened, it would get no escape gesture, and `inert` would remount nested modals.
+          collapsable={false}
           onAccessibilityEscape={onRequestClose}
-          style={[styles.root, !isVisible && styles.inert]}
+          style={[styles.root, !isVisible && !hasChild && styles.inert]}
         >
           <Animated.View
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
