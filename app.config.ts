@@ -47,10 +47,15 @@ const sensorPlugins: Plugins = [
       motionUsagePermission: false,
     },
   ],
-  // The NDEF entitlement fails App Store validation.
   [
     'react-native-nfc-manager',
-    { nfcPermission: permissionTexts.nfc, includeNdefEntitlement: false },
+    {
+      nfcPermission: permissionTexts.nfc,
+      // The NDEF entitlement fails App Store validation.
+      includeNdefEntitlement: false,
+      // The NDEF application ids. iOS reports an ISO 7816 tag only if it has a listed id.
+      selectIdentifiers: ['D2760000850100', 'D2760000850101'],
+    },
   ],
   ['react-native-ble-plx', { bluetoothAlwaysPermission: permissionTexts.bluetooth }],
   './plugins/withBeaconFrames.ts',
