@@ -31,6 +31,11 @@ def upgrade() -> None:
         ["company_id", sa.literal_column("coalesce(end_date, start_date + (report_days - 1))")],
     )
     op.create_index(
+        "ix_requests_company_id_type_updated_at_id",
+        "requests",
+        ["company_id", "type", "updated_at", "id"],
+    )
+    op.create_index(
         "ix_requests_employee_id_type_start_date", "requests", ["employee_id", "type", "start_date"]
     )
     op.create_index(

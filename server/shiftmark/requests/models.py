@@ -63,6 +63,7 @@ class StaffRequest(StepColumns, AuthoredRecord):
         Index(None, "company_id", "updated_at", "id"),
         Index(None, "company_id", "status", "updated_at", "id"),
         Index(None, "company_id", "type", "start_date"),
+        Index(None, "company_id", "type", "updated_at", "id"),
     )
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
