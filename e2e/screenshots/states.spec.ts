@@ -24,7 +24,8 @@ async function openTab(page: Page, name: string): Promise<void> {
 
 /** Role queries skip the inactive tabs, which stay mounted. */
 async function waitForErrorState(page: Page): Promise<void> {
-  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await expect(retryButton.or(page.getByText('Needs a connection.')).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 

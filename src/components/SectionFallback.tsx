@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { t } from '@/i18n';
 import { describeError } from '@/services/errors';
@@ -10,7 +10,8 @@ import type { QueryFallback } from './QueryFallback';
 /** A one-row `QueryFallback`, for a section among others. */
 export function SectionFallback({
   query,
-}: Pick<ComponentProps<typeof QueryFallback>, 'query'>): ReactElement {
+  skeleton = <ListSkeleton rowCount={1} />,
+}: ComponentProps<typeof QueryFallback>): ReactNode {
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState
@@ -33,5 +34,5 @@ export function SectionFallback({
       />
     );
   }
-  return <ListSkeleton rowCount={1} />;
+  return skeleton;
 }

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
 import { Section } from '@/components/Section';
+import { SectionFallback } from '@/components/SectionFallback';
 import { useLeaveBalance } from '@/hooks/useLeave';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -33,9 +33,11 @@ export function LeaveBalanceSection({
     year === getYear() ? getBalanceLabel(query.data) : t('leave.balance.titleWithYear', { year });
   return (
     <Section label={label} action={isManager ? adjustment : undefined}>
-      <QueryContent query={query} skeleton={<BalanceSkeleton />}>
-        {(balance) => <BalanceTiles balance={balance} />}
-      </QueryContent>
+      {query.data ? (
+        <BalanceTiles balance={query.data} />
+      ) : (
+        <SectionFallback query={query} skeleton={<BalanceSkeleton />} />
+      )}
       <ListCard>
         <ListRow
           leading={<IconSquare size="small" icon="swap-vertical-outline" tone="accent" />}
