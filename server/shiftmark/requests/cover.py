@@ -1,6 +1,6 @@
 """What approved leave and report days do to the requester's shifts, and how that is undone."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from datetime import date, datetime
 from uuid import UUID
 
@@ -11,12 +11,12 @@ from sqlalchemy.orm import aliased
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.employees.queries import get_active_employee
-from shiftmark.leave.absences import load_away_dates
 from shiftmark.leave.errors import CoverAwayError, CoverIsRequesterError
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.notifications.sending import MANAGERS, send_notification
+from shiftmark.requests.absences import list_absence_dates, load_away_dates
 from shiftmark.requests.models import StaffRequest
 from shiftmark.shifts.models import Shift, ShiftStatus
 
@@ -41,28 +41,29 @@ def can_move_to(employee_id: UUID, now: datetime) -> ColumnElement[bool]:
     return (Shift.planned_start > now) & ~has_overlap
 
 
-async def _filter_away_dates(
-    session: AsyncSession, employee_id: UUID, dates: Sequence[date]
+async def _load_away_dates_during(
+    session: AsyncSession, request: StaffRequest, employee_id: UUID
 ) -> set[date]:
+    dates = list_absence_dates(request)
     away_dates = await load_away_dates(
-        session, employee_ids=[employee_id], first_date=dates[0], last_date=dates[-1]
+        session,
+        company_id=request.company_id,
+        employee_ids=[employee_id],
+        first_date=dates[0],
+        last_date=dates[-1],
     )
-    return away_dates[employee_id].intersection(dates)
+    return away_dates[employee_id]
 
 
 async def validate_cover(
-    session: AsyncSession,
-    request: StaffRequest,
-    *,
-    actor: Actor,
-    cover_id: UUID,
-    dates: Sequence[date],
+    session: AsyncSession, request: StaffRequest, *, actor: Actor, cover_id: UUID
 ) -> None:
     cover = await get_active_employee(session, actor=actor, employee_id=cover_id)
     if cover.id == request.employee_id:
         raise CoverIsRequesterError
-    leaves_earlier = cover.exit_date is not None and cover.exit_date < dates[-1]
-    if leaves_earlier or await _filter_away_dates(session, cover.id, dates):
+    last_date = list_absence_dates(request)[-1]
+    leaves_earlier = cover.exit_date is not None and cover.exit_date < last_date
+    if leaves_earlier or await _load_away_dates_during(session, request, cover.id):
         raise CoverAwayError(full_name=cover.full_name)
 
 
@@ -104,15 +105,10 @@ async def _assign_cover(
 
 
 async def release_shifts(
-    session: AsyncSession,
-    request: StaffRequest,
-    *,
-    requester: Employee,
-    dates: Sequence[date],
-    now: datetime,
+    session: AsyncSession, request: StaffRequest, *, requester: Employee, now: datetime
 ) -> None:
     """Moves the shifts on full days of absence to the cover; the rest need cover."""
-    away_dates = await _filter_away_dates(session, requester.id, dates)
+    away_dates = await _load_away_dates_during(session, request, requester.id)
     shifts = select_unstarted_shifts(requester.id, away_dates).with_for_update(key_share=True)
     if cover_id := request.cover_employee_id:
         await _assign_cover(
@@ -163,19 +159,15 @@ async def _return_covered_shifts(
 
 
 async def restore_shifts(
-    session: AsyncSession,
-    request: StaffRequest,
-    *,
-    requester: Employee,
-    dates: Sequence[date],
-    now: datetime,
+    session: AsyncSession, request: StaffRequest, *, requester: Employee, now: datetime
 ) -> None:
     """Undoes `release_shifts` for shifts still ahead, once the request no longer counts as away."""
     if requester.status is not EmployeeStatus.ACTIVE:
         return
     await _return_covered_shifts(session, request, requester=requester, now=now)
     # Another request may keep the requester away on some of the dates.
-    away_dates = await _filter_away_dates(session, requester.id, dates)
+    away_dates = await _load_away_dates_during(session, request, requester.id)
+    dates = list_absence_dates(request)
     shifts = select_unstarted_shifts(requester.id, dates).where(Shift.planned_start > now)
     for shift in await session.scalars(shifts.with_for_update(key_share=True)):
         shift.needs_cover = shift.date in away_dates

@@ -11,9 +11,10 @@ from shiftmark.employees.models import Employee
 from shiftmark.employment.models import EmploymentEntry, EntryStatus
 from shiftmark.employment.service import cancel_scheduled_exit, schedule_exit
 from shiftmark.errors import ForbiddenError, ValidationFailedError
-from shiftmark.leave.absences import delete_absence_dates, list_charged_dates, set_absence_state
+from shiftmark.leave.absences import delete_absence_dates, set_absence_state
 from shiftmark.leave.models import AbsenceState
 from shiftmark.records import get_record
+from shiftmark.requests.absences import list_absence_dates
 from shiftmark.requests.approvers import list_approver_ids
 from shiftmark.requests.cover import release_shifts, restore_shifts, validate_cover
 from shiftmark.requests.details import load_events, load_request_detail
@@ -76,8 +77,7 @@ async def _choose_cover(
     if cover_id:
         if request.type is not RequestType.LEAVE:
             raise ValidationFailedError(field="coverEmployeeId", detail="only leave has a cover")
-        dates = await list_charged_dates(session, request.id)
-        await validate_cover(session, request, actor=actor, cover_id=cover_id, dates=dates)
+        await validate_cover(session, request, actor=actor, cover_id=cover_id)
     request.cover_employee_id = cover_id
 
 
@@ -89,9 +89,9 @@ async def _apply_approval(
     actor: Actor,
     now: datetime,
 ) -> None:
-    if dates := await list_charged_dates(session, request.id):
+    if list_absence_dates(request):
         await set_absence_state(session, request.id, AbsenceState.APPROVED)
-        await release_shifts(session, request, requester=requester, dates=dates, now=now)
+        await release_shifts(session, request, requester=requester, now=now)
     if request.type is RequestType.RESIGNATION:
         await schedule_exit(
             session,
@@ -109,15 +109,16 @@ async def _revert_approval(
     request: StaffRequest,
     *,
     requester: Employee,
+    keeps_days: bool,
     actor: Actor,
     now: datetime,
 ) -> None:
-    if dates := await list_charged_dates(session, request.id):
-        if is_started_leave(request, get_local_date(now, actor.time_zone)):
+    if list_absence_dates(request):
+        if keeps_days:
             await set_absence_state(session, request.id, AbsenceState.RETAINED)
         else:
             await delete_absence_dates(session, request.id)
-        await restore_shifts(session, request, requester=requester, dates=dates, now=now)
+        await restore_shifts(session, request, requester=requester, now=now)
     if request.type is RequestType.RESIGNATION:
         exit_entry = await session.get_one(EmploymentEntry, request.id)
         if exit_entry.status is EntryStatus.PENDING:
@@ -196,11 +197,15 @@ async def cancel_request(
     _authorize_cancellation(request, actor=actor, reason=body.reason)
 
     approver_ids = await list_approver_ids(session, request)
-    if request.status is RequestStatus.APPROVED:
-        await _revert_approval(session, request, requester=requester, actor=actor, now=now)
+    was_approved = request.status is RequestStatus.APPROVED
+    keeps_days = is_started_leave(request, get_local_date(now, actor.time_zone))
+    request.status = RequestStatus.CANCELLED
+    if was_approved:
+        await _revert_approval(
+            session, request, requester=requester, keeps_days=keeps_days, actor=actor, now=now
+        )
     else:
         await delete_absence_dates(session, request.id)
-    request.status = RequestStatus.CANCELLED
     action = RequestAction.CANCELLED
     record_event(session, request, action, actor_id=actor.employee_id, note=body.reason, now=now)
     await notify_outcome(session, request, approver_ids=approver_ids, actor=actor, now=now)

@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.errors import ForbiddenError
-from shiftmark.leave.absences import list_charged_dates
 from shiftmark.leave.models import AbsenceDate, AbsenceState
 from shiftmark.points.models import VerificationPoint
+from shiftmark.requests.absences import list_absence_dates
 from shiftmark.requests.approvers import list_approver_ids
 from shiftmark.requests.cover import can_move_to, select_unstarted_shifts, validate_cover
 from shiftmark.requests.models import StaffRequest
@@ -24,16 +24,17 @@ from shiftmark.workflows.models import RequestType
 MAX_AWAY_COLLEAGUES = 5
 
 
-def _select_affected_shifts(request: StaffRequest, dates: Sequence[date]) -> Select[Shift]:
+def _select_affected_shifts(request: StaffRequest) -> Select[Shift]:
     """A half day leaves the shift with the requester."""
-    return select_unstarted_shifts(request.employee_id, [] if request.half_day else dates)
+    dates = [] if request.half_day else list_absence_dates(request)
+    return select_unstarted_shifts(request.employee_id, dates)
 
 
 async def load_absence_impact(
     session: AsyncSession, request: StaffRequest, *, requester: Employee, dates: Sequence[date]
 ) -> AbsenceImpact:
     shifts = await session.execute(
-        _select_affected_shifts(request, dates)
+        _select_affected_shifts(request)
         .join(VerificationPoint, Shift.point_id == VerificationPoint.id)
         .with_only_columns(
             Shift.id,
@@ -77,9 +78,8 @@ async def get_cover_availability(
     approver_ids = await list_approver_ids(session, request)
     if request.type is not RequestType.LEAVE or actor.employee_id not in approver_ids:
         raise ForbiddenError
-    dates = await list_charged_dates(session, request.id)
-    await validate_cover(session, request, actor=actor, cover_id=cover_id, dates=dates)
-    shifts = _select_affected_shifts(request, dates).add_columns(can_move_to(cover_id, now))
+    await validate_cover(session, request, actor=actor, cover_id=cover_id)
+    shifts = _select_affected_shifts(request).add_columns(can_move_to(cover_id, now))
     is_free_by_shift = [is_free for _, is_free in await session.execute(shifts)]
     return CoverAvailability(
         shift_count=len(is_free_by_shift), free_shift_count=sum(is_free_by_shift)

@@ -1,7 +1,6 @@
 """Loads what a batch can conflict with, in a constant number of statements."""
 
 from collections.abc import Collection, Sequence
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,11 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
-from shiftmark.leave.absences import load_away_dates
-from shiftmark.leave.rules import list_dates
 from shiftmark.points.models import VerificationPoint
-from shiftmark.requests.models import ABSENCE_LAST_DATE, StaffRequest
-from shiftmark.scheduling.queries import is_absence_between
+from shiftmark.requests.absences import load_away_dates
 from shiftmark.scheduling.rules import ONE_DAY, Availability, CheckedBatch, ShiftDraft, check_drafts
 from shiftmark.shifts.models import Shift
 
@@ -45,31 +41,6 @@ async def _load_archived_point_ids(
     return {row.id for row in await session.execute(statement) if row.archived_at}
 
 
-async def _add_away_dates(
-    session: AsyncSession,
-    employees: dict[UUID, Availability],
-    *,
-    actor: Actor,
-    first_date: date,
-    last_date: date,
-) -> None:
-    away_dates = await load_away_dates(
-        session, employee_ids=list(employees), first_date=first_date, last_date=last_date
-    )
-    for employee_id, dates in away_dates.items():
-        employees[employee_id].away_dates.update(dates)
-
-    # Leave charges no weekend or holiday inside its period, but the employee is away then too.
-    absences = select(StaffRequest.employee_id, StaffRequest.start_date, ABSENCE_LAST_DATE).where(
-        is_absence_between(actor, first_date, last_date),
-        StaffRequest.employee_id.in_(list(employees)),
-        StaffRequest.half_day.is_(None),
-    )
-    for employee_id, start_date, end_date in await session.execute(absences):
-        day_count = (end_date - start_date).days + 1
-        employees[employee_id].away_dates.update(list_dates(start_date, day_count))
-
-
 async def find_conflicts(
     session: AsyncSession, drafts: Sequence[ShiftDraft], *, actor: Actor, lock: bool
 ) -> CheckedBatch:
@@ -82,9 +53,15 @@ async def find_conflicts(
     archived_point_ids = await _load_archived_point_ids(
         session, {draft.point_id for draft in drafts}, lock=lock
     )
-    await _add_away_dates(
-        session, employees, actor=actor, first_date=first_date, last_date=last_date
+    away_dates = await load_away_dates(
+        session,
+        company_id=actor.company_id,
+        employee_ids=list(employees),
+        first_date=first_date,
+        last_date=last_date,
     )
+    for employee_id, dates in away_dates.items():
+        employees[employee_id].away_dates.update(dates)
 
     draft_ids = {draft.id for draft in drafts}
     stored_shifts = select(

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -10,7 +10,8 @@ from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.leave.rules import list_dates
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.points.models import VerificationPoint
-from shiftmark.requests.models import ABSENCE_LAST_DATE, RequestStatus, StaffRequest
+from shiftmark.requests.absences import is_absence_between
+from shiftmark.requests.models import ABSENCE_LAST_DATE, StaffRequest
 from shiftmark.scheduling.rules import DAYS_PER_WEEK
 from shiftmark.scheduling.schemas import (
     ScheduleAbsence,
@@ -24,19 +25,6 @@ from shiftmark.scheduling.schemas import (
 from shiftmark.shifts.models import Shift
 from shiftmark.shifts.queries import SHIFT_SUMMARIES
 from shiftmark.shifts.schemas import ShiftSummary
-from shiftmark.workflows.models import RequestType
-
-
-def is_absence_between(actor: Actor, first_date: date, last_date: date) -> ColumnElement[bool]:
-    return and_(
-        StaffRequest.company_id == actor.company_id,
-        StaffRequest.type.in_([RequestType.LEAVE, RequestType.VISIT]),
-        StaffRequest.status == RequestStatus.APPROVED,
-        StaffRequest.start_date <= last_date,
-        first_date <= ABSENCE_LAST_DATE,
-        # A visit without report days is no absence.
-        StaffRequest.start_date <= ABSENCE_LAST_DATE,
-    )
 
 
 def _build_filter_conditions(
@@ -61,7 +49,7 @@ def _build_absence_conditions(
     actor: Actor, filters: ScheduleWeekQuery | ScheduleAbsenceQuery, dates: list[date]
 ) -> list[ColumnElement[bool]]:
     conditions = [
-        is_absence_between(actor, dates[0], dates[-1]),
+        is_absence_between(actor.company_id, dates[0], dates[-1]),
         Employee.id == StaffRequest.employee_id,
         Employee.status == EmployeeStatus.ACTIVE,
     ]

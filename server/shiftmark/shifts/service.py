@@ -8,13 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import get_active_employee
-from shiftmark.leave.absences import load_away_dates
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.notifications.sending import send_notification
 from shiftmark.points.models import VerificationPoint
 from shiftmark.records import find_replayed_record, get_record, lock_key
+from shiftmark.requests.absences import load_away_dates
 from shiftmark.shift_reviews.models import ShiftReviewEntry
 from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.queries import get_shift
@@ -49,9 +49,15 @@ async def _lock_assignment(
     await get_record(session, VerificationPoint, point_id, actor=actor, lock=True)
 
 
-async def _is_away(session: AsyncSession, *, employee_id: UUID, shift_date: date) -> bool:
+async def _is_away(
+    session: AsyncSession, *, actor: Actor, employee_id: UUID, shift_date: date
+) -> bool:
     away_dates = await load_away_dates(
-        session, employee_ids=[employee_id], first_date=shift_date, last_date=shift_date
+        session,
+        company_id=actor.company_id,
+        employee_ids=[employee_id],
+        first_date=shift_date,
+        last_date=shift_date,
     )
     return shift_date in away_dates[employee_id]
 
@@ -113,7 +119,9 @@ async def create_shift(
             created_at=now,
             planned_start=planned_start,
             planned_end=planned_end,
-            needs_cover=await _is_away(session, employee_id=body.employee_id, shift_date=body.date),
+            needs_cover=await _is_away(
+                session, actor=actor, employee_id=body.employee_id, shift_date=body.date
+            ),
         )
     )
     await publish_change(
@@ -159,7 +167,9 @@ async def update_shift(
         shift.absence_alerted = False
     if employee_id != before.employee_id:
         await delete_review_entries(session, [shift_id])
-    shift.needs_cover = await _is_away(session, employee_id=employee_id, shift_date=shift.date)
+    shift.needs_cover = await _is_away(
+        session, actor=actor, employee_id=employee_id, shift_date=shift.date
+    )
 
     after = await get_shift(session, actor=actor, shift_id=shift_id)
     await _notify_of_update(session, actor=actor, before=before, after=after, now=now)

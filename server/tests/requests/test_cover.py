@@ -16,6 +16,8 @@ from tests.factories.shifts import create_shift
 
 NEXT_DATE = "2027-03-11"
 TWO_DAYS = build_leave(LEAVE_DATE, NEXT_DATE)
+FRIDAY_TO_MONDAY = build_leave("2027-03-12", "2027-03-15")
+SATURDAY = "2027-03-13"
 
 
 @pytest.fixture
@@ -62,6 +64,26 @@ async def test_cancelling_moves_the_shifts_back(manager, employee, cover, shifts
     get_json(await post_cancellation(manager, request))
 
     assert await list_assignments(manager, shifts) == [(employee.id, False)] * 2
+
+
+async def test_weekend_shift_planned_while_leave_is_pending_moves_to_the_cover(
+    manager, employee, cover
+):
+    request = await create_request(employee, FRIDAY_TO_MONDAY)
+    shift = await create_shift(manager, employee, date=SATURDAY)
+
+    get_json(await post_approval(manager, request, coverEmployeeId=cover.id))
+
+    assert await list_assignments(manager, [shift]) == [(cover.id, False)]
+
+
+async def test_cancelling_clears_the_need_for_cover_on_a_weekend(manager, employee):
+    request = await create_approved_request(manager, employee, FRIDAY_TO_MONDAY)
+    shift = await create_shift(manager, employee, date=SATURDAY)
+
+    get_json(await post_cancellation(manager, request))
+
+    assert await list_assignments(manager, [shift]) == [(employee.id, False)]
 
 
 async def test_half_day_leaves_the_shift_with_the_requester(manager, employee, cover, shifts):
