@@ -1,11 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type {
-  EmployeeDetail,
-  operations,
-  PageColleague,
-  PageEmployeeSummary,
-} from '@/services/generated/api';
+import type { EmployeeDetail, operations, PageEmployeeSummary } from '@/services/generated/api';
 
 import { useApiQuery, usePagedQuery, type PagedQuery, type PreloadOptions } from './useApiQuery';
 import { useAccount } from './useServices';
@@ -33,15 +28,5 @@ export function useEmployee(
     collections: ['employees', 'departments', 'titles'],
     isPersisted: useAccount().employeeId === employeeId,
     fetchData: (api) => api.GET('/employees/{id}', { params: { path: { id: employeeId } } }),
-  });
-}
-
-/** The names and titles of active staff, which every role may read. */
-export function useColleagues(search = ''): PagedQuery<PageColleague> {
-  return usePagedQuery({
-    queryKey: ['colleagues', search],
-    collections: ['employees', 'titles'],
-    keepsPreviousData: true,
-    fetchPage: (api, cursor) => api.GET('/colleagues', { params: { query: { search, cursor } } }),
   });
 }

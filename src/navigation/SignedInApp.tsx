@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { usePatrolRecording } from '@/hooks/useActivePatrol';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useColleaguePrefetch } from '@/hooks/useColleagues';
 import { useAccountRefresh } from '@/hooks/useHome';
 import { useInspectionPlanPrefetch } from '@/hooks/useInspectionPlans';
 import { usePatrolRoutePrefetch } from '@/hooks/usePatrols';
@@ -24,6 +25,7 @@ function SignedInScreens(): ReactElement {
   const theme = useNavigationTheme();
   useBackgroundSync();
   useAccountRefresh();
+  useColleaguePrefetch();
   useInspectionPlanPrefetch();
   usePatrolRoutePrefetch();
   usePatrolRecording();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useColleagues } from '@/hooks/useEmployees';
+import { useColleagues } from '@/hooks/useColleagues';
 import { useSearch } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import type { Reference } from '@/validators/references';

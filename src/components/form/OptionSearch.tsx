@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
+import { foldText } from '@/utils/foldText';
 
 import { Divider } from '../Divider';
 import { EmptyState } from '../EmptyState';
@@ -15,14 +16,6 @@ interface OptionSearchProps {
   options: readonly Option[];
   value: string;
   onSelect(value: string): void;
-}
-
-/** Lower case without accents, so that "turk" finds "Türkiye". */
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 function InsetDivider(): ReactElement {
