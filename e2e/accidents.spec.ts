@@ -1,6 +1,7 @@
+import { openRequestForm, openTab } from './requestSteps';
 import { pickOption, pressButton } from './setupSteps';
 import { fillAccidentForm } from './shiftReviewSteps';
-import { createEmployee, expect, test } from './support';
+import { controlDevice, createEmployee, expect, getData, test } from './support';
 
 test('a reported accident counts on Home until the manager closes it', async ({
   company,
@@ -25,4 +26,27 @@ test('a reported accident counts on Home until the manager closes it', async ({
   await pressButton(page, 'Back');
 
   await expect(page.getByText('No open accidents')).toBeVisible();
+});
+
+test('an employee reports an injured colleague offline, after a restart', async ({
+  company,
+  openApp,
+}) => {
+  await createEmployee(company, { fullName: 'Jürgen Weiß' });
+  const page = await openApp(await createEmployee(company));
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Jürgen Weiß'));
+  await controlDevice(page, 'setAirplaneMode', true);
+  await page.reload();
+  await openTab(page, 'Requests');
+  await openRequestForm(page, /Report an accident/);
+  await pickOption(page, 'Injured employee', 'Jürgen Weiß');
+  await fillAccidentForm(page);
+  await pressButton(page, 'Send report');
+  await expect(page.getByText(/^Accident report ·/)).toBeVisible();
+
+  await controlDevice(page, 'setAirplaneMode', false);
+
+  await expect
+    .poll(async () => (await getData(company.manager.api.GET('/accidents'))).items)
+    .toMatchObject([{ employeeName: 'Jürgen Weiß' }]);
 });

@@ -11,15 +11,14 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
-import { UnsentEntries } from '@/components/UnsentEntries';
 import { useAccidents } from '@/hooks/useAccidents';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { AccidentSummary } from '@/services/generated/api';
-import { createAccident } from '@/services/operations/accidents';
 import { formatDateTime, formatMonth, getDatePart } from '@/utils/dates';
 
 import { SEVERITY_TONES, STATUS_TONES } from './tones';
+import { UnsentAccidents } from './UnsentAccidents';
 
 const FILTERS = ['open', 'closed'] as const;
 
@@ -83,10 +82,7 @@ export function AccidentsScreen(): ReactElement {
                 onChange={setFilter}
               />
             )}
-            <UnsentEntries
-              operations={[createAccident]}
-              onEdit={({ id: entryId }) => navigation.navigate('AccidentForm', { entryId })}
-            />
+            <UnsentAccidents />
           </>
         }
         empty={

@@ -7,6 +7,7 @@ import { useUnsentEntries } from '@/hooks/useOutbox';
 import { useRequests } from '@/hooks/useRequests';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
+import { UnsentAccidents } from '@/screens/accidents/UnsentAccidents';
 import type { RequestStatus, RequestType } from '@/services/generated/api';
 import { createRequest } from '@/services/operations/requests';
 
@@ -61,6 +62,7 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
             onChange={setStatus}
           />
           <UnsentRequests />
+          <UnsentAccidents />
         </>
       }
       renderItem={(request) => (
