@@ -1,5 +1,7 @@
 export const shifts = {
   title: 'Shift',
+  unavailableTitle: 'This shift is no longer planned',
+  unavailableMessage: 'It was removed or given to someone else.',
   mine: 'My shifts',
   period: 'Period',
   periods: {

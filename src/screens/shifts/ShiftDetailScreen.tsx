@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
+import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
@@ -16,7 +17,7 @@ import { LateReportAction } from '@/screens/shiftReviews/LateReportAction';
 import { RequestCard } from '@/screens/shiftReviews/RequestCard';
 import { ReviewHistory } from '@/screens/shiftReviews/ReviewHistory';
 import { UnsentRequests } from '@/screens/shiftReviews/UnsentRequests';
-import { ApiError } from '@/services/errors';
+import { ApiError, isRefusal } from '@/services/errors';
 import { formatLongDate } from '@/utils/dates';
 
 import { ShiftCard } from './ShiftCard';
@@ -58,6 +59,17 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
     />
   );
 
+  // An older notification can name a shift that has since been deleted or reassigned.
+  const fallback = isRefusal(query.error) ? (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('shifts.unavailableTitle')}
+      message={t('shifts.unavailableMessage')}
+    />
+  ) : (
+    <QueryFallback query={query} />
+  );
+
   return (
     <Screen
       header={header}
@@ -80,7 +92,7 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
           <CorrectionButton shift={shift} review={review} />
         </>
       ) : (
-        <QueryFallback query={query} />
+        fallback
       )}
     </Screen>
   );
