@@ -1,4 +1,12 @@
-import { captureScreen, createEmployee, createPoint, createShift, expect, test } from '../support';
+import {
+  captureScreen,
+  createEmployee,
+  createPoint,
+  createShift,
+  expect,
+  signIn,
+  test,
+} from '../support';
 
 test('notifications', async ({ company, openApp }) => {
   const employee = await createEmployee(company);
@@ -13,4 +21,16 @@ test('notifications', async ({ company, openApp }) => {
   await expect(page.getByRole('alert')).toContainText('New shift');
   await expect(page.getByRole('button', { name: /New shift/ })).toHaveCount(2);
   await captureScreen(page, 'notifications');
+});
+
+test("the demo company's inboxes", async ({ openApp }) => {
+  for (const [role, email] of [
+    ['manager', 'daniel@example.com'],
+    ['employee', 'maya@example.com'],
+  ] as const) {
+    const page = await openApp(await signIn(email));
+    await page.getByRole('button', { name: /^Notifications/ }).click();
+    await expect(page.getByRole('button', { name: /Leave request/ }).first()).toBeVisible();
+    await captureScreen(page, `notifications-${role}`);
+  }
 });

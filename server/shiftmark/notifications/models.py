@@ -19,14 +19,17 @@ class NotificationKind(StrEnum):
     CORRECTION_DECLINED = "correction_declined"  # shift; planned start
     CORRECTION_REQUESTED = "correction_requested"  # shift; planned start; personName
     COVER_ASSIGNED = "cover_assigned"  # none; personName, startDate, endDate
+    COVER_CANCELLED = "cover_cancelled"  # none; personName, startDate, endDate
     INSPECTION_ASSIGNED = "inspection_assigned"  # inspection plan; title
     LATE_REPORT = "late_report"  # shift; planned start; minutesLate
     PATROL_MISSED = "patrol_missed"  # scheduled patrol; its start; routeName
     PUNCH_REFUSED = "punch_refused"  # shift or none; capture; personName, punchKind, code
-    REQUEST_APPROVED = "request_approved"  # request; requestType, personName (who acted)
-    REQUEST_AWAITING = "request_awaiting"  # request; requestType, personName (the requester)
-    REQUEST_CANCELLED = "request_cancelled"  # request; requestType, personName (who acted)
-    REQUEST_REJECTED = "request_rejected"  # request; requestType, personName (who acted)
+    # Each request kind also has the params of `build_request_params`.
+    REQUEST_APPROVED = "request_approved"  # request; personName (who acted)
+    REQUEST_AWAITING = "request_awaiting"  # request; personName (the requester)
+    REQUEST_CANCELLED = "request_cancelled"  # request; personName (who acted)
+    REQUEST_REJECTED = "request_rejected"  # request; personName (who acted)
+    REQUEST_WITHDRAWN = "request_withdrawn"  # request; personName (the requester)
     SCHEDULE_CHANGED = "schedule_changed"  # none; count
     SHIFT_ASSIGNED = "shift_assigned"  # shift; planned start; pointName
     SHIFT_CHANGED = "shift_changed"  # shift; planned start; pointName
@@ -34,7 +37,7 @@ class NotificationKind(StrEnum):
     SHIFT_NOT_STARTED = "shift_not_started"  # shift; planned start; personName, pointName
     SHIFT_REMOVED = "shift_removed"  # none; planned start; pointName
     SHIFTS_ASSIGNED = "shifts_assigned"  # none; the first planned start; count
-    SHIFTS_NEED_COVER = "shifts_need_cover"  # none; personName, count
+    SHIFTS_NEED_COVER = "shifts_need_cover"  # none; the first start; personName, count
     TASK_ASSIGNED = "task_assigned"  # task; title
 
 

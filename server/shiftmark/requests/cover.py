@@ -17,6 +17,7 @@ from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.notifications.sending import MANAGERS, send_notification
 from shiftmark.requests.absences import list_absence_dates, load_away_dates
+from shiftmark.requests.messages import build_request_params
 from shiftmark.requests.models import StaffRequest
 from shiftmark.shifts.models import Shift, ShiftStatus
 
@@ -76,6 +77,24 @@ async def _publish_shift_change(session: AsyncSession, request: StaffRequest) ->
     )
 
 
+async def _notify_cover(
+    session: AsyncSession,
+    kind: NotificationKind,
+    request: StaffRequest,
+    *,
+    requester: Employee,
+    now: datetime,
+) -> None:
+    await send_notification(
+        session,
+        kind,
+        company_id=request.company_id,
+        recipients=Employee.id == request.cover_employee_id,
+        now=now,
+        params=build_request_params(request, requester.full_name),
+    )
+
+
 async def _assign_cover(
     session: AsyncSession,
     request: StaffRequest,
@@ -90,17 +109,8 @@ async def _assign_cover(
         shift.employee_id = cover_id
         shift.needs_cover = False
     request.covered_shift_ids = [shift.id for shift in movable_shifts]
-    await send_notification(
-        session,
-        NotificationKind.COVER_ASSIGNED,
-        company_id=request.company_id,
-        recipients=Employee.id == cover_id,
-        now=now,
-        params={
-            "personName": requester.full_name,
-            "startDate": str(request.start_date),
-            "endDate": str(request.end_date),
-        },
+    await _notify_cover(
+        session, NotificationKind.COVER_ASSIGNED, request, requester=requester, now=now
     )
 
 
@@ -120,14 +130,15 @@ async def release_shifts(
         shift.needs_cover = True
         # An absence that is approved afterwards excuses a missed shift.
         shift.status = ShiftStatus.PLANNED
-    if open_count := sum(shift.planned_end > now for shift in uncovered_shifts):
+    if open_shifts := [shift for shift in uncovered_shifts if shift.planned_end > now]:
         await send_notification(
             session,
             NotificationKind.SHIFTS_NEED_COVER,
             company_id=request.company_id,
             recipients=MANAGERS,
             now=now,
-            params={"personName": requester.full_name, "count": open_count},
+            at=open_shifts[0].planned_start,
+            params={"personName": requester.full_name, "count": len(open_shifts)},
         )
     await _publish_shift_change(session, request)
 
@@ -147,15 +158,9 @@ async def _return_covered_shifts(
     shifts = (await session.scalars(statement.with_for_update(key_share=True))).all()
     for shift in shifts:
         shift.employee_id = requester.id
-    if shifts:
-        await send_notification(
-            session,
-            NotificationKind.SCHEDULE_CHANGED,
-            company_id=request.company_id,
-            recipients=Employee.id == request.cover_employee_id,
-            now=now,
-            params={"count": len(shifts)},
-        )
+    await _notify_cover(
+        session, NotificationKind.COVER_CANCELLED, request, requester=requester, now=now
+    )
 
 
 async def restore_shifts(
@@ -164,7 +169,8 @@ async def restore_shifts(
     """Undoes `release_shifts` for shifts still ahead, once the request no longer counts as away."""
     if requester.status is not EmployeeStatus.ACTIVE:
         return
-    await _return_covered_shifts(session, request, requester=requester, now=now)
+    if request.cover_employee_id:
+        await _return_covered_shifts(session, request, requester=requester, now=now)
     # Another request may keep the requester away on some of the dates.
     away_dates = await _load_away_dates_during(session, request, requester.id)
     dates = list_absence_dates(request)

@@ -23,7 +23,12 @@ from shiftmark.requests.errors import (
     RequestCancelledError,
     RequestNotPendingError,
 )
-from shiftmark.requests.messages import notify_approvers, notify_outcome, publish_request_change
+from shiftmark.requests.messages import (
+    notify_approvers,
+    notify_outcome,
+    notify_withdrawal,
+    publish_request_change,
+)
 from shiftmark.requests.models import RequestAction, RequestStatus, StaffRequest
 from shiftmark.requests.queries import get_visible_request
 from shiftmark.requests.rules import is_own_pending_request, is_started_leave
@@ -208,6 +213,13 @@ async def cancel_request(
         await delete_absence_dates(session, request.id)
     action = RequestAction.CANCELLED
     record_event(session, request, action, actor_id=actor.employee_id, note=body.reason, now=now)
-    await notify_outcome(session, request, approver_ids=approver_ids, actor=actor, now=now)
+    await notify_outcome(session, request, actor=actor, now=now)
+    await notify_withdrawal(
+        session,
+        request,
+        approver_ids=set(approver_ids) - {actor.employee_id},
+        requester_name=requester.full_name,
+        now=now,
+    )
     await publish_request_change(session, request, approver_ids=approver_ids)
     return await load_request_detail(session, request, actor=actor, now=now)

@@ -10,7 +10,7 @@ from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
-from shiftmark.notifications.models import NotificationKind
+from shiftmark.notifications.models import NotificationKind, NotificationParams
 from shiftmark.notifications.sending import EmailText, send_notification
 from shiftmark.requests.models import RequestStatus, StaffRequest
 from shiftmark.workflows.models import RequestType
@@ -27,6 +27,15 @@ OUTCOME_KINDS = {
     RequestStatus.REJECTED: NotificationKind.REQUEST_REJECTED,
     RequestStatus.CANCELLED: NotificationKind.REQUEST_CANCELLED,
 }
+
+
+def build_request_params(request: StaffRequest, person_name: str) -> NotificationParams:
+    return {
+        "requestType": request.type,
+        "personName": person_name,
+        "startDate": str(request.start_date),
+        "endDate": str(request.end_date or request.start_date),
+    }
 
 
 async def publish_request_change(
@@ -56,7 +65,7 @@ async def notify_approvers(
         recipients=Employee.id.in_(approver_ids),
         now=now,
         record_id=request.id,
-        params={"requestType": request.type, "personName": requester_name},
+        params=build_request_params(request, requester_name),
         email=EmailText(
             subject=f"{requester_name}'s {noun} is waiting for you",
             body=f"{requester_name}'s {noun} needs your decision. Open Shiftmark to review it.",
@@ -65,27 +74,41 @@ async def notify_approvers(
 
 
 async def notify_outcome(
+    session: AsyncSession, request: StaffRequest, *, actor: Actor, now: datetime
+) -> None:
+    """Tells the requester of the request's status, unless the requester set it."""
+    if request.employee_id == actor.employee_id:
+        return
+    noun = REQUEST_NOUNS[request.type]
+    await send_notification(
+        session,
+        OUTCOME_KINDS[request.status],
+        company_id=request.company_id,
+        recipients=Employee.id == request.employee_id,
+        now=now,
+        record_id=request.id,
+        params=build_request_params(request, actor.full_name),
+        email=EmailText(
+            subject=f"Your {noun} was {request.status}",
+            body=f"{actor.full_name} {request.status} your {noun}. Open Shiftmark for the details.",
+        ),
+    )
+
+
+async def notify_withdrawal(
     session: AsyncSession,
     request: StaffRequest,
     *,
-    approver_ids: Iterable[UUID] = (),
-    actor: Actor,
+    approver_ids: Iterable[UUID],
+    requester_name: str,
     now: datetime,
 ) -> None:
-    """Tells the requester and `approver_ids` of the request's status, except whoever set it."""
-    noun = REQUEST_NOUNS[request.type]
-    requester_email = EmailText(
-        subject=f"Your {noun} was {request.status}",
-        body=f"{actor.full_name} {request.status} your {noun}. Open Shiftmark for the details.",
+    await send_notification(
+        session,
+        NotificationKind.REQUEST_WITHDRAWN,
+        company_id=request.company_id,
+        recipients=Employee.id.in_(approver_ids),
+        now=now,
+        record_id=request.id,
+        params=build_request_params(request, requester_name),
     )
-    for recipient_ids, email in [({request.employee_id}, requester_email), (approver_ids, None)]:
-        await send_notification(
-            session,
-            OUTCOME_KINDS[request.status],
-            company_id=request.company_id,
-            recipients=Employee.id.in_(set(recipient_ids) - {actor.employee_id}),
-            now=now,
-            record_id=request.id,
-            params={"requestType": request.type, "personName": actor.full_name},
-            email=email,
-        )

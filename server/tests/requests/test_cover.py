@@ -66,6 +66,14 @@ async def test_cancelling_moves_the_shifts_back(manager, employee, cover, shifts
     assert await list_assignments(manager, shifts) == [(employee.id, False)] * 2
 
 
+async def test_cover_is_told_of_the_cancellation(manager, employee, cover):
+    request = await create_approved_request(manager, employee, TWO_DAYS, coverEmployeeId=cover.id)
+
+    get_json(await post_cancellation(manager, request))
+
+    assert "cover_cancelled" in await list_notification_kinds(cover)
+
+
 async def test_weekend_shift_planned_while_leave_is_pending_moves_to_the_cover(
     manager, employee, cover
 ):

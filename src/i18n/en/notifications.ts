@@ -51,10 +51,8 @@ export const notifications = {
       title: 'Correction requested',
       detail: '%{personName} · shift of %{at}',
     },
-    cover_assigned: {
-      title: "You're covering for %{personName}",
-      detail: '%{startDate} – %{endDate}',
-    },
+    cover_assigned: { title: "You're covering for %{personName}", detail: '%{dates}' },
+    cover_cancelled: { title: "You're no longer covering for %{personName}", detail: '%{dates}' },
     inspection_assigned: { title: 'New inspection', detail: '%{title}' },
     late_report: { title: 'Late-arrival report', detail: '%{minutesLate} minutes late on %{at}' },
     patrol_missed: { title: 'Patrol missed', detail: '%{routeName} · %{at}' },
@@ -62,10 +60,11 @@ export const notifications = {
       title: "%{personName}'s offline punch was refused",
       detail: '%{punch} on %{at}. %{reason}',
     },
-    request_approved: { title: '%{request} approved', detail: 'By %{personName}' },
-    request_awaiting: { title: '%{request} awaits you', detail: 'From %{personName}' },
-    request_cancelled: { title: '%{request} cancelled', detail: 'By %{personName}' },
-    request_rejected: { title: '%{request} rejected', detail: 'By %{personName}' },
+    request_approved: { title: '%{request} approved', detail: '%{dates} · by %{personName}' },
+    request_awaiting: { title: '%{request} awaits you', detail: '%{personName} · %{dates}' },
+    request_cancelled: { title: '%{request} cancelled', detail: '%{dates} · by %{personName}' },
+    request_rejected: { title: '%{request} rejected', detail: '%{dates} · by %{personName}' },
+    request_withdrawn: { title: '%{request} cancelled', detail: '%{personName} · %{dates}' },
     schedule_changed: {
       title: 'Your schedule changed',
       detail: {
@@ -84,7 +83,7 @@ export const notifications = {
     },
     shifts_need_cover: {
       title: { one: '1 shift needs cover', other: '%{count} shifts need cover' },
-      detail: '%{personName} is away',
+      detail: '%{personName} is away · from %{at}',
     },
     task_assigned: { title: 'New task', detail: '%{title}' },
   },

@@ -13,6 +13,16 @@ test('a refused punch names its time and reason', () => {
   });
 });
 
+test('a decision names the dates of the request', () => {
+  const dates = { startDate: '2027-03-08', endDate: '2027-03-10' };
+  const params = { requestType: 'leave', personName: 'Priya Nair', ...dates };
+
+  expect(describeNotification({ kind: 'request_approved', at: null, params })).toEqual({
+    title: 'Leave request approved',
+    detail: '8 – 10 Mar · by Priya Nair',
+  });
+});
+
 test("a user's text stays text", () => {
   const params = { title: '$& %{count} {{at}}' };
 

@@ -2,6 +2,7 @@ import { t } from '@/i18n';
 import { notifications } from '@/i18n/en/notifications';
 import type { NotificationSummary } from '@/services/generated/api';
 import { formatDate, formatTime, getDatePart } from '@/utils/dates';
+import { formatDateSpan } from '@/utils/leaveDates';
 
 /** Looks `value` up in a table of texts. A newer server can send a value that it lacks. */
 function getLabel(group: 'requestTypes' | 'punchKinds' | 'refusalReasons', value: unknown): string {
@@ -17,8 +18,7 @@ export function describeNotification({ kind, at, params }: NotificationSummary):
     ...params,
     // Absolute, because the entry is read on later days too.
     at: at && `${formatDate(getDatePart(at))} ${formatTime(at)}`,
-    startDate: params.startDate && formatDate(String(params.startDate)),
-    endDate: params.endDate && formatDate(String(params.endDate)),
+    dates: params.startDate && formatDateSpan(String(params.startDate), String(params.endDate)),
     request: getLabel('requestTypes', params.requestType),
     punch: getLabel('punchKinds', params.punchKind),
     reason: getLabel('refusalReasons', params.code),

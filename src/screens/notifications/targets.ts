@@ -3,6 +3,7 @@ import type { NavigationProp } from '@react-navigation/native';
 import type { IconName } from '@/components/Icon';
 import type { NotificationSummary } from '@/services/generated/api';
 import type { Tone } from '@/theme';
+import { getDatePart } from '@/utils/dates';
 
 type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 type RecordOpener = (navigation: Navigation) => void;
@@ -14,11 +15,17 @@ interface NotificationTarget {
 }
 
 /** How a notification looks in the inbox, and which screen it opens. */
-export function getNotificationTarget({ kind, recordId }: NotificationSummary): NotificationTarget {
+export function getNotificationTarget({
+  kind,
+  recordId,
+  at,
+}: NotificationSummary): NotificationTarget {
   const id = recordId ?? '';
   const openRequest: RecordOpener = ({ navigate }) => navigate('RequestDetail', { requestId: id });
   const openShift: RecordOpener = ({ navigate }) =>
-    id ? navigate('ShiftDetail', { shiftId: id }) : navigate('Schedule');
+    id
+      ? navigate('ShiftDetail', { shiftId: id })
+      : navigate('Schedule', { date: at ? getDatePart(at) : undefined });
   const openOwnShifts: RecordOpener = ({ navigate }) => navigate('MyShifts');
 
   switch (kind) {
@@ -27,8 +34,10 @@ export function getNotificationTarget({ kind, recordId }: NotificationSummary): 
     case 'request_approved':
       return { icon: 'checkmark-circle-outline', tone: 'success', openRecord: openRequest };
     case 'request_rejected':
-    case 'request_cancelled':
       return { icon: 'close-circle-outline', tone: 'danger', openRecord: openRequest };
+    case 'request_cancelled':
+    case 'request_withdrawn':
+      return { icon: 'ban-outline', tone: 'neutral', openRecord: openRequest };
     case 'shift_assigned':
     case 'shift_changed':
       return { icon: 'calendar-outline', tone: 'accent', openRecord: openShift };
@@ -36,6 +45,7 @@ export function getNotificationTarget({ kind, recordId }: NotificationSummary): 
     case 'shifts_assigned':
     case 'schedule_changed':
     case 'cover_assigned':
+    case 'cover_cancelled':
       return { icon: 'calendar-outline', tone: 'accent', openRecord: openOwnShifts };
     case 'correction_requested':
     case 'correction_declined':

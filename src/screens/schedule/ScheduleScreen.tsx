@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
@@ -23,9 +23,11 @@ import { NoShifts } from './NoShifts';
 import { NO_FILTERS, ScheduleFilterBar } from './ScheduleFilterBar';
 import { WeekStrip } from './WeekStrip';
 
-export function ScheduleScreen(): ReactElement {
+type ScheduleParams = { date?: string } | undefined;
+
+export function ScheduleScreen({ route }: StaticScreenProps<ScheduleParams>): ReactElement {
   const navigation = useNavigation();
-  const [date, setDate] = useState(getToday);
+  const [date, setDate] = useState(route.params?.date ?? getToday);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [view, setView] = useState<DayView>('shifts');
   const departmentId = filters.department?.id;
