@@ -14,6 +14,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { Row } from '@/components/Row';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutbox, useUnsentEntries } from '@/hooks/useOutbox';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -31,6 +32,7 @@ type AccidentFormParams = { entryId?: string } | undefined;
 
 export function AccidentFormScreen({ route }: StaticScreenProps<AccidentFormParams>): ReactElement {
   const outbox = useOutbox();
+  const subtitle = t(useIsOnline() ? 'accidents.reportHint' : 'outbox.willSend');
   const { employeeId, fullName, role } = useAccount();
   const refusedEntry = useUnsentEntries(createAccident).find(
     (entry) => entry.id === route.params?.entryId,
@@ -65,7 +67,7 @@ export function AccidentFormScreen({ route }: StaticScreenProps<AccidentFormPara
     <FormScreen
       {...submission}
       submitLabel={t('accidents.send')}
-      header={<ScreenHeader title={t('accidents.report')} subtitle={t('accidents.reportHint')} />}
+      header={<ScreenHeader title={t('accidents.report')} subtitle={subtitle} />}
     >
       <Banner tone="warning" icon="call-outline" message={t('accidents.emergency')} />
       <EmployeeField control={control} name="employee" label={t('accidents.injured')} />
