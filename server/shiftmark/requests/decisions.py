@@ -24,6 +24,7 @@ from shiftmark.requests.errors import (
     RequestNotPendingError,
 )
 from shiftmark.requests.messages import (
+    mark_awaiting_read,
     notify_approvers,
     notify_outcome,
     notify_withdrawal,
@@ -146,6 +147,7 @@ async def approve_request(
     action = RequestAction.SELF_APPROVED if is_own else RequestAction.APPROVED
     record_event(session, request, action, actor_id=actor.employee_id, note=body.note, now=now)
     request.step_index += 1
+    await mark_awaiting_read(session, request, approver_ids=approver_ids, now=now)
 
     if request.step_index < request.step_count:
         next_ids = await list_approver_ids(session, request)
@@ -172,6 +174,7 @@ async def reject_request(
     action = RequestAction.REJECTED
     record_event(session, request, action, actor_id=actor.employee_id, note=body.reason, now=now)
     await delete_absence_dates(session, request.id)
+    await mark_awaiting_read(session, request, approver_ids=approver_ids, now=now)
     await notify_outcome(session, request, actor=actor, now=now)
     await publish_request_change(session, request, approver_ids=approver_ids)
     return await load_request_detail(session, request, actor=actor, now=now)
@@ -213,6 +216,7 @@ async def cancel_request(
         await delete_absence_dates(session, request.id)
     action = RequestAction.CANCELLED
     record_event(session, request, action, actor_id=actor.employee_id, note=body.reason, now=now)
+    await mark_awaiting_read(session, request, approver_ids=approver_ids, now=now)
     await notify_outcome(session, request, actor=actor, now=now)
     await notify_withdrawal(
         session,

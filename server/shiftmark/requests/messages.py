@@ -4,13 +4,14 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
-from shiftmark.notifications.models import NotificationKind, NotificationParams
+from shiftmark.notifications.models import Notification, NotificationKind, NotificationParams
 from shiftmark.notifications.sending import EmailText, send_notification
 from shiftmark.requests.models import RequestStatus, StaffRequest
 from shiftmark.workflows.models import RequestType
@@ -70,6 +71,22 @@ async def notify_approvers(
             subject=f"{requester_name}'s {noun} is waiting for you",
             body=f"{requester_name}'s {noun} needs your decision. Open Shiftmark to review it.",
         ),
+    )
+
+
+async def mark_awaiting_read(
+    session: AsyncSession, request: StaffRequest, *, approver_ids: Iterable[UUID], now: datetime
+) -> None:
+    """Once a step is over, its notifications no longer count on the approvers' bells."""
+    await session.execute(
+        update(Notification)
+        .where(
+            Notification.employee_id.in_(approver_ids),
+            Notification.read_at.is_(None),
+            Notification.record_id == request.id,
+            Notification.kind == NotificationKind.REQUEST_AWAITING,
+        )
+        .values(read_at=now)
     )
 
 

@@ -129,6 +129,24 @@ async def test_parallel_approvals_advance_one_step(company, employee, lead, lead
     assert (await get_request(employee, request))["stepIndex"] == 1
 
 
+async def test_decided_request_no_longer_counts_as_unread(manager, employee):
+    request = await create_request(employee, build_leave())
+
+    get_json(await post_approval(manager, request))
+
+    assert (await manager.get_record("/home"))["unreadNotificationCount"] == 0
+
+
+async def test_approver_is_told_whose_request_was_withdrawn(manager, employee):
+    request = await create_request(employee, build_leave())
+
+    get_json(await post_cancellation(employee, request))
+
+    notifications = await manager.list_items("/notifications")
+    names = {item["kind"]: item["params"]["personName"] for item in notifications}
+    assert names == {"request_awaiting": "Maya Demir", "request_withdrawn": "Maya Demir"}
+
+
 async def test_rejection_needs_a_reason(manager, employee):
     request = await create_request(employee, build_leave())
 
