@@ -39,7 +39,8 @@ test('the clock-in sheet', async ({ company, openApp }) => {
   await pressButton(page, /Scan QR code/);
   await page.clock.pauseAt(Date.now() + 2000);
   await controlDevice(page, 'presentQrValue', point.qrCode);
-  await captureAtText(page, /Clocked in at/, 'clock-done');
+  await page.getByText(/Clocked in at/).waitFor();
+  await captureScreen(page, 'clock-done', { isClockPaused: true });
 });
 
 test('a shift without a connection', async ({ company, openApp }) => {

@@ -21,13 +21,18 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 }
 
 /** Saves and checks screenshots/<name>-<width>-dark.png and -light.png, and leaves the page light. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { isClockPaused = false } = {},
+): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     const fileName = `${name}-${page.viewportSize()?.width}-${colorScheme}.png`;
     await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
-    await checkAccessibility(page, fileName);
+    // axe-core waits on timers.
+    if (!isClockPaused) await checkAccessibility(page, fileName);
   }
 }
 

@@ -55,5 +55,3 @@ export const announcements = {
   removed: 'Announcement removed',
   markedRead: 'Marked as read',
 };
-
-export const announcementErrors = {};

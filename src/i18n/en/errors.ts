@@ -1,14 +1,12 @@
 import type { ErrorResponse } from '@/services/generated/api';
 
 import { accidentErrors } from './accidents';
-import { announcementErrors } from './announcements';
 import { assetErrors } from './assets';
 import { clockErrors } from './clock';
 import { companyErrors } from './company';
 import { employmentErrors } from './employment';
 import { fileErrors } from './files';
 import { importErrors } from './imports';
-import { inspectionErrors } from './inspections';
 import { leaveErrors } from './leave';
 import { organizationErrors } from './organization';
 import { patrolErrors } from './patrols';
@@ -19,7 +17,6 @@ import { shiftReviewErrors } from './shiftReviews';
 import { signInErrors } from './signIn';
 import { staffErrors } from './staff';
 import { taskErrors } from './tasks';
-import { workflowErrors } from './workflows';
 
 const serverProblem = 'Shiftmark is having trouble right now. Try again in a moment.';
 
@@ -34,14 +31,12 @@ export const errors = {
   unknown_route: 'Update Shiftmark to do this.',
   validation_failed: "This value can't be used. Check it and try again.",
   ...accidentErrors,
-  ...announcementErrors,
   ...assetErrors,
   ...clockErrors,
   ...companyErrors,
   ...employmentErrors,
   ...fileErrors,
   ...importErrors,
-  ...inspectionErrors,
   ...leaveErrors,
   ...organizationErrors,
   ...patrolErrors,
@@ -52,7 +47,6 @@ export const errors = {
   ...signInErrors,
   ...staffErrors,
   ...taskErrors,
-  ...workflowErrors,
 } satisfies Record<ErrorResponse['code'], string | { one: string; other: string }>;
 
 export const failures = {

@@ -97,5 +97,3 @@ export const inspections = {
     taskStatuses: { open: 'Task open', done: 'Task done', unsent: 'Task not sent yet' },
   },
 };
-
-export const inspectionErrors = {};

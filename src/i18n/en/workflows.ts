@@ -20,5 +20,3 @@ export const workflows = {
   namesAndMore: '%{names} and %{count} more',
   saved: 'Workflow saved',
 };
-
-export const workflowErrors = {};
