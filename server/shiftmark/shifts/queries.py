@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -108,7 +108,9 @@ async def list_shifts(
     if query.department_id:
         conditions.append(Employee.department_id == query.department_id)
     if query.status:
-        conditions.append(Shift.status == query.status)
+        # Inlined, because the plan of a prepared statement could not use the partial index.
+        status = literal(query.status, Shift.status.type, literal_execute=True)
+        conditions.append(Shift.status == status)
     return await fetch_page(
         session,
         SHIFT_SUMMARIES.where(*conditions),
