@@ -4,12 +4,12 @@ import asyncio
 from uuid import UUID
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from shiftmark.employees.models import Employee
 from shiftmark.organization.models import Department, Title
 from shiftmark.shifts.models import Shift
-from tests.factories.polling import wait_until
+from tests.factories.polling import wait_until_blocked
 from tests.factories.records import post_record
 from tests.factories.requests import create_step
 from tests.factories.scheduling import (
@@ -20,11 +20,6 @@ from tests.factories.scheduling import (
 )
 from tests.factories.shifts import create_point
 
-WAITING_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
 
 def select_row(model, record_id):
     return select(model.id).where(model.id == UUID(record_id))
@@ -34,15 +29,11 @@ def select_row(model, record_id):
 def can_lock_beside(session_factory):
     """Holds the `first` lock until `request` waits for it, and then tries the `second`."""
 
-    async def is_request_waiting():
-        async with session_factory() as session:
-            return await session.scalar(WAITING_COUNT)
-
     async def try_second_lock(request, first, second):
         async with session_factory.begin() as session:
             await session.execute(first)
             task = asyncio.create_task(request)
-            await wait_until(is_request_waiting)
+            await wait_until_blocked(session_factory)
             locked_id = await session.scalar(second)
         (await task).raise_for_status()
         return locked_id is not None

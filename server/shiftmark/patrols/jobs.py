@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.companies.models import Company
-from shiftmark.job import Job
+from shiftmark.job import Job, lock_each_row
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
@@ -25,13 +25,12 @@ ABANDONED_RUN_TIMEOUT = timedelta(hours=12)
 
 
 async def extend_patrol_schedules(session: AsyncSession, *, now: datetime) -> None:
-    rows = await session.execute(
+    statement = (
         select(PatrolRoute, Company.time_zone)
         .join(Company, PatrolRoute.company_id == Company.id)
         .where(PatrolRoute.scheduled_until < now + SCHEDULE_HORIZON - EXTENSION_STEP)
-        .with_for_update(of=PatrolRoute, key_share=True, skip_locked=True)
     )
-    for route, time_zone in rows.all():
+    async for route, time_zone in lock_each_row(session, PatrolRoute, statement):
         await extend_schedule(session, route, time_zone=ZoneInfo(time_zone), now=now)
 
 
@@ -48,16 +47,15 @@ def _build_missed_email(patrol: ScheduledPatrol, route_name: str, time_zone: Zon
 
 
 async def mark_missed_patrols(session: AsyncSession, *, now: datetime) -> None:
-    rows = await session.execute(
+    statement = (
         select(ScheduledPatrol, PatrolRoute.name, Company.time_zone)
         .join(PatrolRoute, ScheduledPatrol.route_id == PatrolRoute.id)
         .join(Company, ScheduledPatrol.company_id == Company.id)
         .where(
             ScheduledPatrol.status == ScheduledPatrolStatus.PENDING, ScheduledPatrol.ends_at <= now
         )
-        .with_for_update(of=ScheduledPatrol, skip_locked=True)
     )
-    for patrol, route_name, time_zone in rows.all():
+    async for patrol, route_name, time_zone in lock_each_row(session, ScheduledPatrol, statement):
         patrol.status = ScheduledPatrolStatus.MISSED
         await send_notification(
             session,
@@ -75,15 +73,11 @@ async def mark_missed_patrols(session: AsyncSession, *, now: datetime) -> None:
 
 async def close_abandoned_patrol_runs(session: AsyncSession, *, now: datetime) -> None:
     """`ended_at` stays empty, so a copy that arrives later still completes the run."""
-    runs = await session.scalars(
-        select(PatrolRun)
-        .where(
-            PatrolRun.status == PatrolRunStatus.IN_PROGRESS,
-            PatrolRun.synced_at < now - ABANDONED_RUN_TIMEOUT,
-        )
-        .with_for_update(skip_locked=True)
+    statement = select(PatrolRun).where(
+        PatrolRun.status == PatrolRunStatus.IN_PROGRESS,
+        PatrolRun.synced_at < now - ABANDONED_RUN_TIMEOUT,
     )
-    for run in runs.all():
+    async for (run,) in lock_each_row(session, PatrolRun, statement):
         run.status = resolve_run_status(
             is_ended=True, scanned_count=run.scanned_count, checkpoint_count=run.checkpoint_count
         )

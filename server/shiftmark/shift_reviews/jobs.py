@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.companies.models import Company
-from shiftmark.job import Job
+from shiftmark.job import Job, lock_each_row
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
@@ -38,7 +38,7 @@ async def _publish_changes(session: AsyncSession, shifts: Sequence[Shift]) -> No
 
 
 async def alert_missing_clock_ins(session: AsyncSession, *, now: datetime) -> None:
-    rows = await session.execute(
+    statement = (
         SHIFT_DETAILS.add_columns(Company.time_zone)
         .join(Company, Shift.company_id == Company.id)
         .where(
@@ -47,10 +47,8 @@ async def alert_missing_clock_ins(session: AsyncSession, *, now: datetime) -> No
             Shift.planned_start <= now - ALERT_DELAY,
             Shift.planned_end > now,
         )
-        .limit(BATCH_SIZE)
-        .with_for_update(of=Shift, key_share=True, skip_locked=True)
     )
-    for shift, point, employee_name, time_zone in rows:
+    async for shift, point, employee_name, time_zone in lock_each_row(session, Shift, statement):
         shift.absence_alerted = True
         await send_notification(
             session,
