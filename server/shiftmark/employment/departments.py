@@ -14,7 +14,10 @@ MOVE_KINDS = (EmploymentEntryKind.TRANSFER, EmploymentEntryKind.REHIRE)
 
 
 def join_department_on_date(
-    statement: Select[*tuple[Any, ...]], record_date: SQLColumnExpression[date], *, company_id: UUID
+    statement: Select[*tuple[Any, ...]],
+    record_date: SQLColumnExpression[date],
+    *,
+    company_id: SQLColumnExpression[UUID] | UUID,
 ) -> tuple[Select[*tuple[Any, ...]], ColumnElement[UUID | None]]:
     """Returns `statement`, which must join `Employee`, and the department's id on `record_date`.
 

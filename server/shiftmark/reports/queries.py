@@ -24,11 +24,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
+from shiftmark.employment.departments import join_department_on_date
 from shiftmark.errors import ValidationFailedError
 from shiftmark.leave.rules import list_dates
 from shiftmark.organization.models import Department
 from shiftmark.records import get_record
-from shiftmark.reports.departments import join_department
 from shiftmark.reports.facts import (
     ABSENCES,
     ACCIDENTS,
@@ -72,11 +72,12 @@ METRIC_VALUES = union_all(
 
 def _sum_by_date_and_department(*, is_filtered: bool) -> Subquery:
     values = METRIC_VALUES.c
-    statement, department_id = join_department(
+    statement, department_id = join_department_on_date(
         select(values.metric, values.date, func.sum(values.value).label("value"))
         .join_from(METRIC_VALUES, Employee, values.employee_id == Employee.id)
         .where(Employee.company_id == COMPANY_ID),
         values.date,
+        company_id=COMPANY_ID,
     )
     if is_filtered:
         statement = statement.where(department_id == DEPARTMENT_ID)

@@ -13,11 +13,18 @@ from shiftmark.auth.actor import Actor
 from shiftmark.companies.models import Company
 from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import NAME_ORDER
+from shiftmark.employment.departments import join_department_on_date
 from shiftmark.leave.models import LeaveType
 from shiftmark.organization.models import Department
 from shiftmark.points.models import VerificationPoint
-from shiftmark.reports.departments import join_department
-from shiftmark.reports.facts import ADVANCES, SHIFTS, DateRange, build_parameters, convert_to_local
+from shiftmark.reports.facts import (
+    ADVANCES,
+    COMPANY_ID,
+    SHIFTS,
+    DateRange,
+    build_parameters,
+    convert_to_local,
+)
 from shiftmark.requests.models import OvertimeType
 from shiftmark.shifts.models import ShiftStatus
 from shiftmark.timesheets.queries import SHIFT_ROWS
@@ -118,7 +125,9 @@ async def _build_table(
         statement = SUMMARIES.where(IS_ON_PAYROLL).order_by(*NAME_ORDER)
     else:
         columns = SHIFT_COLUMNS
-        statement, department_id = join_department(SHIFT_ROWS, SHIFTS.c.date)
+        statement, department_id = join_department_on_date(
+            SHIFT_ROWS, SHIFTS.c.date, company_id=COMPANY_ID
+        )
         statement = statement.outerjoin(Department, Department.id == department_id)
     statement = statement.with_only_columns(*(column.value for column in columns))
     return Table(

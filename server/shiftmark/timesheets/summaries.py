@@ -5,9 +5,9 @@ from typing import Any
 from sqlalchemy import ColumnElement, FromClause, Subquery, and_, exists, func, or_, select, true
 
 from shiftmark.employees.models import Employee
+from shiftmark.employment.departments import join_department_on_date
 from shiftmark.leave.models import LeaveType
 from shiftmark.organization.models import Department
-from shiftmark.reports.departments import join_department
 from shiftmark.reports.facts import (
     ABSENCES,
     ADVANCES,
@@ -59,8 +59,10 @@ ABSENCE_TOTALS = _aggregate_per_employee(
     },
 )
 
-EMPLOYEES, department_id_at_month_end = join_department(
-    select(Employee.id, Employee.folded_name).where(Employee.company_id == COMPANY_ID), LAST_DATE
+EMPLOYEES, department_id_at_month_end = join_department_on_date(
+    select(Employee.id, Employee.folded_name).where(Employee.company_id == COMPANY_ID),
+    LAST_DATE,
+    company_id=COMPANY_ID,
 )
 SUMMARIES = (
     EMPLOYEES.add_columns(
