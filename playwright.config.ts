@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
-
-const VIEWPORT = { width: 390, height: 844 };
+import { DEFAULT_VIEWPORT } from './e2e/support/screenshots';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -13,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    viewport: VIEWPORT,
+    viewport: DEFAULT_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
@@ -22,14 +21,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      timeout: 180_000,
-      use: {
-        viewport: { ...VIEWPORT, width: Number(process.env.SCREENSHOT_WIDTH ?? VIEWPORT.width) },
-        deviceScaleFactor: 2,
-      },
-    },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
 });

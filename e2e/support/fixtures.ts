@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { createCompany, type Company } from './company';
+import { collectNames } from './largeContent';
 import { getStack } from './stack';
 import type { User } from './users';
 
@@ -56,6 +57,7 @@ export const test = base.extend<Fixtures>({
         pageErrors.push(error.stack || error.message);
       });
       const page = await context.newPage();
+      collectNames(page);
       if (user) await storeToken(page, user.token);
       await page.goto(buildAppUrl(showPanel));
       if (user && skipWelcome) await page.getByRole('button', { name: 'Skip' }).click();

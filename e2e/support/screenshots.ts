@@ -1,14 +1,33 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/commands';
 import { checkAccessibility } from './accessibility';
+import { runWithLargeContent } from './largeContent';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 /** A spinner never stops moving, so the last attempt is accepted as it is. */
-const MAX_ATTEMPTS = 8;
+const MAX_ATTEMPTS = 6;
+
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
+export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+
+/** The last one is what the test continues with. */
+const DISPLAYS = [
+  { suffix: '320-large', viewport: SMALL_VIEWPORT, colorScheme: 'light', hasLargeContent: true },
+  { suffix: '320-dark', viewport: SMALL_VIEWPORT, colorScheme: 'dark', hasLargeContent: false },
+  { suffix: '430-dark', viewport: LARGE_VIEWPORT, colorScheme: 'dark', hasLargeContent: false },
+  { suffix: '390-light', viewport: DEFAULT_VIEWPORT, colorScheme: 'light', hasLargeContent: false },
+] as const;
+
+interface CaptureOptions {
+  /** Scrolled into view on each display. */
+  anchor?: Locator;
+  isClockPaused?: boolean;
+}
 
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let image = await page.screenshot({ animations: 'disabled' });
@@ -20,19 +39,24 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
-/** Saves and checks screenshots/<name>-<width>-dark.png and -light.png, and leaves the page light. */
+/** Saves screenshots/<name>-<suffix>.png for each display, and checks both color schemes. */
 export async function captureScreen(
   page: Page,
   name: string,
-  { isClockPaused = false } = {},
+  { anchor, isClockPaused = false }: CaptureOptions = {},
 ): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const colorScheme of ['dark', 'light'] as const) {
+  for (const { suffix, viewport, colorScheme, hasLargeContent } of DISPLAYS) {
+    const fileName = `${name}-${suffix}.png`;
+    const saveScreenshot = async (): Promise<void> => {
+      await anchor?.evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
+      await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
+    };
+    await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    const fileName = `${name}-${page.viewportSize()?.width}-${colorScheme}.png`;
-    await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
+    await (hasLargeContent ? runWithLargeContent(page, saveScreenshot) : saveScreenshot());
     // axe-core waits on timers.
-    if (!isClockPaused) await checkAccessibility(page, fileName);
+    if (viewport !== SMALL_VIEWPORT && !isClockPaused) await checkAccessibility(page, fileName);
   }
 }
 
@@ -42,8 +66,8 @@ export async function captureAtText(
   text: string | RegExp,
   name: string,
 ): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
+  const anchor = page.getByText(text).filter({ visible: true }).last();
   // A render can replace the element between its lookup and the scroll.
-  await expect(() => element.scrollIntoViewIfNeeded()).toPass({ timeout: 15_000 });
-  await captureScreen(page, name);
+  await expect(() => anchor.scrollIntoViewIfNeeded()).toPass({ timeout: 15_000 });
+  await captureScreen(page, name, { anchor });
 }
