@@ -9,6 +9,7 @@ from shiftmark.assets.errors import ReturnedBeforeGivenError
 from shiftmark.assets.models import Asset
 from shiftmark.assets.schemas import AssetCreate, AssetPatch, AssetQuery, AssetSummary
 from shiftmark.auth.actor import Actor
+from shiftmark.deletions.service import delete_record, validate_not_deleted
 from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import get_active_employee
 from shiftmark.errors import ForbiddenError
@@ -77,6 +78,7 @@ async def create_asset(
     session: AsyncSession, *, actor: Actor, body: AssetCreate, now: datetime
 ) -> AssetSummary:
     if await find_replayed_record(session, Asset, body.id, actor=actor) is None:
+        await validate_not_deleted(session, Asset, body.id)
         await get_active_employee(session, actor=actor, employee_id=body.employee_id)
         asset = Asset(
             **body.model_dump(),
@@ -108,5 +110,5 @@ async def delete_asset(session: AsyncSession, *, actor: Actor, asset_id: UUID) -
     if await session.get(Asset, asset_id) is None:
         return
     asset = await get_record(session, Asset, asset_id, actor=actor)
-    await session.delete(asset)
+    await delete_record(session, asset)
     await _publish_asset_change(session, asset)

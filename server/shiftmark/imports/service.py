@@ -140,6 +140,7 @@ async def _apply_plan(
             "year": year,
             "days": -row.used_leave_days,
             "reason": USED_LEAVE_REASON,
+            "counts_as_used": True,
         }
         for employee_id, row in rows_by_id.items()
         if row.used_leave_days

@@ -3,7 +3,16 @@
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, ScalarSelect, bindparam, extract, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    ScalarSelect,
+    SQLColumnExpression,
+    bindparam,
+    extract,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.employees.models import Employee
@@ -32,6 +41,14 @@ def _sum_annual_leave(condition: ColumnElement[bool]) -> ScalarSelect[Decimal]:
     )
 
 
+def _sum_adjustments(condition: SQLColumnExpression[bool]) -> ScalarSelect[Decimal]:
+    return (
+        select(func.coalesce(func.sum(LeaveAdjustment.days), 0))
+        .where(LeaveAdjustment.employee_id == Employee.id, LeaveAdjustment.year == YEAR, condition)
+        .scalar_subquery()
+    )
+
+
 PAST_ALLOWANCE = (
     select(PastAllowance.days)
     .where(PastAllowance.employee_id == Employee.id, PastAllowance.last_year >= YEAR)
@@ -39,16 +56,15 @@ PAST_ALLOWANCE = (
     .limit(1)
     .scalar_subquery()
 )
-ADJUSTED_DAYS = (
-    select(func.coalesce(func.sum(LeaveAdjustment.days), 0))
-    .where(LeaveAdjustment.employee_id == Employee.id, LeaveAdjustment.year == YEAR)
-    .scalar_subquery()
-)
+ADJUSTED_DAYS = _sum_adjustments(~LeaveAdjustment.counts_as_used)
+IMPORTED_USED_DAYS = -_sum_adjustments(LeaveAdjustment.counts_as_used)
 BALANCE_STATEMENT = select(
     Employee.id.label("employee_id"),
     YEAR.label("year"),
     (func.coalesce(PAST_ALLOWANCE, Employee.annual_leave_days) + ADJUSTED_DAYS).label("earned"),
-    _sum_annual_leave(AbsenceDate.state != AbsenceState.PENDING).label("used"),
+    (_sum_annual_leave(AbsenceDate.state != AbsenceState.PENDING) + IMPORTED_USED_DAYS).label(
+        "used"
+    ),
     _sum_annual_leave(AbsenceDate.state == AbsenceState.PENDING).label("pending"),
 ).where(Employee.id == bindparam("employee_id"))
 

@@ -55,7 +55,7 @@ class AbsenceDate(Base):
 
 
 class LeaveAdjustment(AuthoredRecord):
-    """Days that a manager adds to, or takes from, the earned days of one year."""
+    """Days that a manager adds to, or takes from, the balance of one year."""
 
     __tablename__ = "leave_adjustments"
     __table_args__ = (Index(None, "employee_id", "year", "created_at", "id"),)
@@ -64,6 +64,8 @@ class LeaveAdjustment(AuthoredRecord):
     year: Mapped[int]
     days: Mapped[Decimal] = mapped_column(Numeric(4, 1))
     reason: Mapped[str]
+    # Set on a deduction for leave taken before an import. Other adjustments change the earned days.
+    counts_as_used: Mapped[bool] = mapped_column(default=False, server_default="false")
 
 
 class PastAllowance(Base):

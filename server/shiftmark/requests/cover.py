@@ -20,6 +20,8 @@ from shiftmark.requests.absences import list_absence_dates, load_away_dates
 from shiftmark.requests.messages import build_request_params
 from shiftmark.requests.models import StaffRequest
 from shiftmark.shifts.models import Shift, ShiftStatus
+from shiftmark.shifts.rules import move_to_cover
+from shiftmark.shifts.service import delete_review_entries
 
 OtherShift = aliased(Shift, name="other_shift")
 
@@ -33,13 +35,13 @@ def select_unstarted_shifts(employee_id: UUID, dates: Iterable[date]) -> Select[
 
 
 def can_move_to(employee_id: UUID, now: datetime) -> ColumnElement[bool]:
-    """The shift is still ahead, and overlaps no shift of the employee."""
+    """The shift is still ahead, awaits no correction, and overlaps no shift of the employee."""
     has_overlap = exists().where(
         OtherShift.employee_id == employee_id,
         OtherShift.planned_start < Shift.planned_end,
         OtherShift.planned_end > Shift.planned_start,
     )
-    return (Shift.planned_start > now) & ~has_overlap
+    return (Shift.planned_start > now) & ~Shift.correction_requested & ~has_overlap
 
 
 async def _load_away_dates_during(
@@ -106,9 +108,10 @@ async def _assign_cover(
 ) -> None:
     movable_shifts = (await session.scalars(shifts.where(can_move_to(cover_id, now)))).all()
     for shift in movable_shifts:
-        shift.employee_id = cover_id
+        move_to_cover(shift, cover_id)
         shift.needs_cover = False
     request.covered_shift_ids = [shift.id for shift in movable_shifts]
+    await delete_review_entries(session, request.covered_shift_ids)
     await _notify_cover(
         session, NotificationKind.COVER_ASSIGNED, request, requester=requester, now=now
     )
@@ -157,7 +160,8 @@ async def _return_covered_shifts(
         statement = statement.where(Shift.date <= requester.exit_date)
     shifts = (await session.scalars(statement.with_for_update(key_share=True))).all()
     for shift in shifts:
-        shift.employee_id = requester.id
+        move_to_cover(shift, requester.id)
+    await delete_review_entries(session, [shift.id for shift in shifts])
     await _notify_cover(
         session, NotificationKind.COVER_CANCELLED, request, requester=requester, now=now
     )

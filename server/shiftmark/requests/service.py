@@ -4,14 +4,14 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, delete, insert, or_, select
+from sqlalchemy import and_, bindparam, delete, func, insert, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.errors import EmployeeNotActiveError
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.errors import IdConflictError, NotFoundError
-from shiftmark.leave.absences import delete_absence_dates
+from shiftmark.leave.absences import delete_absence_dates, list_charged_dates
 from shiftmark.leave.models import AbsenceDate, AbsenceKind, AbsenceState
 from shiftmark.leave.rules import get_day_fraction
 from shiftmark.requests.approvers import list_approver_ids
@@ -138,6 +138,22 @@ def record_event(
     )
 
 
+async def _shorten_leave(session: AsyncSession, employee: Employee, *, last_date: date) -> None:
+    """Ends approved leave on `last_date`, with the days that it charges until then."""
+    requests = await session.scalars(
+        select(StaffRequest).where(
+            StaffRequest.employee_id == employee.id,
+            StaffRequest.status == RequestStatus.APPROVED,
+            StaffRequest.end_date > last_date,
+        )
+    )
+    for request in requests.all():
+        charged_dates = await list_charged_dates(session, request.id)
+        request.end_date = last_date
+        request.leave_days = len(charged_dates) * get_day_fraction(request.half_day)
+        await publish_request_change(session, request, approver_ids=[])
+
+
 async def cancel_requests_at_exit(
     session: AsyncSession, employee: Employee, *, now: datetime
 ) -> None:
@@ -147,10 +163,16 @@ async def cancel_requests_at_exit(
     """
     # A cancelled hire has no exit date, and no date of employment.
     last_date = employee.exit_date or date.min
+    # Leave can start on a day off, so its first charged date decides.
+    first_charged_date = (
+        select(func.min(AbsenceDate.date))
+        .where(AbsenceDate.request_id == StaffRequest.id)
+        .scalar_subquery()
+    )
     is_approved_after_exit = and_(
         StaffRequest.status == RequestStatus.APPROVED,
         StaffRequest.type.in_([RequestType.LEAVE, RequestType.OVERTIME, RequestType.VISIT]),
-        StaffRequest.start_date > last_date,
+        func.coalesce(first_charged_date, StaffRequest.start_date) > last_date,
     )
     requests = await session.scalars(
         select(StaffRequest).where(
@@ -171,3 +193,4 @@ async def cancel_requests_at_exit(
             AbsenceDate.employee_id == employee.id, AbsenceDate.date > last_date
         )
     )
+    await _shorten_leave(session, employee, last_date=last_date)

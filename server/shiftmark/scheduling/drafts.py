@@ -1,18 +1,17 @@
 """Expands a plan into the shifts that it would create."""
 
+from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.errors import NotFoundError
-from shiftmark.leave.rules import list_dates
 from shiftmark.organization.models import Department
 from shiftmark.points.models import VerificationPoint
 from shiftmark.records import get_record
-from shiftmark.scheduling.queries import build_shift_conditions
 from shiftmark.scheduling.rules import (
     DAYS_PER_WEEK,
     ShiftDraft,
@@ -21,6 +20,9 @@ from shiftmark.scheduling.rules import (
 )
 from shiftmark.scheduling.schemas import CopyWeekPlan, RepeatPlan
 from shiftmark.shifts.models import Shift
+
+# A cover stands in for one absence, so a copy goes to the employee whose shift it was.
+REGULAR_EMPLOYEE_ID = func.coalesce(Shift.original_employee_id, Shift.employee_id)
 
 
 async def _list_employee_ids(
@@ -58,15 +60,33 @@ async def build_repeat_drafts(
     ]
 
 
+def _build_source_conditions(actor: Actor, plan: CopyWeekPlan) -> list[ColumnElement[bool]]:
+    last_date = plan.source_date + timedelta(days=DAYS_PER_WEEK - 1)
+    conditions = [
+        Shift.company_id == actor.company_id,
+        Shift.date.between(plan.source_date, last_date),
+    ]
+    if plan.point_id:
+        conditions.append(Shift.point_id == plan.point_id)
+    if plan.department_id:
+        members = select(Employee.id).where(Employee.department_id == plan.department_id)
+        conditions.append(REGULAR_EMPLOYEE_ID.in_(members))
+    return conditions
+
+
 async def build_copy_drafts(
     session: AsyncSession, *, actor: Actor, plan: CopyWeekPlan
 ) -> list[ShiftDraft]:
-    conditions = build_shift_conditions(actor, plan, list_dates(plan.source_date, DAYS_PER_WEEK))
+    conditions = _build_source_conditions(actor, plan)
     shift_count = await session.execute(select(func.count()).where(*conditions))
     validate_batch_size(shift_count.scalar_one())
     source_shifts = await session.execute(
         select(
-            Shift.employee_id, Shift.point_id, Shift.date, Shift.planned_start, Shift.planned_end
+            REGULAR_EMPLOYEE_ID.label("employee_id"),
+            Shift.point_id,
+            Shift.date,
+            Shift.planned_start,
+            Shift.planned_end,
         )
         .where(*conditions)
         .order_by(Shift.planned_start)

@@ -103,6 +103,8 @@ async def save_series_change(
         "needs_cover": False,
         "absence_alerted": False,
     }
+    if plan.employee_id != previous_employee_id:
+        shared_values["original_employee_id"] = None
     await session.execute(
         update(Shift),
         [

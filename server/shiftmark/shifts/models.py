@@ -55,6 +55,8 @@ class Shift(AuthoredRecord):
     )
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
+    # Set while employee_id covers the shift for this absent employee.
+    original_employee_id: Mapped[UUID | None] = mapped_column(ForeignKey("employees.id"))
     point_id: Mapped[UUID] = mapped_column(ForeignKey("verification_points.id"))
     # The company-local date of planned_start.
     date: Mapped[dt.date]

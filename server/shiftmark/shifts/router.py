@@ -8,7 +8,16 @@ from shiftmark.database import Session
 from shiftmark.pagination import Page
 from shiftmark.schemas import PathId
 from shiftmark.shifts import queries, service
-from shiftmark.shifts.schemas import ShiftCreate, ShiftDetail, ShiftPatch, ShiftQuery, ShiftSummary
+from shiftmark.shifts.rules import count_period_minutes
+from shiftmark.shifts.schemas import (
+    Duration,
+    DurationQuery,
+    ShiftCreate,
+    ShiftDetail,
+    ShiftPatch,
+    ShiftQuery,
+    ShiftSummary,
+)
 
 router = APIRouter(prefix="/shifts", tags=["shifts"])
 
@@ -26,6 +35,14 @@ async def create_shift(
     body: ShiftCreate, actor: CurrentManager, session: Session, now: Now
 ) -> ShiftDetail:
     return await service.create_shift(session, actor=actor, body=body, now=now)
+
+
+@router.get("/duration")
+async def get_duration(query: Annotated[DurationQuery, Query()], actor: CurrentActor) -> Duration:
+    """The elapsed time of a typed shift or overtime, which daylight saving can change."""
+    return Duration(
+        minutes=count_period_minutes(query.date, query.start_time, query.end_time, actor.time_zone)
+    )
 
 
 @router.get("/{id}")

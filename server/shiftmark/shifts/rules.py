@@ -1,4 +1,5 @@
 from datetime import date, datetime, time, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from shiftmark.clock import convert_to_utc
@@ -15,17 +16,41 @@ MAX_SHIFT_DURATION = timedelta(hours=24)
 OPEN_SHIFT_TIMEOUT = timedelta(hours=4)
 
 
+def convert_period_to_utc(
+    start_date: date, start_time: time, end_time: time, time_zone: ZoneInfo
+) -> tuple[datetime, datetime]:
+    """An `end_time` not after `start_time` is on the next day."""
+    end_date = start_date if end_time > start_time else start_date + timedelta(days=1)
+    return (
+        convert_to_utc(start_date, start_time, time_zone),
+        convert_to_utc(end_date, end_time, time_zone),
+    )
+
+
 def compute_planned_period(
     start_date: date, start_time: time, end_time: time, time_zone: ZoneInfo
 ) -> tuple[datetime, datetime]:
-    """Returns the start and end in UTC. An `end_time` not after `start_time` is on the next day."""
-    end_date = start_date if end_time > start_time else start_date + timedelta(days=1)
-    planned_start = convert_to_utc(start_date, start_time, time_zone)
-    planned_end = convert_to_utc(end_date, end_time, time_zone)
+    """Returns the start and end in UTC, provided that a shift may last that long."""
+    planned_start, planned_end = convert_period_to_utc(start_date, start_time, end_time, time_zone)
     duration = planned_end - planned_start
     if not timedelta() < duration <= MAX_SHIFT_DURATION:
         raise ShiftDurationError(duration_minutes=duration // timedelta(minutes=1))
     return planned_start, planned_end
+
+
+def count_period_minutes(
+    start_date: date, start_time: time, end_time: time, time_zone: ZoneInfo
+) -> int:
+    """Is at least 0, although a start_time that daylight saving skips can follow end_time."""
+    start, end = convert_period_to_utc(start_date, start_time, end_time, time_zone)
+    return max((end - start) // timedelta(minutes=1), 0)
+
+
+def move_to_cover(shift: Shift, cover_id: UUID) -> None:
+    """Keeps the first employee through several covers, until the shift returns to them."""
+    original_id = shift.original_employee_id or shift.employee_id
+    shift.employee_id = cover_id
+    shift.original_employee_id = None if cover_id == original_id else original_id
 
 
 def validate_not_after_exit(shift_date: date, exit_date: date | None) -> None:

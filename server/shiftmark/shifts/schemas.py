@@ -35,6 +35,16 @@ class ShiftQuery(PageQuery):
     newest_first: bool = False
 
 
+class DurationQuery(RequestModel):
+    date: LocalDate
+    start_time: LocalTime
+    end_time: LocalTime
+
+
+class Duration(ResponseModel):
+    minutes: int
+
+
 class ShiftSummary(ResponseModel):
     id: UUID
     employee_id: UUID

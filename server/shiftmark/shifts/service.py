@@ -6,6 +6,7 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
+from shiftmark.deletions.service import delete_record, validate_not_deleted
 from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import get_active_employee
 from shiftmark.live.schemas import Collection
@@ -20,6 +21,7 @@ from shiftmark.shifts.models import Shift, ShiftStatus
 from shiftmark.shifts.queries import get_shift
 from shiftmark.shifts.rules import (
     compute_planned_period,
+    move_to_cover,
     validate_not_after_exit,
     validate_not_started,
 )
@@ -101,6 +103,7 @@ async def create_shift(
 ) -> ShiftDetail:
     if await find_replayed_record(session, Shift, body.id, actor=actor):
         return await get_shift(session, actor=actor, shift_id=body.id)
+    await validate_not_deleted(session, Shift, body.id)
     await _lock_assignment(
         session,
         actor=actor,
@@ -153,7 +156,10 @@ async def update_shift(
         employee_ids=[shift.employee_id, employee_id],
     )
 
-    shift.employee_id = employee_id
+    if shift.needs_cover or shift.original_employee_id:
+        move_to_cover(shift, employee_id)
+    else:
+        shift.employee_id = employee_id
     shift.point_id = point_id
     shift.status = ShiftStatus.PLANNED
     shift.date = shift_date
@@ -186,7 +192,7 @@ async def delete_shift(
     shift = await get_record(session, Shift, shift_id, actor=actor, lock=True)
     validate_not_started(shift)
     detail = await get_shift(session, actor=actor, shift_id=shift_id)
-    await session.delete(shift)
+    await delete_record(session, shift)
     await publish_change(
         session, Collection.SHIFTS, company_id=actor.company_id, employee_ids=[shift.employee_id]
     )

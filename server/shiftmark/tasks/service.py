@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.clock import convert_to_utc
+from shiftmark.deletions.service import delete_record, validate_not_deleted
 from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import get_active_employee
 from shiftmark.errors import ForbiddenError, ValidationFailedError
@@ -66,6 +67,7 @@ async def create_task(
     session: AsyncSession, *, actor: Actor, body: TaskCreate, now: datetime
 ) -> TaskDetail:
     if await find_replayed_record(session, Task, body.id, actor=actor) is None:
+        await validate_not_deleted(session, Task, body.id)
         await get_active_employee(session, actor=actor, employee_id=body.assignee_id)
         if body.inspection_item_id:
             await _validate_item_has_no_task(session, actor=actor, item_id=body.inspection_item_id)
@@ -133,5 +135,5 @@ async def delete_task(session: AsyncSession, *, actor: Actor, task_id: UUID) -> 
     if await session.get(Task, task_id) is None:
         return
     task = await get_record(session, Task, task_id, actor=actor, lock=True)
-    await session.delete(task)
+    await delete_record(session, task)
     await _publish_task_change(session, task)

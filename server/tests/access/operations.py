@@ -85,6 +85,7 @@ CASES = [
     Case("get_point", MANAGER, {"id": "$point"}),
     Case("update_point", MANAGER, {"id": "$point"}, bodies.POINT),
     Case("delete_point", MANAGER, {"id": "$unused_point"}),
+    Case("get_duration", STAFF, {"date": TODAY, "startTime": "22:00", "endTime": "06:00"}),
     Case("list_shifts", STAFF, filters=BY_EMPLOYEE | BY_POINT | BY_DEPARTMENT | PERIOD),
     Case("create_shift", MANAGER, body=NEW | bodies.SHIFT),
     Case("get_shift", OWNER_AND_MANAGER, {"id": "$shift"}),

@@ -71,3 +71,12 @@ async def test_delete_can_be_repeated(manager, asset):
 
     assert [response.status_code for response in responses] == [204, 204]
     assert await list_item_names(manager) == []
+
+
+async def test_replayed_create_does_not_restore_a_deleted_asset(manager, employee, asset):
+    await manager.delete(f"/assets/{asset['id']}")
+
+    response = await post_asset(manager, employee, id=asset["id"])
+
+    assert get_refusal(response) == (404, "not_found")
+    assert await manager.list_items("/assets") == []

@@ -17,6 +17,7 @@ from tests.factories.employment import (
 )
 from tests.factories.requests import (
     build_advance,
+    build_leave,
     build_resignation,
     create_approved_request,
     create_request,
@@ -143,6 +144,31 @@ async def test_exit_cancels_pending_requests(manager, employee):
     request = await create_request(employee, build_advance())
 
     await post_exit(manager, employee)
+
+    assert (await get_request(manager, request))["status"] == "cancelled"
+
+
+async def test_exit_shortens_the_leave_that_spans_it(manager, employee, run_job_at):
+    leave = build_leave("2027-03-02", "2027-03-05")
+    request = await create_approved_request(manager, employee, leave)
+    await post_exit(manager, employee, "2027-03-03")
+
+    await run_job_at("2027-03-04 09:00")
+
+    stored = await get_request(manager, request)
+    assert (stored["status"], stored["endDate"], stored["leaveDays"]) == (
+        "approved",
+        "2027-03-03",
+        2,
+    )
+
+
+async def test_exit_cancels_leave_with_no_working_day_before_it(manager, employee, run_job_at):
+    saturday_to_tuesday = build_leave("2027-03-06", "2027-03-09")
+    request = await create_approved_request(manager, employee, saturday_to_tuesday)
+    await post_exit(manager, employee, "2027-03-07")
+
+    await run_job_at("2027-03-08 09:00")
 
     assert (await get_request(manager, request))["status"] == "cancelled"
 

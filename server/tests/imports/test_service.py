@@ -75,11 +75,11 @@ async def test_imported_person_has_a_hire_entry(manager):
     assert (entry["kind"], entry["effectiveDate"]) == ("hire", "2024-02-25")
 
 
-async def test_used_leave_lowers_the_remaining_days(manager):
+async def test_used_leave_counts_as_used(manager):
     person = await import_person(manager, [[*HEADER, "Leave used"], [*build_row(), "2,5"]])
 
     balance = await manager.get_record("/leave-balance", employeeId=person["id"], year=2027)
-    assert balance["remaining"] == 23.5
+    assert (balance["earned"], balance["used"], balance["remaining"]) == (26, 2.5, 23.5)
 
 
 async def test_concurrent_copies_add_and_invite_each_person_once(manager, session_factory):

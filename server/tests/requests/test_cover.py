@@ -12,7 +12,9 @@ from tests.factories.requests import (
     post_approval,
     post_cancellation,
 )
+from tests.factories.shift_reviews import request_correction
 from tests.factories.shifts import create_shift
+from tests.factories.time import TODAY
 
 NEXT_DATE = "2027-03-11"
 TWO_DAYS = build_leave(LEAVE_DATE, NEXT_DATE)
@@ -92,6 +94,57 @@ async def test_cancelling_clears_the_need_for_cover_on_a_weekend(manager, employ
     get_json(await post_cancellation(manager, request))
 
     assert await list_assignments(manager, [shift]) == [(employee.id, False)]
+
+
+@pytest.fixture
+async def evening_shift(manager, employee):
+    return await create_shift(manager, employee, startTime="18:00", endTime="23:00")
+
+
+async def request_early_start(employee, shift):
+    return await request_correction(employee, shift, startTime="08:00", endTime=None)
+
+
+async def create_declined_correction(manager, employee, shift):
+    body = {"requestId": await request_early_start(employee, shift), "reason": "Wrong day"}
+    response = await manager.post(f"/shifts/{shift['id']}/decline-correction", json=body)
+    assert response.is_success, response.text
+
+
+async def list_review_entries(user, shift):
+    return (await user.get_record(f"/shifts/{shift['id']}/review"))["entries"]
+
+
+async def test_shift_with_a_pending_correction_stays_with_the_requester(
+    manager, employee, cover, evening_shift
+):
+    await request_early_start(employee, evening_shift)
+
+    await create_approved_request(manager, employee, build_leave(TODAY), coverEmployeeId=cover.id)
+
+    assert await list_assignments(manager, [evening_shift]) == [(employee.id, True)]
+
+
+async def test_cover_gets_no_review_entries_of_the_requester(
+    manager, employee, cover, evening_shift
+):
+    await create_declined_correction(manager, employee, evening_shift)
+
+    await create_approved_request(manager, employee, build_leave(TODAY), coverEmployeeId=cover.id)
+
+    assert await list_review_entries(cover, evening_shift) == []
+
+
+async def test_returned_shift_has_no_review_entries_of_the_cover(
+    manager, employee, cover, evening_shift
+):
+    leave = build_leave(TODAY)
+    request = await create_approved_request(manager, employee, leave, coverEmployeeId=cover.id)
+    await create_declined_correction(manager, cover, evening_shift)
+
+    get_json(await post_cancellation(manager, request))
+
+    assert await list_review_entries(employee, evening_shift) == []
 
 
 async def test_half_day_leaves_the_shift_with_the_requester(manager, employee, cover, shifts):

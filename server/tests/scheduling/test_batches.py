@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.company import generate_id, get_refusal
 from tests.factories.employment import post_exit
-from tests.factories.requests import build_leave, build_visit, create_approved_request
+from tests.factories.requests import LEAVE_DATE, build_leave, build_visit, create_approved_request
 from tests.factories.scheduling import (
     build_copy_plan,
     build_repeat_plan,
@@ -151,6 +151,45 @@ async def test_copied_week_keeps_wall_clock_times(manager, employee):
         "2027-04-03T22:00:00+02:00",
         "2027-04-04T06:00:00+02:00",
     )
+
+
+async def list_employees_of_copied_week(manager, **filters):
+    await create_batch(manager, build_copy_plan("2027-03-08", "2027-03-15", **filters))
+    copies = await manager.list_items("/shifts", fromDate="2027-03-15")
+    return [copy["employeeId"] for copy in copies]
+
+
+async def test_covered_shift_is_copied_to_its_original_employee(manager, employee):
+    await create_shift(manager, employee, date=LEAVE_DATE)
+    await create_approved_request(manager, employee, build_leave(), coverEmployeeId=manager.id)
+
+    assert await list_employees_of_copied_week(manager) == [employee.id]
+
+
+async def test_shift_covered_by_hand_is_copied_to_its_original_employee(manager, employee):
+    await create_approved_request(manager, employee, build_leave())
+    shift = await create_shift(manager, employee, date=LEAVE_DATE)
+    await manager.update_record(f"/shifts/{shift['id']}", employeeId=manager.id)
+
+    assert await list_employees_of_copied_week(manager) == [employee.id]
+
+
+async def test_reassigned_shift_is_copied_to_its_new_employee(manager, employee):
+    shift = await create_shift(manager, employee, date=LEAVE_DATE)
+    await manager.update_record(f"/shifts/{shift['id']}", employeeId=manager.id)
+
+    assert await list_employees_of_copied_week(manager) == [manager.id]
+
+
+async def test_copy_of_a_department_includes_its_covered_shifts(company, manager):
+    department = await manager.create_record("/departments", name="Operations")
+    member = await company.create_employee(departmentId=department["id"])
+    await create_shift(manager, member, date=LEAVE_DATE)
+    await create_approved_request(manager, member, build_leave(), coverEmployeeId=manager.id)
+
+    employee_ids = await list_employees_of_copied_week(manager, departmentId=department["id"])
+
+    assert employee_ids == [member.id]
 
 
 async def test_copy_follows_the_point_filter(manager, employee, point):

@@ -109,3 +109,23 @@ async def test_parallel_copies_of_a_delete_both_succeed(manager, shift):
 
     assert [response.status_code for response in responses] == [204, 204]
     assert await manager.list_items("/shifts") == []
+
+
+@pytest.mark.parametrize(
+    ("date", "expected"), [("2027-03-20", 480), ("2027-03-27", 420), ("2027-10-30", 540)]
+)
+async def test_duration_follows_daylight_saving(employee, date, expected):
+    duration = await employee.get_record(
+        "/shifts/duration", date=date, startTime="22:00", endTime="06:00"
+    )
+
+    assert duration == {"minutes": expected}
+
+
+async def test_replayed_create_does_not_restore_a_deleted_shift(manager, shift):
+    await manager.delete(f"/shifts/{shift['id']}")
+
+    response = await post_record(manager, "/shifts", id=shift["id"])
+
+    assert get_refusal(response) == (404, "not_found")
+    assert await manager.list_items("/shifts") == []

@@ -114,3 +114,12 @@ async def test_failed_item_gets_only_one_task(manager, employee, inspection):
     response = await post_task(manager, employee, inspectionItemId=item_id)
 
     assert get_refusal(response) == (409, "item_has_task")
+
+
+async def test_replayed_create_does_not_restore_a_deleted_task(manager, employee, task):
+    await manager.delete(f"/tasks/{task['id']}")
+
+    response = await post_task(manager, employee, id=task["id"])
+
+    assert get_refusal(response) == (404, "not_found")
+    assert await manager.list_items("/tasks") == []
