@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActiveRun } from '@/hooks/useActivePatrol';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
-import { describeError, describeRefusal } from '@/services/errors';
+import { describeRefusal } from '@/services/errors';
 import type { OutboxEntry, SyncState } from '@/services/outbox/types';
 import { spacing, type Tone } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
@@ -14,7 +14,7 @@ import { ROW_INSET } from './Divider';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { ListRow } from './ListRow';
-import { showToast } from './showToast';
+import { showErrorToast } from './showToast';
 import { StatusPill } from './StatusPill';
 import { Text } from './Text';
 import { TextLink, type Action } from './TextLink';
@@ -30,10 +30,6 @@ interface OutboxEntryRowProps {
   entry: OutboxEntry;
   /** A further link beside Retry and Discard, such as reopening the form. */
   action?: Action;
-}
-
-function showFailure(error: unknown): void {
-  showToast({ tone: 'danger', message: describeError(error) });
 }
 
 export function OutboxEntryRow({ entry, action }: OutboxEntryRowProps): ReactElement {
@@ -70,13 +66,13 @@ export function OutboxEntryRow({ entry, action }: OutboxEntryRowProps): ReactEle
             {action && <TextLink {...action} />}
             <TextLink
               label={t('common.retry')}
-              onPress={() => outbox.retryEntry(entry.id).catch(showFailure)}
+              onPress={() => outbox.retryEntry(entry.id).catch(showErrorToast)}
             />
             {canDiscard && (
               <TextLink
                 label={t('common.discard')}
                 color="danger"
-                onPress={() => discardAfterConfirmation().catch(showFailure)}
+                onPress={() => discardAfterConfirmation().catch(showErrorToast)}
               />
             )}
           </View>

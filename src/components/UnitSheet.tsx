@@ -14,7 +14,7 @@ import { unitSchema } from '@/validators/unit';
 import { Banner } from './Banner';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { confirmDiscard } from './confirmDiscard';
+import { createGuardedClose } from './confirmDiscard';
 import { TextField } from './form/TextField';
 import { Row } from './Row';
 
@@ -58,16 +58,12 @@ export function UnitSheet({
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={title}
       subtitle={unit && t('organization.employeeCount', { count: unit.employeeCount })}
-      onClose={() => void requestClose()}
+      onClose={createGuardedClose(isDirty, onClose)}
       footer={
         <Row>
           {secondaryAction}

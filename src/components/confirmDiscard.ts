@@ -12,3 +12,10 @@ export function confirmDiscard(): Promise<boolean> {
     isDestructive: true,
   });
 }
+
+/** Returns a sheet's close handler, which asks first while `hasEdits`. */
+export function createGuardedClose(hasEdits: boolean, onClose: () => void): () => Promise<void> {
+  return async () => {
+    if (!hasEdits || (await confirmDiscard())) onClose();
+  };
+}

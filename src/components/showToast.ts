@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { describeError } from '@/services/errors';
+
 const VISIBILITY_MS = 3500;
 const ERROR_VISIBILITY_MS = 6000;
 
@@ -18,4 +20,8 @@ export const useToastStore = create<{ toast: TimedToast | null }>(() => ({ toast
 export function showToast(options: ToastOptions): void {
   const visibilityMs = options.tone === 'danger' ? ERROR_VISIBILITY_MS : VISIBILITY_MS;
   useToastStore.setState({ toast: { ...options, expiresAtMs: Date.now() + visibilityMs } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'danger', message: describeError(error) });
 }

@@ -1,6 +1,5 @@
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { PageNotificationSummary, ReadReceipt } from '@/services/generated/api';
 import { markNotificationRead } from '@/services/operations/notifications';
 
@@ -20,6 +19,6 @@ export function useMarkRead(): (id: string, body?: ReadReceipt) => void {
   return (id, body = {}) => {
     outbox
       .submitEntry(markNotificationRead, { id, body }, { title: t('notifications.markedRead') })
-      .catch((error) => showToast({ tone: 'danger', message: describeError(error) }));
+      .catch(showErrorToast);
   };
 }

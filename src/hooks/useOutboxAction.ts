@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { showToast } from '@/components/showToast';
-import { describeError } from '@/services/errors';
+import { showErrorToast } from '@/components/showToast';
 import type { SubmitOutcome } from '@/services/outbox/types';
 
 import { showOutcome } from './useFormSubmission';
@@ -32,7 +31,7 @@ export function useOutboxAction({
       showOutcome(await submit(), sentMessage);
       onDone?.();
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     } finally {
       setIsBusy(false);
     }

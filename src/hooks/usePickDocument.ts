@@ -1,6 +1,5 @@
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { useDevice, type LocalFile } from '@/device';
-import { describeError } from '@/services/errors';
 
 /** Returns a function that opens the system's file picker. Cancelling it calls nothing. */
 export function usePickDocument(
@@ -14,7 +13,7 @@ export function usePickDocument(
       const file = await filePicker.pickDocument(mimeTypes);
       if (file) onPick(file);
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

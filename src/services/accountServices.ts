@@ -1,6 +1,6 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import type { AppConfig } from '@/config';
 import { t } from '@/i18n';
 import { InspectionDraftStore } from '@/stores/inspectionDraftStore';
@@ -53,8 +53,6 @@ export function createAccountServices(
     },
   });
   const patrolRecorder = new PatrolRecorder(accountId, outbox);
-  const inspectionDraftStore = new InspectionDraftStore(accountId, outbox, (error) =>
-    showToast({ tone: 'danger', message: describeError(error) }),
-  );
+  const inspectionDraftStore = new InspectionDraftStore(accountId, outbox, showErrorToast);
   return { token, api, queryClient, outbox, patrolRecorder, inspectionDraftStore };
 }

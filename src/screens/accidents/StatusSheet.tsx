@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { confirmDiscard } from '@/components/confirmDiscard';
+import { createGuardedClose } from '@/components/confirmDiscard';
 import { ChipsField } from '@/components/form/ChipsField';
 import { TextField } from '@/components/form/TextField';
 import { showOutcome, useSubmitHandler } from '@/hooks/useFormSubmission';
@@ -44,16 +44,12 @@ export function StatusSheet({ accident, isVisible, onClose }: StatusSheetProps):
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('accidents.update')}
       subtitle={accident.employeeName}
-      onClose={() => void requestClose()}
+      onClose={createGuardedClose(isDirty, onClose)}
       footer={
         <Button
           label={t('common.save')}

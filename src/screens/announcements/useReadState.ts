@@ -1,7 +1,6 @@
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { useOutbox, useOutboxEntries } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { AnnouncementSummary } from '@/services/generated/api';
 import { markAnnouncementRead } from '@/services/operations/announcements';
 
@@ -28,9 +27,7 @@ export function useReadState(): ReadState {
     if (isRead(announcement)) return;
     const { id, title } = announcement;
     const label = { title, detail: t('announcements.markedRead') };
-    outbox
-      .enqueueEntry(getEntryId(id), markAnnouncementRead, { id }, label)
-      .catch((error: unknown) => showToast({ tone: 'danger', message: describeError(error) }));
+    outbox.enqueueEntry(getEntryId(id), markAnnouncementRead, { id }, label).catch(showErrorToast);
   }
 
   return { isRead, markRead };

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { useApproveRequest, useRejectRequest } from '@/hooks/useRequests';
 import { useSheet } from '@/hooks/useSheet';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { RequestDetail } from '@/services/generated/api';
 import type { Reference } from '@/validators/references';
 
@@ -39,7 +38,7 @@ export function DecisionButtons({ request, cover }: DecisionButtonsProps): React
       });
       closeScreen(t(status === 'approved' ? 'approvals.approved' : 'approvals.stepApproved'));
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

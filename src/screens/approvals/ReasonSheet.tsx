@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { confirmDiscard } from '@/components/confirmDiscard';
+import { createGuardedClose } from '@/components/confirmDiscard';
 import { TextField } from '@/components/form/TextField';
 import { useSubmitHandler } from '@/hooks/useFormSubmission';
 import { t } from '@/i18n';
@@ -37,14 +37,10 @@ export function ReasonSheet({
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       {...sheetProps}
-      onClose={() => void requestClose()}
+      onClose={createGuardedClose(isDirty, onClose)}
       footer={
         <Button variant="danger" label={confirmLabel} isBusy={isSubmitting} onPress={onSubmit} />
       }

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { useDevice } from '@/device';
 import { useOnlineMutation } from '@/hooks/useOnlineMutation';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 
 import { XLSX_MIME_TYPE } from './useStaffImport';
 
@@ -21,7 +20,7 @@ export function useShareTemplate(): { shareTemplate(): void; isBusy: boolean } {
         mimeType: XLSX_MIME_TYPE,
         bytes: new Uint8Array(await download.mutateAsync()),
       }),
-    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+    onError: showErrorToast,
   });
   return { shareTemplate: () => mutate(), isBusy: isPending };
 }

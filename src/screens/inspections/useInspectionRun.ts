@@ -2,12 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { confirmAction } from '@/components/confirmAction';
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { useDevice } from '@/device';
 import { useInspectionDraftStore } from '@/hooks/useInspectionDrafts';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import { syncInspection, type FinishedInspection } from '@/services/operations/inspections';
 import type { EntryLabel } from '@/services/outbox/types';
 import { formatDate, formatTime, getDatePart, getNow } from '@/utils/dates';
@@ -94,7 +93,7 @@ export function useInspectionRun(draft: InspectionDraft): InspectionRun {
       showToast({ tone: 'success', message: t('inspections.run.finished') });
       navigation.dispatch(StackActions.replace('InspectionDetail', { inspectionId: id }));
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
       setIsFinishing(false);
     }
   }

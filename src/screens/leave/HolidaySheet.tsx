@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { confirmDiscard } from '@/components/confirmDiscard';
+import { createGuardedClose } from '@/components/confirmDiscard';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/Row';
@@ -68,16 +68,12 @@ export function HolidaySheet({
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t(holiday ? 'leave.holidays.edit' : 'leave.holidays.new')}
       subtitle={holiday && formatDate(holiday.date)}
-      onClose={() => void requestClose()}
+      onClose={createGuardedClose(isDirty, onClose)}
       footer={
         <Row>
           {holiday && <RemoveButton holiday={holiday} onDone={onClose} />}

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { useActiveRun } from '@/hooks/useActivePatrol';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { PatrolRouteCheck } from '@/services/generated/api';
 
 export function StartPatrolButton({ route }: { route: PatrolRouteCheck }): ReactElement {
@@ -18,7 +17,7 @@ export function StartPatrolButton({ route }: { route: PatrolRouteCheck }): React
   const { mutate, isPending } = useMutation({
     mutationFn: () => patrolRecorder.startRun(route),
     onSuccess: () => navigation.dispatch(StackActions.replace('ActivePatrol')),
-    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+    onError: showErrorToast,
   });
   return (
     <>

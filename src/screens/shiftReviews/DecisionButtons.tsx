@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { useSheet } from '@/hooks/useSheet';
 import { useApproveShift } from '@/hooks/useShiftReviews';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { ShiftReviewEntryDetail } from '@/services/generated/api';
 
 import { DeclineSheet } from './DeclineSheet';
@@ -28,7 +27,7 @@ export function DecisionButtons({ shiftId, request }: DecisionButtonsProps): Rea
       await approval.mutateAsync({ requestId: request?.id ?? null });
       showToast({ tone: 'success', message: t('shiftReviews.approved') });
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

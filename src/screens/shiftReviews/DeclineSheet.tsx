@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { confirmDiscard } from '@/components/confirmDiscard';
+import { createGuardedClose } from '@/components/confirmDiscard';
 import { TextField } from '@/components/form/TextField';
 import { showToast } from '@/components/showToast';
 import { useSubmitHandler } from '@/hooks/useFormSubmission';
@@ -35,16 +35,12 @@ export function DeclineSheet({
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('shiftReviews.declineTitle')}
       subtitle={t('shiftReviews.declineHint')}
-      onClose={() => void requestClose()}
+      onClose={createGuardedClose(isDirty, onClose)}
       footer={
         <Button
           variant="danger"

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { TextLink } from '@/components/TextLink';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useSendCode } from '@/hooks/useSignIn';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -28,7 +27,7 @@ export function ResendLink({ email, onSent }: ResendLinkProps): ReactElement {
           restartCountdown();
           onSent();
         },
-        onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+        onError: showErrorToast,
       },
     );
   }

@@ -2,10 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { TaskDetail } from '@/services/generated/api';
 import { setTaskStatus } from '@/services/operations/tasks';
 import { getNow } from '@/utils/dates';
@@ -27,7 +26,7 @@ export function TaskStatusButton({ task }: { task: TaskDetail }): ReactElement {
     try {
       await outbox.enqueueEntry(randomUUID(), setTaskStatus, change, label);
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

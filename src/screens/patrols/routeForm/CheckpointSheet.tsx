@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { confirmDiscard } from '@/components/confirmDiscard';
+import { createGuardedClose } from '@/components/confirmDiscard';
 import { LocationField } from '@/components/form/LocationField';
 import { TagField } from '@/components/form/TagField';
 import { TextField } from '@/components/form/TextField';
@@ -55,15 +55,11 @@ export function CheckpointSheet({
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t(checkpoint ? 'patrols.form.editCheckpoint' : 'patrols.form.newCheckpoint')}
-      onClose={() => void requestClose()}
+      onClose={createGuardedClose(isDirty, onClose)}
       footer={
         <Row>
           {checkpoint && (

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
-import { showToast } from '@/components/showToast';
+import { showErrorToast } from '@/components/showToast';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 
 interface FinishButtonProps {
   /** The checkpoints that are neither scanned nor skipped. */
@@ -17,7 +16,7 @@ export function FinishButton({ openCount }: FinishButtonProps): ReactElement {
   const { patrolRecorder } = useServices();
   const { mutate, isPending } = useMutation({
     mutationFn: () => patrolRecorder.finishRun(),
-    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+    onError: showErrorToast,
   });
 
   async function finishRun(): Promise<void> {

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { useDevice } from '@/device';
 import { useSensorReading } from '@/hooks/useSensorReading';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 
 const FEEDBACK = {
   scanned: { haptic: 'success', tone: 'success' },
@@ -38,7 +37,7 @@ export function useTagScanner(): TagScanner {
       showToast({ tone, message: t(`patrols.run.outcomes.${outcome.kind}`, outcome) });
     } catch (error) {
       haptics.playFeedback('error');
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

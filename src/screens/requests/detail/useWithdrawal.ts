@@ -1,8 +1,7 @@
 import { confirmAction } from '@/components/confirmAction';
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { useCancelRequest } from '@/hooks/useRequests';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 
 /** Cancels the user's own pending request, which needs a confirmation but no reason. */
 export function useWithdrawal(requestId: string): () => Promise<void> {
@@ -20,7 +19,7 @@ export function useWithdrawal(requestId: string): () => Promise<void> {
       {},
       {
         onSuccess: () => showToast({ tone: 'success', message: t('requests.cancellation.done') }),
-        onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+        onError: showErrorToast,
       },
     );
   };
