@@ -1,14 +1,14 @@
-from collections import defaultdict
 from datetime import date
-from decimal import Decimal
 from functools import cache
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
+    Integer,
+    Label,
+    Numeric,
     Select,
     Subquery,
     Uuid,
@@ -16,11 +16,13 @@ from sqlalchemy import (
     cast,
     func,
     literal_column,
+    null,
     select,
     tuple_,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.types import TypeEngine
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
@@ -49,31 +51,44 @@ from shiftmark.reports.schemas import (
 
 MAX_DAY_COUNT = 366
 DEPARTMENT_ID = bindparam("department_id", type_=Uuid)
+METRIC_TYPES: dict[str, TypeEngine[Any]] = {
+    "leave_days": Numeric(),
+    "overtime_minutes": Integer(),
+    "late_count": Integer(),
+    "accident_count": Integer(),
+}
 ONE: ColumnElement[int] = literal_column("1")
 
-# Values by the name of their field in `ReportTotals`.
-Metrics = dict[str, Decimal]
 
-
-def _select_metric(
-    name: str, facts: Subquery, value: ColumnElement[Any]
-) -> Select[*tuple[Any, ...]]:
-    metric: ColumnElement[str] = literal_column(f"'{name}'")
-    return select(metric.label("metric"), facts.c.employee_id, facts.c.date, value.label("value"))
+def _select_metric(facts: Subquery, **values: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
+    """Has a column for each metric. Those that `values` does not name are null."""
+    return select(
+        facts.c.employee_id,
+        facts.c.date,
+        *(
+            values.get(name, cast(null(), type_)).label(name)
+            for name, type_ in METRIC_TYPES.items()
+        ),
+    )
 
 
 METRIC_VALUES = union_all(
-    _select_metric("leave_days", ABSENCES, ABSENCES.c.days).where(ABSENCES.c.is_leave),
-    _select_metric("overtime_minutes", OVERTIME, OVERTIME.c.minutes),
-    _select_metric("late_count", SHIFTS, ONE).where(SHIFTS.c.late),
-    _select_metric("accident_count", ACCIDENTS, ONE),
+    _select_metric(ABSENCES, leave_days=ABSENCES.c.days).where(ABSENCES.c.is_leave),
+    _select_metric(OVERTIME, overtime_minutes=OVERTIME.c.minutes),
+    _select_metric(SHIFTS, late_count=ONE).where(SHIFTS.c.late),
+    _select_metric(ACCIDENTS, accident_count=ONE),
 ).subquery("metric_values")
 
 
-def _sum_by_date_and_department(*, is_filtered: bool) -> Subquery:
+def _sum_metrics(rows: Subquery) -> list[Label[Any]]:
+    return [func.coalesce(func.sum(rows.c[name]), 0).label(name) for name in METRIC_TYPES]
+
+
+def _sum_by_bucket_and_department(interval: ReportInterval, *, is_filtered: bool) -> Subquery:
     values = METRIC_VALUES.c
+    bucket = func.date_trunc(literal_column(f"'{interval}'"), cast(values.date, DateTime))
     statement, department_id = join_department_on_date(
-        select(values.metric, values.date, func.sum(values.value).label("value"))
+        select(bucket.label("bucket"), *_sum_metrics(METRIC_VALUES))
         .join_from(METRIC_VALUES, Employee, values.employee_id == Employee.id)
         .where(Employee.company_id == COMPANY_ID),
         values.date,
@@ -83,21 +98,20 @@ def _sum_by_date_and_department(*, is_filtered: bool) -> Subquery:
         statement = statement.where(department_id == DEPARTMENT_ID)
     return (
         statement.add_columns(department_id.label("department_id"))
-        .group_by(values.metric, values.date, department_id)
-        .subquery("daily_sums")
+        .group_by(bucket, department_id)
+        .subquery("sums")
     )
 
 
 @cache
 def _build_statement(interval: ReportInterval, *, is_filtered: bool) -> Select[*tuple[Any, ...]]:
-    """Returns a row for each metric and bucket, and one without a bucket for each department."""
-    daily_sums = _sum_by_date_and_department(is_filtered=is_filtered)
-    sums = daily_sums.c
-    bucket = cast(func.date_trunc(literal_column(f"'{interval}'"), cast(sums.date, DateTime)), Date)
+    """Returns a row for each bucket, and one without a date for each department."""
+    sums = _sum_by_bucket_and_department(interval, is_filtered=is_filtered)
+    bucket_date = cast(sums.c.bucket, Date)
     return (
-        select(sums.metric, bucket, Department.id, Department.name, func.sum(sums.value))
-        .outerjoin_from(daily_sums, Department, sums.department_id == Department.id)
-        .group_by(sums.metric, func.grouping_sets(bucket, tuple_(Department.id, Department.name)))
+        select(bucket_date.label("date"), Department.id, Department.name, *_sum_metrics(sums))
+        .outerjoin_from(sums, Department, sums.c.department_id == Department.id)
+        .group_by(func.grouping_sets(sums.c.bucket, tuple_(Department.id, Department.name)))
         .order_by(Department.name)
     )
 
@@ -125,20 +139,16 @@ async def get_report(session: AsyncSession, *, actor: Actor, query: ReportQuery)
         build_parameters(actor, dates) | {DEPARTMENT_ID.key: query.department_id},
     )
 
-    totals: Metrics = defaultdict(Decimal)
-    buckets: dict[date, Metrics] = {day: {} for day in _list_bucket_dates(dates, query.interval)}
-    departments: dict[tuple[UUID | None, str | None], Metrics] = defaultdict(dict)
-    for metric, bucket_date, department_id, department_name, value in result.all():
-        if bucket_date:
-            buckets[bucket_date][metric] = value
-            totals[metric] += value
-        else:
-            departments[department_id, department_name][metric] = value
+    rows = result.all()
+    buckets = {row.date: ReportBucket.model_validate(row) for row in rows if row.date}
+    departments = [ReportDepartment.model_validate(row) for row in rows if not row.date]
     return Report(
-        totals=ReportTotals(**totals),
-        buckets=[ReportBucket(date=day, **metrics) for day, metrics in buckets.items()],
-        departments=[
-            ReportDepartment(id=id_, name=name, **metrics)
-            for (id_, name), metrics in departments.items()
+        totals=ReportTotals(
+            **{name: sum(getattr(row, name) for row in departments) for name in METRIC_TYPES}
+        ),
+        buckets=[
+            buckets.get(day) or ReportBucket(date=day)
+            for day in _list_bucket_dates(dates, query.interval)
         ],
+        departments=departments,
     )
