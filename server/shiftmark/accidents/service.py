@@ -9,11 +9,12 @@ from shiftmark.accidents.queries import get_accident
 from shiftmark.accidents.schemas import AccidentCreate, AccidentDetail, AccidentUpdateCreate
 from shiftmark.auth.actor import Actor
 from shiftmark.clock import convert_to_utc
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.employees.models import Employee
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, EmailText, send_notification
+from shiftmark.notifications.sending import EmailText, send_notification
 from shiftmark.punches.rules import MAX_CLOCK_SKEW
 from shiftmark.records import find_replayed_record, get_record
 
@@ -50,11 +51,12 @@ async def create_accident(
         )
         session.add(accident)
         await _publish_accident(session, accident)
+        manager_ids = await list_manager_ids(session, company_id=actor.company_id)
         await send_notification(
             session,
             NotificationKind.ACCIDENT_REPORTED,
             company_id=actor.company_id,
-            recipients=MANAGERS & (Employee.id != actor.employee_id),
+            recipient_ids=manager_ids - {actor.employee_id},
             now=now,
             record_id=accident.id,
             params={"personName": injured.full_name},

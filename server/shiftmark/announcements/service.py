@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -40,11 +40,16 @@ async def create_announcement(
                 created_at=now,
             )
         )
+        colleague_ids = await session.scalars(
+            select(Employee.id).where(
+                Employee.company_id == actor.company_id, Employee.id != actor.employee_id
+            )
+        )
         await send_notification(
             session,
             NotificationKind.ANNOUNCEMENT_PUBLISHED,
             company_id=actor.company_id,
-            recipients=Employee.id != actor.employee_id,
+            recipient_ids=colleague_ids,
             now=now,
             record_id=body.id,
             params={"title": body.title},

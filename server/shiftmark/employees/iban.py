@@ -60,7 +60,7 @@ async def update_bank_account(
             session,
             _build_change_email(iban),
             company_id=actor.company_id,
-            recipients=Employee.id == employee_id,
+            recipient_ids=[employee_id],
             now=now,
         )
         await publish_employee_change(session, employee)

@@ -1,9 +1,20 @@
+from uuid import UUID
+
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.employees.errors import LastManagerError
 from shiftmark.employees.models import Employee, EmployeeStatus, Role
 from shiftmark.records import lock_key
+
+
+async def list_manager_ids(session: AsyncSession, *, company_id: UUID) -> set[UUID]:
+    statement = select(Employee.id).where(
+        Employee.company_id == company_id,
+        Employee.role == Role.MANAGER,
+        Employee.status == EmployeeStatus.ACTIVE,
+    )
+    return set(await session.scalars(statement))
 
 
 async def validate_other_manager_remains(session: AsyncSession, employee: Employee) -> None:

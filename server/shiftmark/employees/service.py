@@ -37,11 +37,10 @@ async def create_employee(
                 created_at=now,
             )
         )
-        newcomer = Employee.id == body.id
-        await record_hires(session, company_id=actor.company_id, employees=newcomer)
+        await record_hires(session, company_id=actor.company_id, employees=Employee.id == body.id)
         if body.send_invitation:
             await queue_invitations(
-                session, company_id=actor.company_id, employees=newcomer, now=now
+                session, company_id=actor.company_id, employee_ids=[body.id], now=now
             )
         await publish_change(session, Collection.EMPLOYEES, company_id=actor.company_id)
     return await get_employee(session, actor=actor, employee_id=body.id)
@@ -61,7 +60,7 @@ async def _release_email_address(
         ),
     )
     await queue_email(
-        session, notice, company_id=actor.company_id, recipients=Employee.id == employee.id, now=now
+        session, notice, company_id=actor.company_id, recipient_ids=[employee.id], now=now
     )
 
 

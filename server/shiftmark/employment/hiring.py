@@ -1,5 +1,6 @@
 """Hire entries and invitations, in one statement for any number of employees."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -33,7 +34,7 @@ async def record_hires(
 
 
 async def queue_invitations(
-    session: AsyncSession, *, company_id: UUID, employees: ColumnElement[bool], now: datetime
+    session: AsyncSession, *, company_id: UUID, employee_ids: Iterable[UUID], now: datetime
 ) -> None:
     company = await session.get_one(Company, company_id)
     invitation = EmailText(
@@ -44,4 +45,6 @@ async def queue_invitations(
             "You need no password: the app sends you a code.\n"
         ),
     )
-    await queue_email(session, invitation, company_id=company_id, recipients=employees, now=now)
+    await queue_email(
+        session, invitation, company_id=company_id, recipient_ids=employee_ids, now=now
+    )

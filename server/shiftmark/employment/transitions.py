@@ -62,7 +62,7 @@ async def _reactivate_employee(
     # The tokens of the earlier employment must not become valid again.
     await revoke_all_auth_sessions(session, employee=employee)
     await queue_invitations(
-        session, company_id=employee.company_id, employees=Employee.id == employee.id, now=now
+        session, company_id=employee.company_id, employee_ids=[employee.id], now=now
     )
 
 

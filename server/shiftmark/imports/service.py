@@ -152,7 +152,7 @@ async def _apply_plan(
 
     is_imported = Employee.id == any_(literal(list(rows_by_id), ARRAY(Uuid)))
     await record_hires(session, company_id=company_id, employees=is_imported)
-    await queue_invitations(session, company_id=company_id, employees=is_imported, now=now)
+    await queue_invitations(session, company_id=company_id, employee_ids=rows_by_id, now=now)
     for collection in (Collection.DEPARTMENTS, Collection.TITLES, Collection.EMPLOYEES):
         await publish_change(session, collection, company_id=company_id)
 

@@ -91,7 +91,7 @@ async def _notify_assignee(
             session,
             NotificationKind.INSPECTION_ASSIGNED,
             company_id=plan.company_id,
-            recipients=Employee.id == plan.assignee_id,
+            recipient_ids=[plan.assignee_id],
             now=now,
             record_id=plan.id,
             params={"title": plan.name},

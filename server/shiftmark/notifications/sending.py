@@ -1,16 +1,17 @@
-"""Notifies and mails the employees that match a condition, in one statement for any number."""
+"""Notifies and mails active employees, in one statement for any number."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Insert, func, insert, literal, select
+from sqlalchemy import Insert, SQLColumnExpression, Uuid, any_, bindparam, func, insert, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import QueryableAttribute
 
 from shiftmark.database import CompanyRecord
-from shiftmark.employees.models import Employee, EmployeeStatus, Role
+from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import (
@@ -20,7 +21,35 @@ from shiftmark.notifications.models import (
     QueuedEmail,
 )
 
-MANAGERS = Employee.role == Role.MANAGER
+NOW = bindparam("now", type_=Notification.created_at.type)
+RECIPIENTS = (
+    select(Employee.id, Employee.company_id, Employee.email)
+    .where(
+        Employee.id == any_(bindparam("recipient_ids", type_=ARRAY(Uuid))),
+        Employee.company_id == bindparam("recipient_company_id"),
+        Employee.status == EmployeeStatus.ACTIVE,
+    )
+    .cte("recipients")
+)
+
+
+def _insert_per_recipient(
+    model: type[CompanyRecord], *parameter_names: str, **values: SQLColumnExpression[Any]
+) -> Insert:
+    """Each of `parameter_names` names a column, and the parameter that fills it."""
+    columns = model.__table__.columns
+    values |= {name: bindparam(name, type_=columns[name].type) for name in parameter_names}
+    rows = select(func.gen_random_uuid(), RECIPIENTS.c.company_id, *values.values())
+    return insert(model).from_select(["id", "company_id", *values], rows)
+
+
+INSERT_EMAILS = _insert_per_recipient(
+    QueuedEmail, "subject", "body", recipient=RECIPIENTS.c.email, next_attempt_at=NOW
+)
+INSERT_NOTIFICATIONS = _insert_per_recipient(
+    Notification, "kind", "record_id", "at", "params", employee_id=RECIPIENTS.c.id, created_at=NOW
+).returning(Notification.employee_id)
+INSERT_NOTIFICATIONS_AND_EMAILS = INSERT_NOTIFICATIONS.add_cte(INSERT_EMAILS.cte("emails"))
 
 
 @dataclass(frozen=True)
@@ -31,19 +60,15 @@ class EmailText:
     body: str
 
 
-def _insert_per_recipient(
-    model: type[CompanyRecord], company_id: UUID, recipients: ColumnElement[bool], **values: Any
-) -> Insert:
-    columns = model.__table__.columns
-    rows = select(
-        func.gen_random_uuid(),
-        Employee.company_id,
-        *(
-            value if isinstance(value, QueryableAttribute) else literal(value, columns[name].type)
-            for name, value in values.items()
-        ),
-    ).where(Employee.company_id == company_id, Employee.status == EmployeeStatus.ACTIVE, recipients)
-    return insert(model).from_select(["id", "company_id", *values], rows)
+def _build_parameters(
+    company_id: UUID, recipient_ids: Iterable[UUID], email: EmailText | None, now: datetime
+) -> dict[str, object]:
+    return {
+        "recipient_company_id": company_id,
+        "recipient_ids": list(recipient_ids),
+        "now": now,
+        **(vars(email) if email else {}),
+    }
 
 
 async def queue_email(
@@ -51,19 +76,13 @@ async def queue_email(
     email: EmailText,
     *,
     company_id: UUID,
-    recipients: ColumnElement[bool],
+    recipient_ids: Iterable[UUID],
     now: datetime,
 ) -> None:
-    await session.execute(
-        _insert_per_recipient(
-            QueuedEmail,
-            company_id,
-            recipients,
-            recipient=Employee.email,
-            subject=email.subject,
-            body=email.body,
-            next_attempt_at=now,
-        )
+    await session.flush()
+    connection = await session.connection()
+    await connection.execute(
+        INSERT_EMAILS, _build_parameters(company_id, recipient_ids, email, now)
     )
 
 
@@ -72,35 +91,26 @@ async def send_notification(
     kind: NotificationKind,
     *,
     company_id: UUID,
-    recipients: ColumnElement[bool],
+    recipient_ids: Iterable[UUID],
     now: datetime,
     record_id: UUID | None = None,
     at: datetime | None = None,
     params: NotificationParams | None = None,
     email: EmailText | None = None,
-) -> list[UUID]:
-    """Notifies the active employees that match `recipients`, and returns their ids."""
-    statement = _insert_per_recipient(
-        Notification,
-        company_id,
-        recipients,
-        employee_id=Employee.id,
-        kind=kind,
-        record_id=record_id,
-        at=at,
-        params=params or {},
-        created_at=now,
+) -> None:
+    # Through the session, parameters would turn the statement into an ORM bulk insert.
+    await session.flush()
+    connection = await session.connection()
+    result = await connection.scalars(
+        INSERT_NOTIFICATIONS_AND_EMAILS if email else INSERT_NOTIFICATIONS,
+        _build_parameters(company_id, recipient_ids, email, now)
+        | {"kind": kind, "record_id": record_id, "at": at, "params": params or {}},
     )
-    employee_ids = list(await session.scalars(statement.returning(Notification.employee_id)))
-    if not employee_ids:
-        return []
-    if email:
-        await queue_email(session, email, company_id=company_id, recipients=recipients, now=now)
-    await publish_change(
-        session,
-        Collection.NOTIFICATIONS,
-        company_id=company_id,
-        employee_ids=employee_ids,
-        to_managers=False,
-    )
-    return employee_ids
+    if notified_ids := result.all():
+        await publish_change(
+            session,
+            Collection.NOTIFICATIONS,
+            company_id=company_id,
+            employee_ids=notified_ids,
+            to_managers=False,
+        )

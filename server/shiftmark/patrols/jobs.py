@@ -5,11 +5,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.companies.models import Company
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.job import Job, lock_each_row
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, EmailText, send_notification
+from shiftmark.notifications.sending import EmailText, send_notification
 from shiftmark.patrols.models import (
     PatrolRoute,
     PatrolRun,
@@ -61,7 +62,7 @@ async def mark_missed_patrols(session: AsyncSession, *, now: datetime) -> None:
             session,
             NotificationKind.PATROL_MISSED,
             company_id=patrol.company_id,
-            recipients=MANAGERS,
+            recipient_ids=await list_manager_ids(session, company_id=patrol.company_id),
             now=now,
             record_id=patrol.id,
             at=patrol.starts_at,

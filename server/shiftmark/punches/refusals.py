@@ -5,8 +5,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, send_notification
+from shiftmark.notifications.sending import send_notification
 from shiftmark.punches.models import RefusedPunch
 from shiftmark.punches.schemas import PunchCreate
 from shiftmark.shifts.models import Shift
@@ -31,7 +32,7 @@ async def report_refused_punch(
         session,
         NotificationKind.PUNCH_REFUSED,
         company_id=actor.company_id,
-        recipients=MANAGERS,
+        recipient_ids=await list_manager_ids(session, company_id=actor.company_id),
         now=now,
         record_id=shift_id,
         at=body.captured_at,

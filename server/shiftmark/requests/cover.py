@@ -9,13 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from shiftmark.auth.actor import Actor
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.employees.queries import get_active_employee
 from shiftmark.leave.errors import CoverAwayError, CoverIsRequesterError
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, send_notification
+from shiftmark.notifications.sending import send_notification
 from shiftmark.requests.absences import list_absence_dates, load_away_dates
 from shiftmark.requests.messages import build_request_params
 from shiftmark.requests.models import StaffRequest
@@ -91,7 +92,7 @@ async def _notify_cover(
         session,
         kind,
         company_id=request.company_id,
-        recipients=Employee.id == request.cover_employee_id,
+        recipient_ids=filter(None, [request.cover_employee_id]),
         now=now,
         params=build_request_params(request, requester.full_name),
     )
@@ -138,7 +139,7 @@ async def release_shifts(
             session,
             NotificationKind.SHIFTS_NEED_COVER,
             company_id=request.company_id,
-            recipients=MANAGERS,
+            recipient_ids=await list_manager_ids(session, company_id=request.company_id),
             now=now,
             at=open_shifts[0].planned_start,
             params={"personName": requester.full_name, "count": len(open_shifts)},

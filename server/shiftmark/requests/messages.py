@@ -8,7 +8,6 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
-from shiftmark.employees.models import Employee
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import Notification, NotificationKind, NotificationParams
@@ -63,7 +62,7 @@ async def notify_approvers(
         session,
         NotificationKind.REQUEST_AWAITING,
         company_id=request.company_id,
-        recipients=Employee.id.in_(approver_ids),
+        recipient_ids=approver_ids,
         now=now,
         record_id=request.id,
         params=build_request_params(request, requester_name),
@@ -101,7 +100,7 @@ async def notify_outcome(
         session,
         OUTCOME_KINDS[request.status],
         company_id=request.company_id,
-        recipients=Employee.id == request.employee_id,
+        recipient_ids=[request.employee_id],
         now=now,
         record_id=request.id,
         params=build_request_params(request, actor.full_name),
@@ -124,7 +123,7 @@ async def notify_withdrawal(
         session,
         NotificationKind.REQUEST_WITHDRAWN,
         company_id=request.company_id,
-        recipients=Employee.id.in_(approver_ids),
+        recipient_ids=approver_ids,
         now=now,
         record_id=request.id,
         params=build_request_params(request, requester_name),

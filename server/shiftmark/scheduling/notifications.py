@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
-from shiftmark.employees.models import Employee
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.notifications.sending import send_notification
 from shiftmark.scheduling.rules import AcceptedShift
@@ -31,7 +30,7 @@ async def notify_of_assignment(
             session,
             NotificationKind.SHIFTS_ASSIGNED,
             company_id=actor.company_id,
-            recipients=Employee.id.in_(employee_ids),
+            recipient_ids=employee_ids,
             now=now,
             at=first_start,
             params={"count": shift_count},
@@ -52,7 +51,7 @@ async def notify_of_change(
             session,
             NotificationKind.SCHEDULE_CHANGED,
             company_id=actor.company_id,
-            recipients=Employee.id == employee_id,
+            recipient_ids=[employee_id],
             now=now,
             params={"count": shift_count},
         )

@@ -8,11 +8,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.companies.models import Company
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.job import Job, lock_each_row
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, send_notification
+from shiftmark.notifications.sending import send_notification
 from shiftmark.punches.closing import close_shift
 from shiftmark.shift_reviews.emails import build_absence_email
 from shiftmark.shifts.models import Shift, ShiftStatus
@@ -54,7 +55,7 @@ async def alert_missing_clock_ins(session: AsyncSession, *, now: datetime) -> No
             session,
             NotificationKind.SHIFT_NOT_STARTED,
             company_id=shift.company_id,
-            recipients=MANAGERS,
+            recipient_ids=await list_manager_ids(session, company_id=shift.company_id),
             now=now,
             record_id=shift.id,
             at=shift.planned_start,

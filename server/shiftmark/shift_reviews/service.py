@@ -6,12 +6,12 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
-from shiftmark.employees.models import Employee
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.errors import ForbiddenError
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, send_notification
+from shiftmark.notifications.sending import send_notification
 from shiftmark.records import find_replayed_record, get_record
 from shiftmark.shift_reviews.emails import build_late_report_email
 from shiftmark.shift_reviews.errors import (
@@ -93,12 +93,16 @@ async def _record_entry(
         session, Collection.SHIFTS, company_id=shift.company_id, employee_ids=[shift.employee_id]
     )
     if kind := NOTIFICATION_KINDS.get(entry.action):
-        recipients = MANAGERS if is_request else Employee.id == shift.employee_id
+        recipient_ids = (
+            await list_manager_ids(session, company_id=shift.company_id)
+            if is_request
+            else {shift.employee_id}
+        )
         await send_notification(
             session,
             kind,
             company_id=shift.company_id,
-            recipients=recipients & (Employee.id != actor.employee_id),
+            recipient_ids=recipient_ids - {actor.employee_id},
             now=now,
             record_id=shift.id,
             at=shift.planned_start,
@@ -204,7 +208,7 @@ async def send_late_report(
         session,
         NotificationKind.LATE_REPORT,
         company_id=shift.company_id,
-        recipients=Employee.id == shift.employee_id,
+        recipient_ids=[shift.employee_id],
         now=now,
         record_id=shift.id,
         at=shift.planned_start,

@@ -79,7 +79,7 @@ async def _notify_employee(
         session,
         kind,
         company_id=actor.company_id,
-        recipients=Employee.id == shift.employee_id,
+        recipient_ids=[shift.employee_id],
         now=now,
         record_id=None if kind is NotificationKind.SHIFT_REMOVED else shift.id,
         at=shift.planned_start,

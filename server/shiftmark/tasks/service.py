@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.auth.actor import Actor
 from shiftmark.clock import convert_to_utc
 from shiftmark.deletions.service import delete_record, validate_not_deleted
-from shiftmark.employees.models import Employee
 from shiftmark.employees.queries import get_active_employee
 from shiftmark.errors import ForbiddenError, ValidationFailedError
 from shiftmark.inspections.models import InspectionItem
@@ -49,7 +48,7 @@ async def _notify_assignee(
             session,
             NotificationKind.TASK_ASSIGNED,
             company_id=task.company_id,
-            recipients=Employee.id == task.assignee_id,
+            recipient_ids=[task.assignee_id],
             now=now,
             record_id=task.id,
             params={"title": task.title},

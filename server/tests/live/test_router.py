@@ -6,7 +6,6 @@ import pytest
 from sqlalchemy import select, text
 
 from shiftmark.auth.models import AuthSession
-from shiftmark.employees.models import Employee
 from shiftmark.live import router
 from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
@@ -216,7 +215,7 @@ async def test_registered_socket_receives_a_new_notification(
             session,
             NotificationKind.TASK_ASSIGNED,
             company_id=UUID(company.id),
-            recipients=Employee.id == UUID(employee.id),
+            recipient_ids=[UUID(employee.id)],
             now=NOW,
             params={"title": "Check fire doors"},
         )

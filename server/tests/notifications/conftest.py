@@ -3,8 +3,9 @@ from uuid import UUID
 
 import pytest
 
+from shiftmark.employees.managers import list_manager_ids
 from shiftmark.notifications.models import NotificationKind
-from shiftmark.notifications.sending import MANAGERS, send_notification
+from shiftmark.notifications.sending import send_notification
 
 
 @pytest.fixture
@@ -15,7 +16,7 @@ def notify_managers(session_factory, company):
                 session,
                 NotificationKind.ACCIDENT_REPORTED,
                 company_id=UUID(company.id),
-                recipients=MANAGERS,
+                recipient_ids=await list_manager_ids(session, company_id=UUID(company.id)),
                 now=datetime.now(UTC),
                 params={"personName": "Maya Demir"},
                 **options,
