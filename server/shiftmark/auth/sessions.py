@@ -46,7 +46,8 @@ async def authenticate_token(
     session: AsyncSession, *, token: str, settings: Settings, now: datetime
 ) -> Actor:
     auth_session_id = decode_session_token(token, settings=settings)
-    result = await session.execute(
+    connection = await session.connection()
+    result = await connection.execute(
         ACTOR_STATEMENT, {"auth_session_id": auth_session_id, "now": now}
     )
     row = result.one_or_none()

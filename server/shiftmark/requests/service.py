@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, delete, func, insert, or_, select
+from sqlalchemy import ARRAY, Date, and_, bindparam, delete, func, insert, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -40,13 +40,17 @@ LOCK_REQUESTER_STATEMENT = (
     .with_for_update(of=Employee, key_share=True)
 )
 REQUEST_STATEMENT = select(StaffRequest).where(StaffRequest.id == bindparam("request_id"))
-INSERT_ABSENCE_DATES = insert(AbsenceDate)
+# Inserts a row for each of the dates.
+INSERT_ABSENCE_DATES = insert(AbsenceDate).values(
+    date=func.unnest(bindparam("dates", type_=ARRAY(Date)))
+)
 
 
 async def _insert_absence_dates(
     session: AsyncSession, request: StaffRequest, dates: Sequence[date]
 ) -> None:
-    shared_values = {
+    values = {
+        "dates": dates,
         "request_id": request.id,
         "company_id": request.company_id,
         "employee_id": request.employee_id,
@@ -56,7 +60,7 @@ async def _insert_absence_dates(
         "fraction": get_day_fraction(request.half_day),
     }
     connection = await session.connection()
-    await connection.execute(INSERT_ABSENCE_DATES, [shared_values | {"date": day} for day in dates])
+    await connection.execute(INSERT_ABSENCE_DATES, values)
 
 
 async def create_request(
