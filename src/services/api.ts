@@ -13,6 +13,8 @@ const TRANSFER_TIMEOUT_MS = 180_000;
 /** Operations that move whole files. */
 const TRANSFER_PATH_PATTERN = /^\/(files|imports|exports)\b/;
 const UTC_OFFSET_HEADER = 'Company-Utc-Offset-Minutes';
+const CONTENT_TOO_LARGE = 413;
+const BAD_GATEWAY = 502;
 
 interface ApiOptions {
   token?: string;
@@ -20,12 +22,13 @@ interface ApiOptions {
 }
 
 async function readError(response: Response): Promise<ApiError> {
-  if (response.headers.get('Content-Type')?.startsWith('application/json')) {
-    return new ApiError(response.status, (await response.json()) as ErrorResponse);
-  }
-  // A proxy answered.
-  const message = `The response with status=${response.status} is not JSON`;
-  return new ApiError(response.status, { code: 'internal_error', message, params: {} });
+  const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
+  const body: Partial<ErrorResponse> | null = isJson ? await response.json() : null;
+  if (body?.code && body.params) return new ApiError(response.status, body as ErrorResponse);
+  // A proxy answered. Only its size limit refuses the request itself; the rest is worth repeating.
+  const status = response.status === CONTENT_TOO_LARGE ? CONTENT_TOO_LARGE : BAD_GATEWAY;
+  const message = `The response with status=${response.status} has no ErrorResponse body`;
+  return new ApiError(status, { code: 'internal_error', message, params: {} });
 }
 
 /** Pass each call's promise to `readData`. */
