@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { confirmAction } from '@/components/confirmAction';
 import { SignInNavigator } from '@/navigation/SignInNavigator';
 
 import { InMemoryServer } from '../dev/fakes/inMemoryServer';
@@ -52,6 +53,19 @@ test.each([
     /^(account|queries):/.test(key),
   );
   expect([await adapters.tokenStore.getToken(), accountKeys]).toEqual([null, []]);
+});
+
+test('an open confirmation is cancelled when the session ends', async () => {
+  const { server, device } = await renderApp();
+  const onAnswer = jest.fn();
+  act(() => void confirmAction({ title: 'Exit Lena?', confirmLabel: 'Exit' }).then(onAnswer));
+  server.setRefusal('get', '/home', { status: 401, code: 'invalid_token' });
+
+  await act(async () => device.setAirplaneMode(true));
+  await act(async () => device.setAirplaneMode(false));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  expect(onAnswer.mock.calls).toEqual([[false]]);
 });
 
 test('a render error in the first screen hides the splash screen', async () => {

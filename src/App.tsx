@@ -51,7 +51,8 @@ function SessionScreens(): ReactElement | null {
           />
         </Screen>
       )}
-      <OverlayHost />
+      {/* The key closes an account's dialog and toast when its session ends. */}
+      <OverlayHost key={session.status} />
     </>
   );
 }

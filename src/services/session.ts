@@ -70,14 +70,20 @@ export async function endSession(
   const session = useSessionStore.getState();
   if (session.status !== 'signedIn' || session.token !== token) return;
   useSessionStore.setState({ status: 'signedOut', reason }, true);
-  await config.device.tokenStore.clearToken();
-  await AsyncStorage.removeItem(await getAccountKey(token));
-  await removePersistedQueries(session.account.employeeId);
-  await config.device.fileStore.clearDownloads();
+  // Started together, so that a store that fails does not leave the others' data behind.
+  await Promise.all([
+    config.device.tokenStore.clearToken(),
+    getAccountKey(token).then((key) => AsyncStorage.removeItem(key)),
+    removePersistedQueries(session.account.employeeId),
+    config.device.fileStore.clearDownloads(),
+  ]);
 }
 
 /** Works offline too: the phone then drops the only copy of the token, which is left to expire. */
 export async function signOut(config: AppConfig, token: string): Promise<void> {
-  await endSession(config, token);
-  await Promise.allSettled([createApi(config, { token }).POST('/auth/sign-out')]);
+  try {
+    await endSession(config, token);
+  } finally {
+    await Promise.allSettled([createApi(config, { token }).POST('/auth/sign-out')]);
+  }
 }
