@@ -88,6 +88,8 @@ const config: ExpoConfig = {
     package: appId,
     // Cached records and unsent punches belong to one phone.
     allowBackup: false,
+    // Expo's template asks to draw over other apps, which only its development overlay does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -106,7 +108,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-font',
-    'expo-localization',
+    // The text is English, so a phone set to Arabic or Hebrew must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createConnectivity } from './connectivity';
 
@@ -19,4 +20,11 @@ test.each([
   createConnectivity('https://api.test').subscribe(listener);
   NetInfo.addEventListener.mock.lastCall[0](state);
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('the state is read again when the app returns from the background', () => {
+  createConnectivity('https://api.test');
+  const [, handleChange] = AppState.addEventListener.mock.lastCall;
+  ['background', 'active'].forEach((state) => handleChange(state));
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

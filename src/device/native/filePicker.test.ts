@@ -9,6 +9,7 @@ jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1234 })) }))
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  getCameraPermissionsAsync: async () => ({ granted: false }),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));

@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { FilePicker, LocalFile } from '../files';
-import { assertGranted, runDeviceOperation } from './access';
+import { requirePermission, runDeviceOperation } from './access';
 import { JPEG_QUALITY, limitPhotoSize } from './photoSize';
 
 const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -15,7 +15,10 @@ const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
 
 async function launchCamera(): Promise<ImagePicker.ImagePickerResult> {
   // On iOS, launching the camera does not prompt for access.
-  assertGranted(await ImagePicker.requestCameraPermissionsAsync());
+  await requirePermission(
+    ImagePicker.getCameraPermissionsAsync,
+    ImagePicker.requestCameraPermissionsAsync,
+  );
   return ImagePicker.launchCameraAsync(PHOTO_OPTIONS);
 }
 

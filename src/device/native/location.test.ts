@@ -45,6 +45,19 @@ test('a fix carries its accuracy, time and mocked flag', async () => {
   });
 });
 
+test('a permission that is granted is not requested again', async () => {
+  Location.requestForegroundPermissionsAsync.mockClear();
+  Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
+  await location.getCurrentFix();
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a permission that the prompt grants gives a fix', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
+  expect(await location.getCurrentFix()).toMatchObject({ lat: 51.5, lng: -0.12 });
+});
+
 test('a fix is refused while location services are off', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
   await expect(location.getCurrentFix()).rejects.toMatchObject({ reason: 'disabled' });

@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { DeviceError } from '../errors';
 import type { LocationFix, LocationSensor } from '../sensors';
-import { assertGranted, runDeviceOperation, toAvailability } from './access';
+import { requirePermission, runDeviceOperation, toAvailability } from './access';
 import { runScan } from './scan';
 
 const FIX_TIMEOUT_MS = 20_000;
@@ -27,9 +27,11 @@ function toFix({ coords, mocked, timestamp }: Location.LocationObject): Location
 
 export async function requestPreciseLocation(): Promise<void> {
   if (!(await Location.hasServicesEnabledAsync())) throw new DeviceError('disabled');
-  const permission = await Location.requestForegroundPermissionsAsync();
-  assertGranted(permission);
-  if (isApproximate(permission)) throw new DeviceError('denied');
+  await requirePermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+    (permission) => permission.granted && !isApproximate(permission),
+  );
 }
 
 export const location: LocationSensor = {

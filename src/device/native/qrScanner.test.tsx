@@ -4,7 +4,10 @@ import { Camera, CameraView } from 'expo-camera';
 import { qrScanner } from './qrScanner';
 
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ granted: false }),
+    requestCameraPermissionsAsync: jest.fn(),
+  },
   CameraView: () => null,
 }));
 

@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import type { QrScanner, QrScannerViewProps } from '../sensors';
-import { assertGranted, runDeviceOperation, toAvailability } from './access';
+import { requirePermission, runDeviceOperation, toAvailability } from './access';
 
 function QrScannerView({ onScan, style }: QrScannerViewProps): ReactElement {
   const hasScanned = useRef(false);
@@ -29,6 +29,8 @@ export const qrScanner: QrScanner = {
   getAvailability: async () => toAvailability(await Camera.getCameraPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
   requestAccess: () =>
-    runDeviceOperation(async () => assertGranted(await Camera.requestCameraPermissionsAsync())),
+    runDeviceOperation(() =>
+      requirePermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+    ),
   View: QrScannerView,
 };
