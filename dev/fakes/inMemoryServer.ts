@@ -58,6 +58,7 @@ export class InMemoryServer {
   readonly requests: ReceivedRequest[] = [];
   private readonly collections = new Map<string, StoredRecord[]>();
   private readonly handlers: Handler[] = [];
+  private writesReleased?: Promise<void>;
 
   /** Makes records available at `path` and at `path/{id}`. */
   addRecords<Path extends PathsWith<'get'>>(
@@ -106,6 +107,13 @@ export class InMemoryServer {
     });
   }
 
+  /** Keeps every request but a GET waiting until the returned function is called. */
+  holdWrites(): () => void {
+    let releaseWrites = (): void => undefined;
+    this.writesReleased = new Promise((resolve) => (releaseWrites = resolve));
+    return releaseWrites;
+  }
+
   readonly fetch = async (request: Request): Promise<Response> => {
     const url = new URL(request.url);
     const isJson = request.headers.get('Content-Type') === 'application/json';
@@ -116,6 +124,7 @@ export class InMemoryServer {
       body: isJson ? await request.json() : undefined,
     };
     this.requests.push(received);
+    if (received.method !== 'get') await this.writesReleased;
     const handler = this.handlers.find(
       ({ method, pathPattern }) => method === received.method && pathPattern.test(received.path),
     );

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { confirmDiscard } from '@/components/confirmDiscard';
-import { showToast } from '@/components/showToast';
+import { showErrorToast, showToast } from '@/components/showToast';
 import { t } from '@/i18n';
 import { ApiError, describeError } from '@/services/errors';
 import type { SubmitOutcome } from '@/services/outbox/types';
@@ -30,6 +30,13 @@ export function useSubmitHandler<Values extends FieldValues, Output>(
   save: (values: Output) => Promise<unknown>,
 ): FormSubmission {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function saveValues(values: Output): Promise<void> {
     setErrorMessage(null);
@@ -37,7 +44,10 @@ export function useSubmitHandler<Values extends FieldValues, Output>(
       await save(values);
     } catch (error) {
       const field = error instanceof ApiError ? error.params.field : undefined;
-      if (typeof field === 'string' && field in form.getValues()) {
+      if (!isMounted.current) {
+        // The form was closed before the response, and a refused write leaves no outbox entry.
+        showErrorToast(error);
+      } else if (typeof field === 'string' && field in form.getValues()) {
         form.setError(
           field as FieldPath<Values>,
           { message: describeError(error) },

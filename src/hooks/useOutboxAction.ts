@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { showErrorToast } from '@/components/showToast';
@@ -8,7 +9,7 @@ import { showOutcome } from './useFormSubmission';
 export interface OutboxActionOptions {
   submit(): Promise<SubmitOutcome>;
   sentMessage: string;
-  /** Runs once the write is sent or queued. */
+  /** Runs once the write is sent or queued, unless the user has left the screen by then. */
   onDone?(): void;
 }
 
@@ -23,13 +24,14 @@ export function useOutboxAction({
   sentMessage,
   onDone,
 }: OutboxActionOptions): OutboxAction {
+  const navigation = useNavigation();
   const [isBusy, setIsBusy] = useState(false);
 
   async function runAction(): Promise<void> {
     setIsBusy(true);
     try {
       showOutcome(await submit(), sentMessage);
-      onDone?.();
+      if (navigation.isFocused()) onDone?.();
     } catch (error) {
       showErrorToast(error);
     } finally {

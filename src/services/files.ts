@@ -1,13 +1,29 @@
-import type { LocalFile } from '@/device';
+import type { FileStore, LocalFile } from '@/device';
 
 import { readData } from './api';
 import { createLocalRefusal } from './errors';
 import type { FileKind, UploadedFile } from './generated/api';
-import type { SendContext } from './outbox/types';
+import type { SendContext, SubmitOutcome } from './outbox/types';
 
 /** A file on the phone, with the id under which the server will store it. */
 export interface Attachment extends LocalFile {
   id: string;
+}
+
+/** Gives `submit` a persisted copy of `attachment`, which the outbox entry then owns. */
+export async function submitWithCopy(
+  attachment: Attachment,
+  fileStore: FileStore,
+  submit: (copy: Attachment) => Promise<SubmitOutcome>,
+): Promise<SubmitOutcome> {
+  const copy = { ...(await fileStore.persistFile(attachment)), id: attachment.id };
+  try {
+    return await submit(copy);
+  } catch (error) {
+    // A rejection leaves no outbox entry that would delete the copy.
+    await fileStore.deleteFile(copy);
+    throw error;
+  }
 }
 
 /** Safe to repeat. Call it in an operation's `send`, before the record that refers to the id. */

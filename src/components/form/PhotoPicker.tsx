@@ -23,8 +23,12 @@ type PhotoSource = 'camera' | 'library';
 
 interface PhotoPickerProps {
   value: Attachment | null;
-  /** The photo is already in storage that survives a restart. A removed one is deleted. */
   onChange(photo: Attachment | null): void;
+  /**
+   * For a form that saves with `submitWithCopy`. Otherwise a picked photo is copied to storage that
+   * survives a restart, and a removed one is deleted.
+   */
+  isTemporary?: boolean;
 }
 
 /** iOS changes the URI of a stored file on an app update. The file itself is still uploaded. */
@@ -34,6 +38,7 @@ function Thumbnail({ uri }: { uri: string }): ReactElement {
   return (
     <Image
       source={uri}
+      cachePolicy="memory"
       accessibilityLabel={t('files.photo')}
       onError={() => setHasFailed(true)}
       style={styles.thumbnail}
@@ -41,7 +46,7 @@ function Thumbnail({ uri }: { uri: string }): ReactElement {
   );
 }
 
-export function PhotoPicker({ value, onChange }: PhotoPickerProps): ReactElement {
+export function PhotoPicker({ value, onChange, isTemporary }: PhotoPickerProps): ReactElement {
   const { filePicker, fileStore } = useDevice();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const chosenSource = useRef<PhotoSource>(null);
@@ -56,7 +61,8 @@ export function PhotoPicker({ value, onChange }: PhotoPickerProps): ReactElement
     chosenSource.current = null;
     try {
       const photo = source && (await filePicker.pickPhoto(source));
-      if (photo) onChange({ ...(await fileStore.persistFile(photo)), id: randomUUID() });
+      if (!photo) return;
+      onChange({ ...(isTemporary ? photo : await fileStore.persistFile(photo)), id: randomUUID() });
     } catch (error) {
       const isDenied = error instanceof DeviceError && error.reason === 'denied';
       showToast({
@@ -68,7 +74,7 @@ export function PhotoPicker({ value, onChange }: PhotoPickerProps): ReactElement
 
   function removePhoto(photo: Attachment): void {
     onChange(null);
-    void fileStore.deleteFile(photo);
+    if (!isTemporary) void fileStore.deleteFile(photo);
   }
 
   if (value) {

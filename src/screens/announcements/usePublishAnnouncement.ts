@@ -5,6 +5,7 @@ import { useDevice } from '@/device';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
 import { ApiError, createLocalRefusal, type ErrorCode } from '@/services/errors';
+import { submitWithCopy } from '@/services/files';
 import { createAnnouncement } from '@/services/operations/announcements';
 import type { SubmitOutcome } from '@/services/outbox/types';
 import type { AnnouncementFields } from '@/validators/announcement';
@@ -23,13 +24,12 @@ export function usePublishAnnouncement(): (fields: AnnouncementFields) => Promis
   const [id] = useState(randomUUID);
 
   return async ({ title, file: pickedFile }) => {
-    const file = { ...(await fileStore.persistFile(pickedFile)), id: pickedFile.id };
     const label = { title, detail: t('announcements.new') };
     try {
-      return await outbox.submitEntry(createAnnouncement, { id, title, file }, label);
+      return await submitWithCopy(pickedFile, fileStore, (file) =>
+        outbox.submitEntry(createAnnouncement, { id, title, file }, label),
+      );
     } catch (error) {
-      // A rejection leaves no outbox entry that would delete the copy.
-      await fileStore.deleteFile(file);
       if (error instanceof ApiError && FILE_ERROR_CODES.includes(error.code)) {
         throw createLocalRefusal(error.code, { ...error.params, field: 'file' });
       }

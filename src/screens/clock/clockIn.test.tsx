@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount, NOW } from '../../../dev/testing/factories';
@@ -96,6 +96,33 @@ test("the server's refusal is shown in the sheet", async () => {
   await pressButton('Start shift');
 
   expect(await screen.findByText('This shift is over, so clock-in has closed.')).toBeOnTheScreen();
+});
+
+test('a refusal that arrives after the sheet is closed is shown in a toast', async () => {
+  const { device, server } = await renderHome();
+  server.setRefusal('post', '/punches', { code: 'clock_in_closed' });
+  const releaseWrites = server.holdWrites();
+  device.presentQrValue(QR_CODE);
+  await pressButton('Start shift');
+  await waitFor(() => expect(server.getBodies('post', '/punches')).toHaveLength(1));
+  await pressButton('Close');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  releaseWrites();
+
+  expect(await screen.findByText(/was not accepted. This shift is over/)).toBeOnTheScreen();
+});
+
+test('a method that is switched on without leaving the app becomes available', async () => {
+  const { device } = await renderHome({ methods: ['qr', 'nfc'] });
+  device.setAvailability('nfcReader', 'disabled');
+  await pressButton('Start shift');
+  await screen.findByLabelText('Settings for NFC tag');
+
+  device.setAvailability('nfcReader', 'available');
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(screen.getByRole('button', { name: /Tap NFC tag/ })).toBeEnabled();
 });
 
 test('ending early asks for confirmation', async () => {

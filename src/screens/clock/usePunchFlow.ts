@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 
+import { showToast } from '@/components/showToast';
 import { DeviceError, useDevice, type DeviceAdapters } from '@/device';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
+import { describeError } from '@/services/errors';
 import type {
   PointCheck,
   PunchKind,
@@ -60,6 +62,12 @@ async function readProof(
   }
 }
 
+/** The sheet can be closed while a punch is being sent, and a refused punch leaves no entry. */
+function showRefusalToast(kind: PunchKind, error: unknown): void {
+  const values = { title: t(`clock.titles.${kind}`), reason: describeError(error) };
+  showToast({ tone: 'danger', message: t('outbox.failedToast', values) });
+}
+
 /** Reads a proof, checks it on the phone and submits the punch. Unmounting stops the reading. */
 export function usePunchFlow(shift: ShiftDetail, kind: PunchKind): PunchFlow {
   const device = useDevice();
@@ -110,7 +118,10 @@ export function usePunchFlow(shift: ShiftDetail, kind: PunchKind): PunchFlow {
       usePreferencesStore.setState({ lastPunchMethod: method });
       device.haptics.playFeedback('success');
     } catch (error) {
-      if (signal.aborted) return;
+      if (signal.aborted) {
+        if (!(error instanceof DeviceError)) showRefusalToast(kind, error);
+        return;
+      }
       const isCancelled = error instanceof DeviceError && error.reason === 'cancelled';
       setStep({ name: 'choosing', failure: isCancelled ? undefined : { method, error } });
       if (!isCancelled) device.haptics.playFeedback('error');

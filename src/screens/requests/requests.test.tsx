@@ -1,4 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { t } from '@/i18n';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
@@ -22,6 +24,32 @@ async function renderLeaveForm() {
   await pressButton('Request leave');
   await fillField('Note (optional)', 'School meeting');
   return app;
+}
+
+/** Ends in the form that reopens a visit with a photo, which the server refused after a delay. */
+async function renderRefusedVisit() {
+  const server = new InMemoryServer();
+  server.setResponse('get', '/request-context', { steps: [], nextFreeDate: null, currencies: [] });
+  server.setRefusal('post', '/requests', { code: 'forbidden' });
+  const { device } = await renderApp({ server });
+  await pressControl('tab', /Requests/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'New request' })[0]);
+  await pressButton(/Medical visit/);
+  await fillField('Clinic', 'Praxis am Park');
+  device.presentFile(new File(['note'], 'note.jpg'));
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  await act(async () => device.setAirplaneMode(true));
+  await pressButton('Send request');
+  await act(async () => device.setAirplaneMode(false));
+  await pressButton('Edit');
+  server.setResponse('post', '/requests', buildLeaveRequest());
+  server.requests.length = 0;
+  return server;
+}
+
+function listPostedPaths(server) {
+  return server.requests.filter(({ method }) => method === 'post').map(({ path }) => path);
 }
 
 async function renderApproval(request = buildLeaveRequest()) {
@@ -55,6 +83,38 @@ test('queued leave that is refused reopens with its input, and the correction re
     payload: { startDate: '2027-03-10', halfDay: 'am', note: 'School meeting' },
   });
   expect(screen.queryByText('Failed')).toBeNull();
+});
+
+test('a refusal that arrives after the form is closed is shown in a toast', async () => {
+  const { server } = await renderLeaveForm();
+  server.setRefusal('post', '/requests', { code: 'forbidden' });
+  await fillField('Note (optional)', '');
+  const releaseWrites = server.holdWrites();
+  await pressButton('Send request');
+  await pressButton('Back');
+
+  releaseWrites();
+
+  expect(await screen.findByText(t('errors.forbidden'))).toBeOnTheScreen();
+});
+
+test('a refused visit keeps its photo when an edit that removed it is discarded', async () => {
+  const server = await renderRefusedVisit();
+  await pressButton('Remove photo');
+  await pressButton('Back');
+  fireEvent.press(within(screen.getByLabelText(t('forms.discardTitle'))).getByText('Discard'));
+
+  await pressButton(t('common.retry'));
+
+  expect(listPostedPaths(server)).toEqual(['/files', '/requests']);
+});
+
+test('a corrected visit is sent with its photo', async () => {
+  const server = await renderRefusedVisit();
+
+  await pressButton('Send request');
+
+  expect(listPostedPaths(server)).toEqual(['/files', '/requests']);
 });
 
 test('an approval offline says that it needs a connection', async () => {

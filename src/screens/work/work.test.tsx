@@ -119,3 +119,21 @@ test('an inspection with a refused photo can be sent without it', async () => {
     { items: [{ label: 'Exit signs are lit', result: 'fail' }] },
   ]);
 });
+
+test('a deletion that finishes after its screen was left closes no other screen', async () => {
+  const { server } = await renderWork(buildAccount({ role: 'manager' }));
+  server.setResponse('get', '/inspection-plans/{id}', buildInspectionPlan());
+  server.setResponse('delete', '/inspection-plans/{id}', undefined);
+  const releaseWrites = server.holdWrites();
+  await openInspections();
+  await pressButton(/Fire safety/);
+  await pressButton('Delete plan');
+  await pressButton('Delete');
+  await pressButton('Back');
+  await pressButton(/Fire safety/);
+
+  releaseWrites();
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  expect(screen.getByRole('button', { name: 'Start inspection' })).toBeOnTheScreen();
+});

@@ -58,7 +58,7 @@ export function VisitForm({ employee, refusedEntry }: RequestFormProps): ReactEl
         selectTextOnFocus
       />
       <Field label={t('requests.form.document')}>
-        <PhotoPicker value={photoField.value} onChange={photoField.onChange} />
+        <PhotoPicker isTemporary value={photoField.value} onChange={photoField.onChange} />
       </Field>
       <Banner tone="accent" icon="lock-closed" message={t('requests.form.visitPrivacy')} />
     </FormScreen>

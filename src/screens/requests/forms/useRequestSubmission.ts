@@ -2,11 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { useDevice } from '@/device';
 import { useFormSubmission, type FormSubmission } from '@/hooks/useFormSubmission';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { describeRefusal } from '@/services/errors';
+import { submitWithCopy } from '@/services/files';
 import { createRequest, type RequestDraft } from '@/services/operations/requests';
 import type { OutboxEntry } from '@/services/outbox/types';
 import { formatDate } from '@/utils/dates';
@@ -51,6 +53,7 @@ export function useRequestSubmission<Values extends FieldValues, Output>(
   refusedEntry: RequestFormProps['refusedEntry'],
   buildDraft: (values: Output) => Omit<RequestDraft, 'id'>,
 ): FormSubmission & { submitLabel: string } {
+  const { fileStore } = useDevice();
   const outbox = useOutbox();
   const { employeeId } = useAccount();
   const [id] = useState(() => refusedEntry?.payload.id ?? randomUUID());
@@ -59,12 +62,16 @@ export function useRequestSubmission<Values extends FieldValues, Output>(
     async save(values) {
       const draft = { ...buildDraft(values), id };
       const { employee, payload } = draft;
-      const outcome = await outbox.submitEntry(createRequest, draft, {
+      const label = {
         title: getRequestName(payload),
         detail: joinDetails(employee.id !== employeeId && employee.name, describePayload(payload)),
-      });
-      // Without its payload, discarding keeps the photo, which the new entry now owns.
-      if (refusedEntry) await outbox.discardEntry({ ...refusedEntry, payload: null });
+      };
+      const outcome = await (draft.photo
+        ? submitWithCopy(draft.photo, fileStore, (photo) =>
+            outbox.submitEntry(createRequest, { ...draft, photo }, label),
+          )
+        : outbox.submitEntry(createRequest, draft, label));
+      if (refusedEntry) await outbox.discardEntry(refusedEntry);
       return outcome;
     },
     sentMessage: t('requests.form.sent'),
