@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
@@ -12,7 +12,9 @@ import {
   type ContentColor,
 } from '@/theme';
 
+import { IsInFooterContext } from './Footer';
 import { Icon, type IconName } from './Icon';
+import { startDoubleTapGuard } from './overlay/DoubleTapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -65,12 +67,20 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content, border } = getButtonColors(colors, variant);
+  const isInFooter = useContext(IsInFooterContext);
+
+  function handlePress(): void {
+    // The next screen or step has its own button at the same position.
+    if (isInFooter) startDoubleTapGuard();
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
+      onPress={handlePress}
       style={[
         styles.button,
         size === 'small' && styles.small,

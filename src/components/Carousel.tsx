@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
+import { startDoubleTapGuard } from './overlay/DoubleTapGuard';
 import { pageStyles } from './pageStyles';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -75,6 +76,11 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
     pagerRef.current?.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: !isMotionReduced });
   }
 
+  function finishCarousel(): void {
+    startDoubleTapGuard();
+    onFinish();
+  }
+
   return (
     <Screen isScrollable={false} hasOfflineBanner={false}>
       <View style={styles.topBar}>
@@ -106,7 +112,7 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
         <PageDots pageIndex={pageIndex} total={pages.length} />
         <Button
           label={isLastPage ? finishLabel : t('components.next')}
-          onPress={isLastPage ? onFinish : showNextPage}
+          onPress={isLastPage ? finishCarousel : showNextPage}
         />
       </View>
     </Screen>

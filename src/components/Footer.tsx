@@ -1,7 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
+
+import { useBottomBarLayout } from './overlay/bottomBars';
+
+export const IsInFooterContext = createContext(false);
 
 interface FooterProps {
   bottomInset: number;
@@ -11,8 +15,10 @@ interface FooterProps {
 /** The pinned bar behind the `footer` prop of screens and sheets. */
 export function Footer({ bottomInset, children }: FooterProps): ReactElement {
   const { colors } = useTheme();
+  const handleLayout = useBottomBarLayout();
   return (
     <View
+      onLayout={handleLayout}
       style={[
         styles.footer,
         {
@@ -22,7 +28,7 @@ export function Footer({ bottomInset, children }: FooterProps): ReactElement {
         },
       ]}
     >
-      {children}
+      <IsInFooterContext value>{children}</IsInFooterContext>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
 import { confirmAction } from './confirmAction';
@@ -64,6 +64,14 @@ test('a confirmation is presented from the open sheet', async () => {
   await openConfirmation();
 
   expect(within(sheetModal).getByText('Delete this task?')).toBeOnTheScreen();
+});
+
+test('on iOS, a sheet and its confirmation share one native modal', async () => {
+  render(createApp('First'));
+
+  await openConfirmation();
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
 });
 
 test('a closing sheet stays presented under its confirmation', async () => {

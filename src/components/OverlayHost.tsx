@@ -2,11 +2,13 @@ import { useEffect, type ReactElement } from 'react';
 
 import { resolveConfirmation } from './confirmAction';
 import { ConfirmationOutlet } from './overlay/ConfirmationOutlet';
+import { DoubleTapGuard, stopDoubleTapGuard } from './overlay/DoubleTapGuard';
 import { ToastOutlet } from './overlay/ToastOutlet';
 import { useToastStore } from './showToast';
 
 function clearOverlays(): void {
   resolveConfirmation(false);
+  stopDoubleTapGuard();
   useToastStore.setState({ toast: null });
 }
 
@@ -17,6 +19,7 @@ export function OverlayHost(): ReactElement {
     <>
       <ConfirmationOutlet />
       <ToastOutlet />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { t } from '@/i18n';
 import { getContentColor, radii, sizes, spacing, useTheme } from '@/theme';
@@ -8,10 +8,13 @@ import { getContentColor, radii, sizes, spacing, useTheme } from '@/theme';
 import { useCardStyle } from './Card';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { useBottomBarLayout } from './overlay/bottomBars';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ICON_SIZE = 22;
+/** What the longest label needs at the default text size, with its margins. */
+const MIN_TAB_WIDTH = 66;
 
 type FilledIconName = {
   [Name in IconName]: `${Name}-outline` extends IconName ? Name : never;
@@ -45,8 +48,12 @@ export function TabBar({
 }: TabBarProps): ReactElement {
   const { colors } = useTheme();
   const cardStyle = useCardStyle();
+  const handleLayout = useBottomBarLayout();
+  const tabWidth = useWindowDimensions().width / state.routes.length;
+  const maxFontScale = Math.max(tabWidth / MIN_TAB_WIDTH, 1);
   return (
     <View
+      onLayout={handleLayout}
       style={[
         styles.container,
         { paddingBottom: Math.max(insets.bottom, spacing.md), backgroundColor: colors.background },
@@ -76,6 +83,9 @@ export function TabBar({
               role="tab"
               aria-label={count > 0 ? t('components.labelWithCount', { label, count }) : label}
               aria-selected={isFocused}
+              // On iOS, a long press shows the label at the user's text size.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={openTab}
               style={styles.tab}
             >
@@ -90,7 +100,13 @@ export function TabBar({
                 })}
                 <CountBadge count={count} style={styles.badge} />
               </View>
-              <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScale}
+                adjustsFontSizeToFit
+              >
                 {label}
               </Text>
             </Touchable>

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -15,10 +15,12 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { LayerContext, releaseLayer, requestLayer, useLayerStore, type Layer } from './layers';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -52,7 +54,7 @@ export function ModalLayer({
   const hasChild = useLayerStore(({ layers }) => layers.some((layer) => layer.parentId === id));
   const [needsLayer, setNeedsLayer] = useState(isVisible);
   if (isVisible && !needsLayer) setNeedsLayer(true);
-  // If a modal is dismissed while it presents another, iOS dismisses only that other one.
+  // Unmounting this layer would also unmount the one above it.
   const isExiting = !isVisible && needsLayer && !hasChild;
 
   const getDismissedHandler = useEffectEvent(() => onDismissed);
@@ -77,6 +79,31 @@ export function ModalLayer({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   if (!isPresented) return null;
+  const content = (
+    <LayerContext value={id}>
+      <GestureHandlerRootView
+        // If flattened, it would get no escape gesture, and `inert` would remount nested modals.
+        collapsable={false}
+        onAccessibilityEscape={onRequestClose}
+        style={[styles.root, !isVisible && !hasChild && styles.inert]}
+      >
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.root} />
+        </Animated.View>
+        {children}
+        <ToastOutlet />
+        <DoubleTapGuard />
+      </GestureHandlerRootView>
+    </LayerContext>
+  );
+  // On iOS a Modal is a view controller, and dismissing one that still presents another dismisses
+  // only that other one. Nested Modals that unmount together could leave an empty one that takes
+  // every touch, so a nested layer is a plain view over the window.
+  if (Platform.OS === 'ios' && parentId !== null) {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
   return (
     <Modal
       transparent
@@ -84,22 +111,7 @@ export function ModalLayer({
       navigationBarTranslucent
       onRequestClose={onRequestClose}
     >
-      <LayerContext value={id}>
-        <GestureHandlerRootView
-          // If flattened, it would get no escape gesture, and `inert` would remount nested modals.
-          collapsable={false}
-          onAccessibilityEscape={onRequestClose}
-          style={[styles.root, !isVisible && !hasChild && styles.inert]}
-        >
-          <Animated.View
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
-          >
-            <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.root} />
-          </Animated.View>
-          {children}
-          <ToastOutlet />
-        </GestureHandlerRootView>
-      </LayerContext>
+      {content}
     </Modal>
   );
 }

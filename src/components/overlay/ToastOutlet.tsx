@@ -1,5 +1,6 @@
 import { useContext, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -10,6 +11,7 @@ import { Icon } from '../Icon';
 import { useToastStore, type TimedToast, type ToastOptions } from '../showToast';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
+import { useBottomBarHeight } from './bottomBars';
 import { getTopLayerId, LayerContext, useLayerStore } from './layers';
 
 const EXIT_DURATION_MS = 400;
@@ -38,8 +40,16 @@ function ToastCard({ tone, message }: ToastOptions): ReactElement {
   );
 }
 
-function ActiveToast({ toast }: { toast: TimedToast }): ReactElement {
+/** The height of whatever is at the bottom edge: the bars, the keyboard and the safe area. */
+function useBottomClearance(): number {
   const insets = useSafeAreaInsets();
+  const barHeight = useBottomBarHeight();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return Math.max(barHeight - insets.bottom, 0) + Math.max(keyboardHeight, insets.bottom);
+}
+
+function ActiveToast({ toast }: { toast: TimedToast }): ReactElement {
+  const bottomClearance = useBottomClearance();
 
   useEffect(() => {
     let exitTimer: ReturnType<typeof setTimeout> | undefined;
@@ -53,11 +63,16 @@ function ActiveToast({ toast }: { toast: TimedToast }): ReactElement {
   }, [toast]);
 
   return (
-    <Toast
-      type="card"
-      config={{ card: () => <ToastCard {...toast} /> }}
-      topOffset={insets.top + spacing.sm}
-    />
+    // The library reads `bottomOffset` only in `show`, and the bars change as the user navigates.
+    <View testID="toast-area" style={[styles.area, { bottom: bottomClearance }]}>
+      <Toast
+        type="card"
+        config={{ card: () => <ToastCard {...toast} /> }}
+        position="bottom"
+        bottomOffset={spacing.md}
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
@@ -70,9 +85,17 @@ export function ToastOutlet(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    // The toast slides out from behind the bars.
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   card: {
-    // Narrow enough to leave a header's back button and last action uncovered.
-    maxWidth: '70%',
+    marginHorizontal: spacing.page,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
