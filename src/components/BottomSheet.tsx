@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { t } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Footer } from './Footer';
+import { FieldScrollContent } from './form/FieldScrollContent';
 import { IconButton } from './IconButton';
 import { ConfirmationOutlet } from './overlay/ConfirmationOutlet';
 import { ModalLayer } from './overlay/ModalLayer';
@@ -51,6 +52,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -115,11 +117,11 @@ export function BottomSheet({
           </GestureDetector>
           {isScrollable ? (
             <ScrollView
+              ref={scrollViewRef}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={pageStyles.content}
             >
-              {children}
+              <FieldScrollContent scrollViewRef={scrollViewRef}>{children}</FieldScrollContent>
             </ScrollView>
           ) : (
             <View style={pageStyles.fill}>{children}</View>

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 type ChipsProps<Value extends string> = {
   /** The accessible name of the group. */
@@ -22,6 +23,7 @@ type ChipsProps<Value extends string> = {
 export function Chips<Value extends string>(props: ChipsProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { label, options, isScrollable = false } = props;
+  const isNarrow = useIsNarrow();
 
   function selectValue(value: Value): void {
     if (!props.isMultiple) props.onChange(value);
@@ -51,6 +53,7 @@ export function Chips<Value extends string>(props: ChipsProps<Value>): ReactElem
             onPress={() => selectValue(option.value)}
             style={[
               styles.chip,
+              isNarrow && styles.narrowChip,
               isSelected
                 ? { backgroundColor: colors.accent, borderColor: colors.accent }
                 : { backgroundColor: colors.surface, borderColor: colors.border },
@@ -84,14 +87,17 @@ const styles = StyleSheet.create({
   line: { paddingHorizontal: spacing.page },
   wrapping: { flexWrap: 'wrap' },
   chip: {
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs + 2,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.round,
   },
+  narrowChip: { paddingHorizontal: spacing.sm + 2 },
   label: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 const TRACK_PADDING = 3;
 
@@ -25,6 +26,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Equal shares of a narrow line would break the longest label.
+  const isCompact = useIsNarrow() && options.length > 2;
   const selectedStyle = {
     backgroundColor: colors.raisedSurface,
     boxShadow: `0 1px 4px ${colors.shadow}`,
@@ -45,10 +48,21 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isCompact ? styles.contentWidth : styles.equalWidth,
+              isSelected && selectedStyle,
+            ]}
           >
-            {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <Text variant="control" color={color} align="center" style={styles.label}>
+            {option.icon && !isCompact && <Icon name={option.icon} size={16} color={color} />}
+            <Text
+              variant={isCompact ? 'label' : 'control'}
+              color={color}
+              align="center"
+              numberOfLines={isCompact ? 1 : 2}
+              adjustsFontSizeToFit={isCompact}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -61,7 +75,6 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radii.field },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,5 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.field - TRACK_PADDING,
   },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

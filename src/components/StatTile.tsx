@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface StatTileProps {
   figure: string | number;
@@ -33,6 +34,7 @@ export function StatTile({
   isSelected,
 }: StatTileProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const tileProps = {
     accessible: true,
     'aria-label': t('components.labelWithValue', { label, value: figure }),
@@ -40,16 +42,26 @@ export function StatTile({
       useCardStyle(),
       styles.tile,
       isHorizontal && styles.horizontal,
+      isNarrow && styles.narrow,
       isSelected && { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
     ],
     children: (
       <>
         {icon && <IconSquare icon={icon} tone={tone} size="small" />}
         <View style={styles.texts}>
-          <Text variant="figure" color={figureColor} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={isNarrow ? 'compactFigure' : 'figure'}
+            color={figureColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {figure}
           </Text>
-          <Text variant={icon ? 'caption' : 'detail'} color="secondary" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={icon || isNarrow ? 'caption' : 'detail'}
+            color="secondary"
+            maxFontSizeMultiplier={1.2}
+          >
             {label}
           </Text>
         </View>
@@ -69,5 +81,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
+  narrow: { gap: spacing.sm, paddingLeft: spacing.sm + 2, paddingRight: 2 },
   texts: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ export const CARET_CLEARANCE = spacing.xxl + spacing.xl;
 
 export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   /** The padding and gap of the scrolling content of a screen or a sheet. */
   content: {
     flexGrow: 1,

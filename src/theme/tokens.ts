@@ -29,6 +29,7 @@ export const textStyles = {
   shiftRange: { fontFamily: extraBold, fontSize: 34, lineHeight: 42, letterSpacing: -0.8 },
   homeTitle: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   figure: { fontFamily: extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
+  compactFigure: { fontFamily: extraBold, fontSize: 19, lineHeight: 26, letterSpacing: -0.4 },
   screenTitle: { fontFamily: extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 22 },

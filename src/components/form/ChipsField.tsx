@@ -23,10 +23,13 @@ export function ChipsField<Values extends FieldValues, Output>({
   options,
   isMultiple = false,
 }: ChipsFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const chipsProps = { label, options, onChange: field.onChange };
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       {isMultiple ? (
         <Chips<string> {...chipsProps} isMultiple value={field.value ?? []} />
       ) : (

@@ -41,7 +41,10 @@ export function DateTimeField<Values extends FieldValues, Output>({
   ...fieldProps
 }: DateTimeFieldProps<Values, Output>): ReactElement {
   const { DateTimePicker } = useDevice();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
   function setValue(value: string): void {
@@ -55,6 +58,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
     <>
       <PickerField
         {...fieldProps}
+        ref={ref}
         hasChevron={false}
         valueLabel={field.value ? formatValue(field.value) : null}
         error={fieldState.error?.message}

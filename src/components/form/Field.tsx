@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -6,20 +13,35 @@ import { spacing } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
+import { ScrollToFieldContext } from './FieldScrollContent';
+
+export interface FieldHandle {
+  /** Scrolls the field into view. A failed submit calls it on the form's first invalid field. */
+  focus(): void;
+}
 
 interface FieldProps {
   label?: string;
   hint?: string;
   /** Replaces the hint and is announced to screen readers. */
   error?: string;
+  /** The controller's `ref`, unless a text input takes it. */
+  ref?: Ref<FieldHandle>;
   children?: ReactNode;
 }
 
 /** The label, hint and error around a control. */
-export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+export function Field({ label, hint, error, ref, children }: FieldProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (viewRef.current) scrollToField?.(viewRef.current);
+    },
+  }));
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (

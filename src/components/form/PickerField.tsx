@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
 
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
-import { Field } from './Field';
+import { Field, type FieldHandle } from './Field';
 import { FieldBox } from './FieldBox';
 import { PickerValue, type PickerValueProps } from './PickerValue';
 
@@ -17,6 +17,7 @@ interface PickerFieldProps extends PickerValueProps {
   /** Adds a clear button while there is a value. */
   onClear?(): void;
   isDisabled?: boolean;
+  ref?: Ref<FieldHandle>;
 }
 
 /** An unbound field that opens a picker. Its accessible name is "label, value" or the label. */
@@ -28,12 +29,13 @@ export function PickerField({
   onClear,
   isDisabled = false,
   hasChevron = true,
+  ref,
   ...valueProps
 }: PickerFieldProps): ReactElement {
   const value = valueProps.valueLabel;
   const isClearable = onClear !== undefined && Boolean(value) && !isDisabled;
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <FieldBox hasError={Boolean(error)} isDisabled={isDisabled}>
         <Touchable
           aria-label={value ? t('components.labelWithValue', { label, value }) : label}

@@ -36,7 +36,10 @@ export function ReferenceField<Values extends FieldValues, Output>({
   icon: IconName;
   renderPicker(props: ReferencePickerProps): ReactNode;
 }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const value: Reference | null = field.value;
 
@@ -49,6 +52,7 @@ export function ReferenceField<Values extends FieldValues, Output>({
     <>
       <PickerField
         {...fieldProps}
+        ref={ref}
         valueLabel={value?.name}
         error={fieldState.error?.message}
         onPress={openPicker}

@@ -23,7 +23,10 @@ export function SearchableSelectField<Values extends FieldValues, Output>({
   options,
   ...pickerProps
 }: SearchableSelectFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(value: string): void {
@@ -35,6 +38,7 @@ export function SearchableSelectField<Values extends FieldValues, Output>({
     <>
       <PickerField
         {...pickerProps}
+        ref={ref}
         valueLabel={options.find((option) => option.value === field.value)?.label}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}

@@ -24,9 +24,17 @@ export function SegmentedField<Values extends FieldValues, Output>({
   options,
   isLabelHidden = false,
 }: SegmentedFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={fieldState.error?.message}>
+    <Field
+      ref={ref}
+      label={isLabelHidden ? undefined : label}
+      hint={hint}
+      error={fieldState.error?.message}
+    >
       <SegmentedControl<string>
         label={label}
         options={options}

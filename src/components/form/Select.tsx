@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
@@ -9,7 +9,7 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import type { Option } from '../options';
-import { Field } from './Field';
+import { Field, type FieldHandle } from './Field';
 import { FieldBox } from './FieldBox';
 import { PickerField } from './PickerField';
 import { PickerValue } from './PickerValue';
@@ -25,6 +25,7 @@ export interface SelectProps {
   hint?: string;
   error?: string;
   isDisabled?: boolean;
+  ref?: Ref<FieldHandle>;
 }
 
 function WheelSelect({ options, value, onChange, ...fieldProps }: SelectProps): ReactElement {
@@ -78,12 +79,13 @@ function DialogSelect({
   hint,
   error,
   isDisabled = false,
+  ref,
 }: SelectProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const items = selectedOption ? options : [{ value, label: placeholder }, ...options];
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <FieldBox hasError={Boolean(error)} isFocused={isFocused} isDisabled={isDisabled}>
         <View aria-hidden style={styles.value}>
           <PickerValue

@@ -13,10 +13,14 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   ...selectProps
 }: SelectFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
     <Select
       {...selectProps}
+      ref={ref}
       value={field.value ?? ''}
       onChange={field.onChange}
       error={fieldState.error?.message}

@@ -11,9 +11,12 @@ export function SwitchField<Values extends FieldValues, Output>({
   name,
   ...rowProps
 }: BoundFieldProps<Values, Output> & { isDisabled?: boolean }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Field error={fieldState.error?.message}>
+    <Field ref={ref} error={fieldState.error?.message}>
       <SwitchRow {...rowProps} value={Boolean(field.value)} onChange={field.onChange} />
     </Field>
   );

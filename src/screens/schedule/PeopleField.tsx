@@ -18,12 +18,16 @@ function describePeople([first, ...others]: Reference[]): string | undefined {
 }
 
 export function PeopleField({ control }: PeopleFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'employees' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'employees' });
   const [isOpen, setIsOpen] = useState(false);
   const label = t('schedule.repeat.people');
   return (
     <>
       <PickerField
+        ref={ref}
         icon="people-outline"
         label={label}
         valueLabel={describePeople(field.value)}

@@ -18,7 +18,10 @@ import { PatrolMap } from '../PatrolMap';
 import { CheckpointSheet } from './CheckpointSheet';
 
 export function CheckpointsField({ control }: { control: RouteControl }): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'checkpoints' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'checkpoints' });
   const sheet = useSheet<PatrolCheckpointFields>();
   const checkpoints = field.value;
   const others = checkpoints.filter(({ nfcTagId }) => nfcTagId !== sheet.subject?.nfcTagId);
@@ -40,6 +43,7 @@ export function CheckpointsField({ control }: { control: RouteControl }): ReactE
 
   return (
     <Field
+      ref={ref}
       label={t('patrols.checkpoints.title')}
       hint={t('patrols.form.checkpointsHint')}
       error={fieldState.error?.message}

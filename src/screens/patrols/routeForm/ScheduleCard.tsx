@@ -16,7 +16,10 @@ const FIRST_START_TIME = '22:00';
 
 function StartTimesField({ control }: { control: RouteControl }): ReactElement {
   const { DateTimePicker } = useDevice();
-  const { field, fieldState } = useController({ control, name: 'startTimes' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'startTimes' });
   const [isPicking, setIsPicking] = useState(false);
   const times = field.value;
 
@@ -28,6 +31,7 @@ function StartTimesField({ control }: { control: RouteControl }): ReactElement {
   return (
     <>
       <Field
+        ref={ref}
         label={t('patrols.form.startTimes')}
         hint={times.length > 0 ? t('patrols.form.startTimesHint') : undefined}
         error={fieldState.error?.message}
