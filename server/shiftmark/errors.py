@@ -1,4 +1,5 @@
-from typing import ClassVar
+from functools import partial
+from typing import Any, ClassVar
 
 from pydantic.alias_generators import to_camel
 
@@ -30,9 +31,14 @@ class ApiError(Exception):
 
     def __init__(self, **params: ErrorParam) -> None:
         super().__init__(self.template.format(**params))
+        self._keyword_arguments = params
         self.params = {to_camel(name): value for name, value in params.items()}
         if self.field:
             self.params["field"] = self.field
+
+    def __reduce__(self) -> tuple[Any, ...]:
+        """A subprocess pickles its refusals, and the default passes positional arguments only."""
+        return partial(type(self), **self._keyword_arguments), ()
 
 
 class ConflictError(ApiError):

@@ -14,6 +14,7 @@ from shiftmark.config import Settings
 from shiftmark.database import create_database_engine, create_session_factory
 from shiftmark.error_handlers import add_error_handlers
 from shiftmark.live.hub import LiveHub
+from shiftmark.subprocess_runner import SubprocessRunner
 
 
 @asynccontextmanager
@@ -23,7 +24,9 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_factory = create_session_factory(engine)
     app.state.live_hub = LiveHub()
     listener = asyncio.create_task(app.state.live_hub.listen_for_changes(settings.database_url))
+    app.state.subprocess_runner = SubprocessRunner()
     yield
+    app.state.subprocess_runner.stop_process()
     listener.cancel()
     await asyncio.wait([listener])
     await engine.dispose()
@@ -31,7 +34,12 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
-    app = FastAPI(lifespan=lifespan, openapi_url=None)
+    app = FastAPI(
+        lifespan=lifespan,
+        openapi_url=None,
+        # Each part of a form is held in memory up to 1 MB, and the defaults allow 2,000 parts.
+        form_limits={"max_files": 1, "max_fields": 10, "max_part_size": 1024},
+    )
     app.state.settings = settings
     app.include_router(api_router)
     add_error_handlers(app)

@@ -1,8 +1,6 @@
-"""Checks uploads by their content. These functions are CPU-bound, so call them in a thread."""
+"""Checks uploads by their content. These functions run in the `SubprocessRunner`."""
 
-from io import BytesIO
-
-from PIL import Image, ImageOps
+from pathlib import Path
 
 from shiftmark.files.errors import (
     DamagedPdfError,
@@ -18,38 +16,37 @@ JPEG_QUALITY = 85
 PDF_HEADER_RANGE = 1024
 
 
-def sanitize_photo(content: bytes) -> bytes:
-    """Returns an upright JPEG without metadata, which can hold the place where it was taken."""
+def sanitize_photo(path: Path) -> None:
+    """Rewrites the file as an upright JPEG without metadata, which can hold a GPS position."""
+    from PIL import Image, ImageOps
+
     try:
-        image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
-        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-            raise PhotoResolutionError(limit_megapixels=MAX_MEGAPIXELS)
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
-        upright_image.info.clear()
-        output = BytesIO()
-        upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
+        with Image.open(path, formats=["JPEG", "PNG", "WEBP"]) as image:
+            if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+                raise PhotoResolutionError(limit_megapixels=MAX_MEGAPIXELS)
+            # Each copy of the largest image takes 64 MB.
+            ImageOps.exif_transpose(image, in_place=True)
+            rgb_image = image if image.mode == "RGB" else image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise PhotoResolutionError(limit_megapixels=MAX_MEGAPIXELS) from error
     except (OSError, ValueError, SyntaxError) as error:
         raise NotAPhotoError from error
-    return output.getvalue()
+    rgb_image.info.clear()
+    rgb_image.save(path, "JPEG", quality=JPEG_QUALITY)
 
 
-def validate_pdf(content: bytes) -> None:
-    # Imported on first use, because pypdf adds about 8 MB to the process.
-    from pypdf import PasswordType, PdfReader
+def validate_pdf(path: Path) -> None:
+    from pypdfium2 import PdfDocument, PdfiumError  # type: ignore[import-untyped]  # It has none.
+    from pypdfium2.raw import FPDF_ERR_PASSWORD  # type: ignore[import-untyped]  # As above.
 
-    if b"%PDF-" not in content[:PDF_HEADER_RANGE]:
-        raise NotAPdfError
+    with path.open("rb") as file:
+        if b"%PDF-" not in file.read(PDF_HEADER_RANGE):
+            raise NotAPdfError
     try:
-        reader = PdfReader(BytesIO(content))
-        # A PDF that only restricts printing or copying opens with the empty password.
-        needs_password = reader.is_encrypted and reader.decrypt("") is PasswordType.NOT_DECRYPTED
-        has_pages = not needs_password and len(reader.pages) > 0
-    # pypdf raises built-in exceptions of many types on malformed input.
-    except Exception as error:
+        # A PDF that only restricts printing or copying opens without a password.
+        with PdfDocument(path) as document:
+            document.get_page_size(0)
+    except PdfiumError as error:
+        if error.err_code == FPDF_ERR_PASSWORD:
+            raise PdfPasswordError from error
         raise DamagedPdfError from error
-    if needs_password:
-        raise PdfPasswordError
-    if not has_pages:
-        raise DamagedPdfError

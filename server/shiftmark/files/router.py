@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Response, UploadFile
+from fastapi.responses import FileResponse
 
 from shiftmark.auth.dependencies import CurrentActor
 from shiftmark.clock import Now
@@ -10,8 +11,9 @@ from shiftmark.files import service
 from shiftmark.files.models import FileKind
 from shiftmark.files.schemas import UploadedFile
 from shiftmark.schemas import PathId
+from shiftmark.transfers import Runner, TemporaryPath, UploadRoute, build_download
 
-router = APIRouter(prefix="/files", tags=["files"])
+router = APIRouter(prefix="/files", tags=["files"], route_class=UploadRoute)
 
 
 @router.post("", status_code=201)
@@ -21,15 +23,27 @@ async def create_file(
     file: UploadFile,
     actor: CurrentActor,
     session: Session,
+    temporary_path: TemporaryPath,
+    runner: Runner,
     now: Now,
 ) -> UploadedFile:
     return await service.create_file(
-        session, actor=actor, file_id=file_id, kind=kind, upload=file, now=now
+        session,
+        actor=actor,
+        file_id=file_id,
+        kind=kind,
+        upload=file,
+        temporary_path=temporary_path,
+        runner=runner,
+        now=now,
     )
 
 
 @router.get("/{id}", response_class=Response)
-async def download_file(file_id: PathId, actor: CurrentActor, session: Session) -> Response:
-    content, media_type = await service.read_file(session, actor=actor, file_id=file_id)
-    headers = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
-    return Response(content, media_type=media_type, headers=headers)
+async def download_file(
+    file_id: PathId, actor: CurrentActor, session: Session, output_path: TemporaryPath
+) -> FileResponse:
+    media_type = await service.download_file(
+        session, actor=actor, file_id=file_id, output_path=output_path
+    )
+    return build_download(output_path, media_type=media_type)

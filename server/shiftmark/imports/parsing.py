@@ -1,4 +1,4 @@
-"""Turns a staff file into valid people and bad rows. It is CPU-bound, so call it in a thread."""
+"""Turns a staff file into valid people and bad rows. It runs in the `SubprocessRunner`."""
 
 import re
 from dataclasses import dataclass, field
@@ -18,6 +18,7 @@ from shiftmark.imports.schemas import (
     DateOrder,
     ImportBadRow,
     ImportColumn,
+    ImportNewPerson,
     ImportProblem,
     ImportProblemCause,
 )
@@ -58,7 +59,7 @@ class StaffRow(BaseModel):
 class StaffSheet:
     sheet_name: str | None
     ignored_headings: list[str]
-    rows_by_email: dict[str, StaffRow] = field(default_factory=dict)
+    rows_by_email: dict[str, ImportNewPerson] = field(default_factory=dict)
     bad_rows: list[ImportBadRow] = field(default_factory=list)
 
 
@@ -68,8 +69,8 @@ def _build_field_problem(column: ImportColumn, text: str) -> ImportProblem:
 
 
 def _validate_row(
-    row: TableRow, header: Header, hire_date: date | None, earlier_rows: dict[str, StaffRow]
-) -> StaffRow | list[ImportProblem]:
+    row: TableRow, header: Header, hire_date: date | None, earlier_rows: dict[str, ImportNewPerson]
+) -> ImportNewPerson | list[ImportProblem]:
     # An unquoted delimiter moves every later value into the wrong column.
     if any(row.cells[len(header.cells) :]):
         return [ImportProblem(cause=ImportProblemCause.EXTRA_CELLS)]
@@ -89,7 +90,7 @@ def _validate_row(
             first_row_number=earlier_row.row_number,
         )
         return [problem]
-    return staff_row
+    return ImportNewPerson(**staff_row.model_dump())
 
 
 def parse_staff_file(content: bytes, *, date_order: DateOrder | None, today: date) -> StaffSheet:
@@ -111,7 +112,7 @@ def parse_staff_file(content: bytes, *, date_order: DateOrder | None, today: dat
     sheet = StaffSheet(table.sheet_name, header.list_ignored_headings())
     for row in rows:
         result = _validate_row(row, header, hire_dates.get(row.number), sheet.rows_by_email)
-        if isinstance(result, StaffRow):
+        if isinstance(result, ImportNewPerson):
             sheet.rows_by_email[result.email] = result
         else:
             full_name = header.read_values(row).get(ImportColumn.FULL_NAME, "")[:MAX_QUOTED_LENGTH]

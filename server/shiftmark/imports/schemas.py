@@ -2,6 +2,7 @@ from datetime import date
 from enum import StrEnum
 
 from pydantic import Field
+from pydantic.dataclasses import dataclass
 
 from shiftmark.employees.models import EmployeeStatus, Role
 from shiftmark.schemas import DayCount, ResponseModel
@@ -30,7 +31,9 @@ class ImportProblemCause(StrEnum):
     EXTRA_CELLS = "extra_cells"
 
 
-class ImportProblem(ResponseModel):
+# A file has up to 10,000 rows, and a model would take ten times the memory of a slotted class.
+@dataclass(slots=True, config=ResponseModel.model_config)
+class ImportProblem:
     cause: ImportProblemCause
     column: ImportColumn | None = None
     value: str = ""
@@ -39,13 +42,15 @@ class ImportProblem(ResponseModel):
     )
 
 
-class ImportBadRow(ResponseModel):
+@dataclass(slots=True, config=ResponseModel.model_config)
+class ImportBadRow:
     row_number: int
     full_name: str
     problems: list[ImportProblem]
 
 
-class ImportNewPerson(ResponseModel):
+@dataclass(slots=True, config=ResponseModel.model_config)
+class ImportNewPerson:
     row_number: int
     full_name: str
     email: str
@@ -57,7 +62,8 @@ class ImportNewPerson(ResponseModel):
     used_leave_days: DayCount
 
 
-class ImportExistingPerson(ResponseModel):
+@dataclass(slots=True, config=ResponseModel.model_config)
+class ImportExistingPerson:
     """A row whose e-mail address the company already has. The name is the stored one."""
 
     row_number: int

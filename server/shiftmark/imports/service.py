@@ -1,7 +1,7 @@
-import asyncio
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import islice
 from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Text, Uuid, any_, insert, literal, select
@@ -12,7 +12,7 @@ from shiftmark.clock import get_local_date
 from shiftmark.database import AuthoredRecord
 from shiftmark.employees.models import Employee
 from shiftmark.employment.hiring import queue_invitations, record_hires
-from shiftmark.imports.parsing import StaffRow, StaffSheet, parse_staff_file
+from shiftmark.imports.parsing import StaffSheet, parse_staff_file
 from shiftmark.imports.schemas import (
     DateOrder,
     ImportExistingPerson,
@@ -25,8 +25,11 @@ from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.organization.models import Department, OrganizationUnit, Title
 from shiftmark.records import lock_key
+from shiftmark.subprocess_runner import SubprocessRunner
 from shiftmark.text import fold_text
+from shiftmark.transfers import release_connection
 
+INSERT_BATCH_SIZE = 250
 USED_LEAVE_REASON = "Leave already used before the import"
 
 
@@ -46,17 +49,24 @@ class UnitPlan:
 
 @dataclass(frozen=True)
 class ImportPlan:
-    new_rows: list[StaffRow]
+    new_rows: list[ImportNewPerson]
     existing_people: list[ImportExistingPerson]
     departments: UnitPlan
     titles: UnitPlan
 
 
 async def _parse_sheet(
-    content: bytes, *, actor: Actor, date_order: DateOrder | None, now: datetime
+    session: AsyncSession,
+    content: bytes,
+    *,
+    actor: Actor,
+    date_order: DateOrder | None,
+    runner: SubprocessRunner,
+    now: datetime,
 ) -> StaffSheet:
+    await release_connection(session)
     today = get_local_date(now, actor.time_zone)
-    return await asyncio.to_thread(parse_staff_file, content, date_order=date_order, today=today)
+    return await runner.run_function(parse_staff_file, content, date_order=date_order, today=today)
 
 
 async def _plan_units(
@@ -111,14 +121,17 @@ async def _apply_plan(
     company_id = actor.company_id
     author_fields = {"company_id": company_id, "created_by": actor.employee_id, "created_at": now}
 
-    async def insert_records(model: type[AuthoredRecord], records: list[dict[str, object]]) -> None:
-        if records:
-            # Without render_nulls, each change between a null and a value starts a new batch.
-            statement = insert(model).execution_options(render_nulls=True)
-            await session.execute(statement, [author_fields | record for record in records])
+    async def insert_records(
+        model: type[AuthoredRecord], records: Iterable[dict[str, object]]
+    ) -> None:
+        # Without render_nulls, each change between a null and a value starts a new batch.
+        statement = insert(model).execution_options(render_nulls=True)
+        remaining_records = (author_fields | record for record in records)
+        while batch := list(islice(remaining_records, INSERT_BATCH_SIZE)):
+            await session.execute(statement, batch)
 
     rows_by_id = {uuid4(): row for row in plan.new_rows}
-    employees: list[dict[str, object]] = [
+    employees: Iterable[dict[str, object]] = (
         {
             "id": employee_id,
             "email": row.email,
@@ -131,9 +144,9 @@ async def _apply_plan(
             "annual_leave_days": row.annual_leave_days,
         }
         for employee_id, row in rows_by_id.items()
-    ]
+    )
     year = get_local_date(now, actor.time_zone).year
-    adjustments = [
+    adjustments = (
         {
             "id": uuid4(),
             "employee_id": employee_id,
@@ -144,7 +157,7 @@ async def _apply_plan(
         }
         for employee_id, row in rows_by_id.items()
         if row.used_leave_days
-    ]
+    )
     await insert_records(Department, plan.departments.list_new_records())
     await insert_records(Title, plan.titles.list_new_records())
     await insert_records(Employee, employees)
@@ -163,14 +176,17 @@ async def preview_staff_import(
     actor: Actor,
     content: bytes,
     date_order: DateOrder | None,
+    runner: SubprocessRunner,
     now: datetime,
 ) -> StaffImportPreview:
-    sheet = await _parse_sheet(content, actor=actor, date_order=date_order, now=now)
+    sheet = await _parse_sheet(
+        session, content, actor=actor, date_order=date_order, runner=runner, now=now
+    )
     plan = await _plan_import(session, sheet, actor=actor)
     return StaffImportPreview(
         sheet_name=sheet.sheet_name,
         ignored_headings=sheet.ignored_headings,
-        new_people=[ImportNewPerson.model_validate(row) for row in plan.new_rows],
+        new_people=plan.new_rows,
         existing_people=plan.existing_people,
         bad_rows=sheet.bad_rows,
         new_departments=plan.departments.new_names,
@@ -184,9 +200,12 @@ async def import_staff(
     actor: Actor,
     content: bytes,
     date_order: DateOrder | None,
+    runner: SubprocessRunner,
     now: datetime,
 ) -> StaffImportResult:
-    sheet = await _parse_sheet(content, actor=actor, date_order=date_order, now=now)
+    sheet = await _parse_sheet(
+        session, content, actor=actor, date_order=date_order, runner=runner, now=now
+    )
     # A concurrent copy of the request waits here, and then finds that everyone exists.
     await lock_key(session, f"staff-import:{actor.company_id}")
     plan = await _plan_import(session, sheet, actor=actor)

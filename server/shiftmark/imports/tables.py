@@ -1,4 +1,4 @@
-"""Reads a CSV or XLSX file as tables of text. It is CPU-bound, so call it in a thread."""
+"""Reads a CSV or XLSX file as tables of text. It runs in the `SubprocessRunner`."""
 
 import csv
 import re
@@ -8,10 +8,6 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from io import BytesIO, StringIO
 from zipfile import BadZipFile, ZipFile
-
-import chardet
-import clevercsv
-from python_calamine import CalamineError, CalamineWorkbook, SheetTypeEnum, SheetVisibleEnum
 
 from shiftmark.body_limit import BYTES_PER_MB
 from shiftmark.imports.errors import MalformedCsvError, UnreadableImportError, WorkbookTooLargeError
@@ -76,6 +72,9 @@ def _read_csv_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 
 def _read_csv(content: bytes) -> Table:
+    import chardet
+    import clevercsv
+
     detection = chardet.detect(
         content, max_bytes=len(content) or 1, include_encodings=ENCODINGS, no_match_encoding=None
     )
@@ -122,6 +121,8 @@ def _validate_workbook(content: bytes) -> None:
 
 
 def _read_workbook(content: bytes) -> Iterator[Table]:
+    from python_calamine import CalamineError, CalamineWorkbook, SheetTypeEnum, SheetVisibleEnum
+
     try:
         _validate_workbook(content)
         workbook = CalamineWorkbook.from_filelike(BytesIO(content))

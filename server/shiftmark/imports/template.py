@@ -1,7 +1,4 @@
-from functools import cache
 from io import BytesIO
-
-from xlsxwriter import Workbook  # type: ignore[import-untyped]  # It ships no type information.
 
 from shiftmark.employees.models import Role
 from shiftmark.imports.header import HEADINGS
@@ -24,8 +21,10 @@ HELP_AND_EXAMPLES = {
 }
 
 
-@cache
 def build_staff_template() -> bytes:
+    """Runs in the `SubprocessRunner`."""
+    from xlsxwriter import Workbook  # type: ignore[import-untyped]  # It ships no types.
+
     output = BytesIO()
     with Workbook(output, {"in_memory": True}) as workbook:
         heading_format = workbook.add_format(

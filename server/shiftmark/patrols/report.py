@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from pathlib import Path
+from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -20,15 +22,31 @@ from shiftmark.patrols.models import (
 )
 from shiftmark.patrols.queries import RUN_SUMMARIES, build_period_conditions
 from shiftmark.patrols.rules import Window, build_checkpoint_results
-from shiftmark.patrols.schemas import PatrolCheckpointResult, PatrolReportQuery, PatrolRunSummary
+from shiftmark.patrols.schemas import PatrolReportQuery
 from shiftmark.records import get_record
+from shiftmark.subprocess_runner import SubprocessRunner
+from shiftmark.transfers import release_connection
 
 # Checkpoints of all runs, plus missed patrols.
 MAX_ENTRY_COUNT = 20_000
+RUN_BATCH_SIZE = 10
 
 
-class ReportedRun(PatrolRunSummary):
-    checkpoints: list[PatrolCheckpointResult]
+# Pydantic models take five times the memory of these, which matters at `MAX_ENTRY_COUNT`.
+class ReportedCheckpoint(NamedTuple):
+    name: str
+    # Of the scan, or of the skip when `skip_reason` is set.
+    visited_at: datetime | None
+    skip_reason: str | None
+
+
+class ReportedRun(NamedTuple):
+    employee_name: str
+    status: PatrolRunStatus
+    started_at: datetime
+    ended_at: datetime | None
+    scanned_count: int
+    checkpoints: list[ReportedCheckpoint]
 
 
 @dataclass(frozen=True)
@@ -53,7 +71,17 @@ class PatrolReport:
         return 100 * complete_count // patrol_count if patrol_count else None
 
 
-async def load_report(
+def _build_run(row: Row[*tuple[Any, ...]]) -> ReportedRun:
+    checkpoints = [
+        ReportedCheckpoint(result.name, result.visited_at, result.skip_reason)
+        for result in build_checkpoint_results(row.planned, row.visits)
+    ]
+    return ReportedRun(
+        row.employee_name, row.status, row.started_at, row.ended_at, row.scanned_count, checkpoints
+    )
+
+
+async def _load_report(
     session: AsyncSession, *, actor: Actor, query: PatrolReportQuery, now: datetime
 ) -> PatrolReport:
     """Runs in progress and windows that are still open are left out."""
@@ -82,11 +110,13 @@ async def load_report(
     if entry_count > MAX_ENTRY_COUNT:
         raise PatrolReportTooLargeError(entry_count=entry_count, limit=MAX_ENTRY_COUNT)
 
-    run_rows = await session.execute(
+    run_rows = await session.stream(
         RUN_SUMMARIES.add_columns(PatrolRun.visits, PatrolRouteVersion.checkpoints.label("planned"))
         .join_from(PatrolRun, PatrolRouteVersion)
         .where(*run_conditions)
+        .execution_options(yield_per=RUN_BATCH_SIZE)
     )
+    runs = [_build_run(row) async for row in run_rows]
     company = await session.get_one(Company, actor.company_id)
     return PatrolReport(
         company_name=company.name,
@@ -95,9 +125,27 @@ async def load_report(
         to_date=query.to_date,
         time_zone=actor.time_zone,
         created_at=now,
-        runs=[
-            ReportedRun(**row, checkpoints=build_checkpoint_results(row["planned"], row["visits"]))
-            for row in run_rows.mappings()
-        ],
+        runs=runs,
         missed_windows=missed_windows,
     )
+
+
+def _write_pdf(report: PatrolReport, output_path: Path) -> None:
+    """Runs in the subprocess; see `SubprocessRunner`."""
+    from shiftmark.patrols.report_pdf import write_report
+
+    write_report(report, output_path)
+
+
+async def export_report(
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    query: PatrolReportQuery,
+    output_path: Path,
+    runner: SubprocessRunner,
+    now: datetime,
+) -> None:
+    report = await _load_report(session, actor=actor, query=query, now=now)
+    await release_connection(session)
+    await runner.run_function(_write_pdf, report, output_path)

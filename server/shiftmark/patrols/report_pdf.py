@@ -146,7 +146,7 @@ class ReportDocument(FPDF):
         self.add_heading(run.started_at, run.ended_at, status, color)
         self.set_style(9, SECONDARY_TEXT)
         self.add_paragraph(
-            f"{run.employee_name} · {run.scanned_count} of {run.checkpoint_count} scanned"
+            f"{run.employee_name} · {run.scanned_count} of {len(run.checkpoints)} scanned"
         )
         self.ln(1)
         self.add_scans(
@@ -189,10 +189,10 @@ def _get_start(patrol: ReportedRun | Window) -> datetime:
     return patrol.starts_at if isinstance(patrol, Window) else patrol.started_at
 
 
-def render_report(report: PatrolReport) -> bytes:
+def write_report(report: PatrolReport, output_path: Path) -> None:
     document = ReportDocument(report)
     document.add_page()
     document.add_title()
     document.add_totals()
     document.add_patrols()
-    return bytes(document.output())
+    document.output(output_path)

@@ -1,14 +1,14 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
-from fastapi.concurrency import run_in_threadpool
+from fastapi.responses import FileResponse
 
 from shiftmark.auth.dependencies import CurrentActor, CurrentManager
 from shiftmark.clock import Now
 from shiftmark.database import Session
 from shiftmark.pagination import Page, PageQuery
 from shiftmark.patrols import queries, routes, sync
-from shiftmark.patrols.report import load_report
+from shiftmark.patrols.report import export_report
 from shiftmark.patrols.schemas import (
     PatrolReportQuery,
     PatrolRouteCheck,
@@ -24,6 +24,7 @@ from shiftmark.patrols.schemas import (
     ScheduledPatrolSummary,
 )
 from shiftmark.schemas import PathId
+from shiftmark.transfers import Runner, TemporaryPath, build_download
 
 router = APIRouter(tags=["patrols"])
 
@@ -102,11 +103,14 @@ async def get_scheduled_patrol(
     responses={200: {"content": {"application/pdf": {}}}},
 )
 async def export_patrol_report(
-    query: Annotated[PatrolReportQuery, Query()], actor: CurrentManager, session: Session, now: Now
-) -> Response:
-    # Imported on first use, because fpdf adds about 16 MB to the process.
-    from shiftmark.patrols.report_pdf import render_report
-
-    report = await load_report(session, actor=actor, query=query, now=now)
-    content = await run_in_threadpool(render_report, report)
-    return Response(content, media_type="application/pdf")
+    query: Annotated[PatrolReportQuery, Query()],
+    actor: CurrentManager,
+    session: Session,
+    output_path: TemporaryPath,
+    runner: Runner,
+    now: Now,
+) -> FileResponse:
+    await export_report(
+        session, actor=actor, query=query, output_path=output_path, runner=runner, now=now
+    )
+    return build_download(output_path, media_type="application/pdf")

@@ -1,12 +1,12 @@
 """The payroll export's two tables. Their headings and labels are text that users read."""
 
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from decimal import Decimal
+from functools import partial
 from pathlib import Path
 from typing import Any
 
-from sqlalchemy import ColumnElement, Numeric, Select, SQLColumnExpression, case, cast, select
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, case, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -29,10 +29,10 @@ from shiftmark.requests.models import OvertimeType
 from shiftmark.shifts.models import ShiftStatus
 from shiftmark.timesheets.queries import SHIFT_ROWS
 from shiftmark.timesheets.schemas import PayrollTable
-from shiftmark.timesheets.spreadsheets import CellFormat, Rows, Table, write_csv, write_xlsx
+from shiftmark.timesheets.spreadsheets import CellFormat, Table, write_csv, write_xlsx
 from shiftmark.timesheets.summaries import IS_ON_PAYROLL, SUMMARIES, sum_values
 
-BATCH_SIZE = 2000
+BATCH_SIZE = 500
 
 
 @dataclass(frozen=True)
@@ -44,8 +44,7 @@ class Column:
 
 def _build_hours_column(heading: str, minutes: ColumnElement[int]) -> Column:
     """Hours are not rounded, so the shifts add up to the summary."""
-    hours: ColumnElement[Decimal] = cast(minutes, Numeric) / 60
-    return Column(heading, hours, CellFormat.DECIMAL)
+    return Column(heading, cast(minutes, Double) / 60.0, CellFormat.DECIMAL)
 
 
 def _build_advance_column(currency: str) -> Column:
@@ -103,15 +102,6 @@ SHIFT_COLUMNS = [
 ]
 
 
-async def _stream_rows(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]]
-) -> AsyncIterator[Rows]:
-    connection = await session.connection()
-    async with connection.stream(statement) as result:
-        async for rows in result.partitions(BATCH_SIZE):
-            yield rows
-
-
 async def _build_table(
     session: AsyncSession, table: PayrollTable, *, actor: Actor, dates: DateRange
 ) -> Table:
@@ -130,10 +120,12 @@ async def _build_table(
         )
         statement = statement.outerjoin(Department, Department.id == department_id)
     statement = statement.with_only_columns(*(column.value for column in columns))
+    connection = await session.connection()
+    result = await connection.stream(statement, parameters)
     return Table(
         name=table.title(),
         formats_by_heading={column.heading: column.cell_format for column in columns},
-        batches=_stream_rows(session, statement.params(parameters)),
+        fetch_batch=partial(result.fetchmany, BATCH_SIZE),
     )
 
 

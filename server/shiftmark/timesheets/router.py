@@ -1,9 +1,6 @@
-from collections.abc import Iterator
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Response
+from fastapi import APIRouter, Query, Response
 from fastapi.responses import FileResponse
 
 from shiftmark.auth.dependencies import CurrentActor, CurrentManager
@@ -18,6 +15,7 @@ from shiftmark.timesheets.schemas import (
     TimesheetQuery,
     TimesheetSummary,
 )
+from shiftmark.transfers import TemporaryPath, build_download
 
 router = APIRouter(tags=["timesheets"])
 
@@ -28,20 +26,6 @@ class XlsxResponse(Response):
 
 class CsvResponse(Response):
     media_type = "text/csv"
-
-
-def create_output_path() -> Iterator[Path]:
-    """A large company's export is tens of megabytes. The file is removed after the response."""
-    with TemporaryDirectory() as output_directory:
-        yield Path(output_directory, "export")
-
-
-OutputPath = Annotated[Path, Depends(create_output_path)]
-
-
-def _build_download(path: Path, *, media_type: str, file_name: str) -> FileResponse:
-    headers = {"Cache-Control": "private, no-store"}
-    return FileResponse(path, headers=headers, media_type=media_type, filename=file_name)
 
 
 @router.get("/timesheets")
@@ -70,12 +54,12 @@ async def export_payroll_xlsx(
     query: Annotated[MonthQuery, Query()],
     actor: CurrentManager,
     session: Session,
-    output_path: OutputPath,
+    output_path: TemporaryPath,
 ) -> FileResponse:
     """One sheet with a row per employee, and one with a row per shift."""
     await payroll.export_xlsx(session, actor=actor, dates=query.dates, output_path=output_path)
     file_name = f"payroll-{query.month}.xlsx"
-    return _build_download(output_path, media_type=XlsxResponse.media_type, file_name=file_name)
+    return build_download(output_path, media_type=XlsxResponse.media_type, file_name=file_name)
 
 
 @router.get("/exports/payroll.csv", response_class=CsvResponse)
@@ -83,11 +67,11 @@ async def export_payroll_csv(
     query: Annotated[PayrollCsvQuery, Query()],
     actor: CurrentManager,
     session: Session,
-    output_path: OutputPath,
+    output_path: TemporaryPath,
 ) -> FileResponse:
     """UTF-8, with semicolons if the company's country writes decimal commas."""
     await payroll.export_csv(
         session, actor=actor, dates=query.dates, table=query.table, output_path=output_path
     )
     file_name = f"payroll-{query.month}-{query.table}.csv"
-    return _build_download(output_path, media_type=CsvResponse.media_type, file_name=file_name)
+    return build_download(output_path, media_type=CsvResponse.media_type, file_name=file_name)

@@ -1,23 +1,24 @@
 """Writes tables as XLSX or CSV, in batches and in a thread, so that memory use stays flat."""
 
 import csv
-from asyncio import to_thread
-from collections.abc import AsyncIterable, Sequence
+from collections.abc import Callable, Coroutine, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from enum import Enum
+from functools import lru_cache, partial
+from itertools import chain
 from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import Any
 
+from anyio import from_thread, to_thread
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_decimal_symbol
-from xlsxwriter import Workbook  # type: ignore[import-untyped]  # It ships no types.
-from xlsxwriter.worksheet import Worksheet  # type: ignore[import-untyped]  # As above.
+from rustpy_xlsxwriter import FastExcel, Format
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 CSV_DECIMAL_PLACES = 4
+CSV_CACHE_SIZE = 4096
 
 Rows = Sequence[Sequence[Any]]
 
@@ -32,48 +33,56 @@ class CellFormat(Enum):
     DATE = ("yyyy-mm-dd", 12)
     DATE_TIME = ("yyyy-mm-dd hh:mm", 17)
 
+    def __init__(self, number_format: str, width: float) -> None:
+        self.number_format = number_format
+        self.width = width
+
 
 @dataclass(frozen=True)
 class Table:
     name: str
     formats_by_heading: dict[str, CellFormat]
-    batches: AsyncIterable[Rows]
+    # Returns no rows after the last batch.
+    fetch_batch: Callable[[], Coroutine[Any, Any, Rows]]
 
 
-def _write_sheet_rows(sheet: Worksheet, rows: Rows, first_index: int) -> None:
-    for row_index, row in enumerate(rows, first_index):
-        for column_index, value in enumerate(row):
-            # write() would turn some strings into formulas or links.
-            if isinstance(value, str):
-                sheet.write_string(row_index, column_index, value)
-            else:
-                sheet.write(row_index, column_index, value)
+def _read_rows(table: Table) -> Iterator[Sequence[Any]]:
+    """Runs in the thread, and has the event loop fetch each batch."""
+    while rows := from_thread.run(table.fetch_batch):
+        yield from rows
 
 
-async def _add_sheet(workbook: Workbook, table: Table) -> None:
-    sheet = workbook.add_worksheet(table.name)
-    for index, cell_format in enumerate(table.formats_by_heading.values()):
-        number_format, width = cell_format.value
-        sheet.set_column(index, index, width, workbook.add_format({"num_format": number_format}))
-    heading_format = workbook.add_format(
-        {"bold": True, "bottom": 1, "text_wrap": True, "valign": "top"}
-    )
-    sheet.write_row(0, 0, table.formats_by_heading, heading_format)
-    sheet.freeze_panes(1, 1)
-    row_count = 1
-    async for rows in table.batches:
-        await to_thread(_write_sheet_rows, sheet, rows, row_count)
-        row_count += len(rows)
-    sheet.autofilter(0, 0, row_count - 1, len(table.formats_by_heading) - 1)
+def _read_records(table: Table) -> Iterator[dict[str, Any]]:
+    headings = list(table.formats_by_heading)
+    rows = _read_rows(table)
+    # FastExcel takes the headings from the first record, so a table without rows needs a blank one.
+    first_row = next(rows, [None] * len(headings))
+    for row in chain([first_row], rows):
+        yield dict(zip(headings, row, strict=True))
+
+
+def _write_workbook(tables: Sequence[Table], output_path: Path) -> None:
+    workbook = FastExcel(output_path, output_format="xlsx").freeze(row=1, col=1)
+    for table in tables:
+        cell_formats = table.formats_by_heading.values()
+        workbook.sheet(
+            table.name,
+            _read_records(table),
+            column_formats=[Format().set_num_format(item.number_format) for item in cell_formats],
+            column_widths=[item.width for item in cell_formats],
+            header_format=Format()
+            .set_bold()
+            .set_text_wrap()
+            .set_align("top")
+            .set_border_bottom("thin"),
+            autofilter=True,
+        )
+    workbook.save()
 
 
 async def write_xlsx(tables: Sequence[Table], output_path: Path) -> None:
-    # XlsxWriter buffers rows in files, and removes them only when it succeeds.
-    with TemporaryDirectory() as buffer_directory:
-        workbook = Workbook(output_path, {"constant_memory": True, "tmpdir": buffer_directory})
-        for table in tables:
-            await _add_sheet(workbook, table)
-        await to_thread(workbook.close)
+    """A string is always written as text, never as a formula or a link."""
+    await to_thread.run_sync(_write_workbook, tables, output_path)
 
 
 def has_decimal_comma(country: str) -> bool:
@@ -88,8 +97,8 @@ def format_csv_cell(value: object, *, decimal_comma: bool) -> object:
     match value:
         case str() if value.startswith(FORMULA_PREFIXES):
             return f"'{value}"
-        case Decimal():
-            text = f"{round(value, CSV_DECIMAL_PLACES).normalize():f}"
+        case Decimal() | float():
+            text = f"{value:.{CSV_DECIMAL_PLACES}f}".rstrip("0").removesuffix(".")
             return text.replace(".", ",") if decimal_comma else text
         case datetime():
             return value.isoformat(" ", "minutes")
@@ -97,17 +106,17 @@ def format_csv_cell(value: object, *, decimal_comma: bool) -> object:
             return value
 
 
-async def write_csv(table: Table, output_path: Path, *, country: str) -> None:
-    """Excel needs a byte order mark, and semicolons in countries that write decimal commas."""
-    decimal_comma = has_decimal_comma(country)
-    with await to_thread(output_path.open, "w", encoding="utf-8-sig", newline="") as text:
+def _write_csv_file(table: Table, output_path: Path, decimal_comma: bool) -> None:
+    # Most cells repeat a recent one: a name, a date, a time or a number of hours.
+    format_cell = lru_cache(CSV_CACHE_SIZE, typed=True)(
+        partial(format_csv_cell, decimal_comma=decimal_comma)
+    )
+    with output_path.open("w", encoding="utf-8-sig", newline="") as text:
         writer = csv.writer(text, delimiter=";" if decimal_comma else ",")
         writer.writerow(table.formats_by_heading)
-        async for rows in table.batches:
-            await to_thread(
-                writer.writerows,
-                (
-                    [format_csv_cell(value, decimal_comma=decimal_comma) for value in row]
-                    for row in rows
-                ),
-            )
+        writer.writerows(map(format_cell, row) for row in _read_rows(table))
+
+
+async def write_csv(table: Table, output_path: Path, *, country: str) -> None:
+    """Excel needs a byte order mark, and semicolons in countries that write decimal commas."""
+    await to_thread.run_sync(_write_csv_file, table, output_path, has_decimal_comma(country))

@@ -1,10 +1,14 @@
+import asyncio
 from datetime import timedelta
 from io import BytesIO
+from random import Random
 
 import pytest
 from PIL import ExifTags, Image
+from sqlalchemy import text
 
 from shiftmark.files.jobs import delete_unattached_files
+from shiftmark.files.storage import CHUNK_BYTES
 from tests.factories.company import generate_id, get_json, get_refusal
 from tests.factories.files import build_pdf, build_photo, post_file
 
@@ -59,6 +63,31 @@ async def test_pdf_that_only_restricts_copying_is_stored_unchanged(manager):
     uploaded = get_json(await post_file(manager, "pdf", content))
 
     assert (await manager.get(uploaded["fileUrl"])).content == content
+
+
+async def test_file_of_several_chunks_is_stored_unchanged(manager):
+    content = build_pdf() + Random(0).randbytes(2 * CHUNK_BYTES) + build_pdf()
+
+    uploaded = get_json(await post_file(manager, "pdf", content))
+
+    assert (await manager.get(uploaded["fileUrl"])).content == content
+
+
+async def test_upload_leaves_no_large_object(manager, session_factory):
+    get_json(await post_file(manager, "pdf", build_pdf()))
+
+    async with session_factory() as session:
+        assert await session.scalar(text("SELECT count(*) FROM pg_largeobject_metadata")) == 0
+
+
+async def test_concurrent_copies_of_an_upload_both_succeed(employee):
+    file_id = generate_id()
+
+    responses = await asyncio.gather(
+        *(post_file(employee, "photo", build_photo(), file_id) for _ in range(2))
+    )
+
+    assert [response.status_code for response in responses] == [201, 201]
 
 
 async def test_repeated_upload_keeps_the_first_content(manager):
