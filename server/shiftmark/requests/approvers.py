@@ -35,14 +35,24 @@ STEP_NUMBER = StaffRequest.step_index + literal_column("1", Integer)
 # Both are null for a request without a workflow.
 STEP_TITLE_ID = StaffRequest.step_title_ids[STEP_NUMBER]
 STEP_DEPARTMENT_ID = StaffRequest.step_department_ids[STEP_NUMBER]
+# A subquery runs only for the requests that need it. With a join, PostgreSQL reads every employee
+# and sorts all pending requests to return one page.
+REQUESTER_DEPARTMENT_ID = (
+    select(Requester.department_id)
+    .where(Requester.id == StaffRequest.employee_id)
+    .correlate(StaffRequest)
+    .scalar_subquery()
+)
 
 
 def _holds_step(employee: type[Employee]) -> ColumnElement[bool]:
     return (
-        (employee.title_id == STEP_TITLE_ID)
-        & (employee.department_id == func.coalesce(STEP_DEPARTMENT_ID, Requester.department_id))
+        # A comparison with null is not false, so it would not skip the subquery below.
+        STEP_TITLE_ID.is_not(None)
+        & (employee.title_id == STEP_TITLE_ID)
+        & (employee.department_id == func.coalesce(STEP_DEPARTMENT_ID, REQUESTER_DEPARTMENT_ID))
         & (employee.status == ACTIVE)
-        & (employee.id != Requester.id)
+        & (employee.id != StaffRequest.employee_id)
     )
 
 
@@ -55,41 +65,36 @@ def _is_active_manager(employee: type[Employee]) -> ColumnElement[bool]:
 
 
 def _has_colleague(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    return exists().where(condition, Colleague.id != Requester.id).correlate_except(Colleague)
+    is_colleague = Colleague.id != StaffRequest.employee_id
+    return exists().where(condition, is_colleague).correlate_except(Colleague)
 
 
 # A step with no holder but the requester goes to the managers, and only a sole manager decides
-# their own request. The statement has to select from StaffRequest, Requester and Approver.
+# their own request. The statement has to select from StaffRequest and Approver.
 AWAITS_APPROVER = (StaffRequest.status == PENDING) & or_(
     _holds_step(Approver),
     _is_active_manager(Approver)
     & (STEP_TITLE_ID.is_(None) | ~_has_colleague(_holds_step(Colleague)))
-    & ((Approver.id != Requester.id) | ~_has_colleague(_is_active_manager(Colleague))),
+    & ((Approver.id != StaffRequest.employee_id) | ~_has_colleague(_is_active_manager(Colleague))),
 )
 
 # Two index scans. Without them, PostgreSQL tests every employee against AWAITS_APPROVER.
 CANDIDATE_IDS = func.array(
     select(Colleague.id)
-    .where((Colleague.title_id == STEP_TITLE_ID) | _is_active_manager(Colleague))
+    .where(_holds_step(Colleague) | _is_active_manager(Colleague))
     .correlate(StaffRequest)
     .scalar_subquery()
 )
 APPROVER_IDS_STATEMENT = (
     select(Approver.id)
-    .join_from(StaffRequest, Requester, StaffRequest.employee_id == Requester.id)
-    .join(Approver, AWAITS_APPROVER)
-    .where(
-        StaffRequest.id == bindparam("request_id"),
-        Requester.id == bindparam("requester_id"),
-        Approver.id == any_(CANDIDATE_IDS),
-    )
+    .join_from(StaffRequest, Approver, AWAITS_APPROVER)
+    .where(StaffRequest.id == bindparam("request_id"), Approver.id == any_(CANDIDATE_IDS))
 )
 
 
 async def list_approver_ids(session: AsyncSession, request: StaffRequest) -> list[UUID]:
     """Empty unless the request is pending."""
-    parameters = {"request_id": request.id, "requester_id": request.employee_id}
-    return list(await session.scalars(APPROVER_IDS_STATEMENT, parameters))
+    return list(await session.scalars(APPROVER_IDS_STATEMENT, {"request_id": request.id}))
 
 
 async def can_see_request(session: AsyncSession, *, actor: Actor, request: StaffRequest) -> bool:

@@ -7,15 +7,14 @@ from shiftmark.auth.actor import Actor
 from shiftmark.clock import get_local_date
 from shiftmark.leave.balances import load_balance
 from shiftmark.leave.schemas import LeaveBalance
-from shiftmark.requests.approvers import AWAITS_APPROVER, STEP_TITLE_ID, Approver, Requester
+from shiftmark.requests.approvers import AWAITS_APPROVER, STEP_TITLE_ID, Approver
 from shiftmark.requests.models import StaffRequest
 from shiftmark.schemas import ResponseModel
 from shiftmark.workflows.models import ApprovalWorkflow
 
 AWAITING_COUNT = (
     select(func.count())
-    .join_from(StaffRequest, Requester, StaffRequest.employee_id == Requester.id)
-    .join(Approver, Approver.id == bindparam("employee_id"))
+    .join_from(StaffRequest, Approver, Approver.id == bindparam("employee_id"))
     .where(StaffRequest.company_id == bindparam("company_id"), AWAITS_APPROVER)
 )
 # Narrows the pending requests before they are joined.
