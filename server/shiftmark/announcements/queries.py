@@ -77,8 +77,31 @@ async def list_announcements(
     )
 
 
+async def _count_unread_staff(session: AsyncSession, announcement_id: UUID) -> int:
+    """Subtracts the active readers from the active staff, without matching each to a receipt."""
+    is_colleague = (Employee.company_id == Announcement.company_id) & (
+        Employee.id != Announcement.created_by
+    )
+    active_count = select(func.count()).where(
+        is_colleague, Employee.status == EmployeeStatus.ACTIVE
+    )
+    exited_reader_count = select(func.count()).where(
+        is_colleague,
+        Employee.status == EmployeeStatus.EXITED,
+        ReadReceipt.employee_id == Employee.id,
+        ReadReceipt.announcement_id == Announcement.id,
+    )
+    active_reader_count = Announcement.read_count - exited_reader_count.scalar_subquery()
+    result = await session.execute(
+        select(active_count.scalar_subquery() - active_reader_count).where(
+            Announcement.id == announcement_id
+        )
+    )
+    return int(result.scalar_one())
+
+
 async def get_announcement(
-    session: AsyncSession, *, actor: Actor, announcement_id: UUID
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID, include_read_by: bool = True
 ) -> AnnouncementDetail:
     result = await session.execute(
         select_summaries(actor).where(Announcement.id == announcement_id)
@@ -87,16 +110,16 @@ async def get_announcement(
     if row is None:
         raise NotFoundError(collection=Announcement.__tablename__, id=str(announcement_id))
     detail = AnnouncementDetail.model_validate(row)
-    if actor.is_manager:
+    if not actor.is_manager:
+        return detail
+    detail.unread_count = await _count_unread_staff(session, announcement_id)
+    if include_read_by:
         reader_ids = await session.scalars(
             select(ReadReceipt.employee_id)
             .where(ReadReceipt.announcement_id == announcement_id)
             .order_by(ReadReceipt.read_at)
         )
         detail.read_by = list(reader_ids)
-        announcement = await session.get_one(Announcement, announcement_id)
-        unread_staff = _select_readers(announcement, has_read=False).subquery()
-        detail.unread_count = await session.scalar(select(func.count()).select_from(unread_staff))
     return detail
 
 

@@ -6,6 +6,7 @@ from shiftmark.announcements import queries, service
 from shiftmark.announcements.schemas import (
     AnnouncementCreate,
     AnnouncementDetail,
+    AnnouncementQuery,
     AnnouncementReader,
     AnnouncementReaderQuery,
     AnnouncementSummary,
@@ -35,9 +36,14 @@ async def create_announcement(
 
 @router.get("/{id}")
 async def get_announcement(
-    announcement_id: PathId, actor: CurrentActor, session: Session
+    announcement_id: PathId,
+    query: Annotated[AnnouncementQuery, Query()],
+    actor: CurrentActor,
+    session: Session,
 ) -> AnnouncementDetail:
-    return await queries.get_announcement(session, actor=actor, announcement_id=announcement_id)
+    return await queries.get_announcement(
+        session, actor=actor, announcement_id=announcement_id, include_read_by=query.include_read_by
+    )
 
 
 @router.delete("/{id}", status_code=204)

@@ -13,6 +13,12 @@ class AnnouncementCreate(RequestModel):
     file_id: UUID
 
 
+class AnnouncementQuery(RequestModel):
+    include_read_by: bool = Field(
+        default=True, description="`readBy` grows with the staff. `/readers` returns it in pages."
+    )
+
+
 class AnnouncementReaderQuery(PageQuery):
     has_read: bool = True
 
@@ -30,7 +36,8 @@ class AnnouncementSummary(ResponseModel):
 
 class AnnouncementDetail(AnnouncementSummary):
     read_by: list[UUID] | None = Field(
-        default=None, description="Employee ids. Null unless the caller is a manager."
+        default=None,
+        description="Employee ids. Null unless a manager calls with `includeReadBy` true.",
     )
     unread_count: int | None = Field(
         default=None, description="Active staff only. Null unless the caller is a manager."

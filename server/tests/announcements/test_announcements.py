@@ -78,6 +78,26 @@ async def test_exited_staff_are_not_expected_to_read(company, manager, employee,
     assert [reader["id"] for reader in readers] == [employee.id]
 
 
+@pytest.mark.parametrize("has_read", [True, False])
+async def test_unread_count_leaves_out_exited_staff(company, manager, path, has_read):
+    former_employee = await company.create_employee()
+    if has_read:
+        await former_employee.post(f"{path}/read")
+    await company.mark_exited(former_employee)
+
+    detail = await manager.get_record(path)
+
+    assert detail["unreadCount"] == 1
+
+
+async def test_counts_can_be_read_without_the_reader_ids(manager, employee, path):
+    await employee.post(f"{path}/read")
+
+    detail = await manager.get_record(path, includeReadBy=False)
+
+    assert (detail["readBy"], detail["readCount"], detail["unreadCount"]) == (None, 1, 0)
+
+
 async def test_removal_deletes_the_file(manager, announcement, path):
     await manager.delete(path)
 

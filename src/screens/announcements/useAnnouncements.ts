@@ -26,7 +26,8 @@ export function useAnnouncement(
     queryKey: ['announcement', id],
     collections: ['announcements'],
     isEnabled,
-    fetchData: (api) => api.GET('/announcements/{id}', { params: { path: { id } } }),
+    fetchData: (api) =>
+      api.GET('/announcements/{id}', { params: { path: { id }, query: { includeReadBy: false } } }),
   });
 }
 
