@@ -1,10 +1,16 @@
 from anyascii import anyascii
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, or_
 
 
 def fold_text(text: str) -> str:
     """Returns the form that searching and sorting compare: lowercase ASCII, without accents."""
     return anyascii(text).lower()
+
+
+def build_search_index(name: str, *column_names: str) -> Index:
+    """A trigram index, which serves `build_search_conditions` for words of 3 or more characters."""
+    operator_classes = dict.fromkeys(column_names, "gin_trgm_ops")
+    return Index(name, *column_names, postgresql_using="gin", postgresql_ops=operator_classes)
 
 
 def build_search_conditions(

@@ -7,6 +7,7 @@ from demo.people import PEOPLE_BY_NAME
 from demo.records import insert_missing
 from shiftmark.assets.models import Asset
 from shiftmark.assets.service import fold_asset_text
+from shiftmark.text import fold_text
 
 
 class Handover(NamedTuple):
@@ -47,6 +48,7 @@ def _build_asset(handover: Handover, today: date) -> Asset:
         item=handover.item,
         serial=handover.serial,
         folded_text=fold_asset_text(handover.item, handover.serial),
+        folded_holder_name=fold_text(handover.full_name),
         given_at=today - timedelta(days=handover.given_days_ago),
         returned_at=today - timedelta(days=returned_days_ago) if returned_days_ago else None,
     )

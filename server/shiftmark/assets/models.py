@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftmark.database import AuthoredRecord
+from shiftmark.text import build_search_index
 
 
 class Asset(AuthoredRecord):
@@ -20,6 +21,7 @@ class Asset(AuthoredRecord):
             postgresql_where=text("returned_at IS NOT NULL"),
         ),
         Index(None, "employee_id", "given_at", "id"),
+        build_search_index("ix_assets_search", "folded_text", "folded_holder_name"),
     )
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"))
@@ -27,5 +29,7 @@ class Asset(AuthoredRecord):
     serial: Mapped[str | None]
     # `fold_text` of the item and the serial.
     folded_text: Mapped[str]
+    # A copy of `Employee.folded_name`, because an index cannot span two tables.
+    folded_holder_name: Mapped[str]
     given_at: Mapped[date]
     returned_at: Mapped[date | None]

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.assets.errors import ReturnedBeforeGivenError
@@ -55,7 +55,7 @@ async def list_assets(
         conditions.append(
             Asset.returned_at.is_not(None) if query.is_returned else Asset.returned_at.is_(None)
         )
-    conditions += build_search_conditions(query.search, Asset.folded_text, Employee.folded_name)
+    conditions += build_search_conditions(query.search, Asset.folded_text, Asset.folded_holder_name)
     return await fetch_page(
         session,
         ASSET_SUMMARIES.where(*conditions),
@@ -79,13 +79,17 @@ async def create_asset(
 ) -> AssetSummary:
     if await find_replayed_record(session, Asset, body.id, actor=actor) is None:
         await validate_not_deleted(session, Asset, body.id)
-        await get_active_employee(session, actor=actor, employee_id=body.employee_id)
+        # The lock orders this against a change of the holder's name.
+        holder = await get_active_employee(
+            session, actor=actor, employee_id=body.employee_id, lock=True
+        )
         asset = Asset(
             **body.model_dump(),
             company_id=actor.company_id,
             created_by=actor.employee_id,
             created_at=now,
             folded_text=fold_asset_text(body.item, body.serial),
+            folded_holder_name=holder.folded_name,
         )
         validate_return_date(asset)
         session.add(asset)
@@ -102,6 +106,15 @@ async def update_asset(
     asset.folded_text = fold_asset_text(asset.item, asset.serial)
     await _publish_asset_change(session, asset)
     return await get_asset(session, actor=actor, asset_id=asset_id)
+
+
+async def update_holder_name(session: AsyncSession, holder: Employee) -> None:
+    """Call it after changing the name of `holder`, with that row locked."""
+    await session.execute(
+        update(Asset)
+        .where(Asset.employee_id == holder.id, Asset.folded_holder_name != holder.folded_name)
+        .values(folded_holder_name=holder.folded_name)
+    )
 
 
 async def delete_asset(session: AsyncSession, *, actor: Actor, asset_id: UUID) -> None:

@@ -27,6 +27,6 @@ class AuthSession(CompanyRecord):
     __tablename__ = "auth_sessions"
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"), index=True)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
     # An employee's push tokens are those of their sessions, so sign-out removes one.
     push_token: Mapped[str | None]

@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, ForeignKey, Index, Numeric, SmallInteger, Text, Un
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from shiftmark.database import AuthoredRecord
-from shiftmark.text import fold_text
+from shiftmark.text import build_search_index, fold_text
 
 # ISO weekday numbers: Monday is 1.
 DEFAULT_WORKING_DAYS = (1, 2, 3, 4, 5)
@@ -28,7 +28,10 @@ class Employee(AuthoredRecord):
     __table_args__ = (
         UniqueConstraint("email", "company_id"),
         Index(None, "company_id", "folded_name", "id"),
+        Index(None, "company_id", "status", "folded_name", "id"),
+        Index(None, "company_id", "department_id", "id"),
         Index(None, "department_id", "title_id", "status"),
+        build_search_index("ix_employees_search", "folded_name"),
     )
 
     email: Mapped[str]

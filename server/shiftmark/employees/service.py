@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shiftmark.assets.service import update_holder_name
 from shiftmark.auth.actor import Actor
 from shiftmark.auth.sessions import revoke_all_auth_sessions
 from shiftmark.clock import get_local_date
@@ -94,6 +95,8 @@ async def update_employee(
         now=now,
     )
     apply_patch(employee, body)
+    if body.full_name:
+        await update_holder_name(session, employee)
 
     await publish_employee_change(session, employee)
     return await get_employee(session, actor=actor, employee_id=employee_id)

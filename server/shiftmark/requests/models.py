@@ -106,7 +106,13 @@ ABSENCE_LAST_DATE = func.coalesce(
     StaffRequest.end_date,
     StaffRequest.start_date + (StaffRequest.report_days - literal_column("1", Integer)),
 ).label("last_date")
-Index("ix_requests_absence_last_date", StaffRequest.company_id, ABSENCE_LAST_DATE)
+Index(
+    "ix_requests_approved_absence_dates",
+    StaffRequest.company_id,
+    ABSENCE_LAST_DATE,
+    StaffRequest.start_date,
+    postgresql_where=text("status = 'approved'"),
+)
 
 
 class RequestEvent(CompanyRecord):

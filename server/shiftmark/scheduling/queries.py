@@ -1,8 +1,19 @@
 """The week view."""
 
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Date,
+    Select,
+    SQLColumnExpression,
+    any_,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -27,41 +38,74 @@ from shiftmark.shifts.queries import SHIFT_SUMMARIES
 from shiftmark.shifts.schemas import ShiftSummary
 
 
-def _build_filter_conditions(
-    filters: ScheduleFilters, dates: list[date]
-) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [Shift.date.between(dates[0], dates[-1])]
+def _is_member(
+    actor: Actor, employee_id: SQLColumnExpression[UUID], department_id: UUID
+) -> ColumnElement[bool]:
+    """IS TRUE makes it a lookup in a hash table. A bare IN is a join with an index scan per row."""
+    members = select(Employee.id).where(
+        Employee.company_id == actor.company_id, Employee.department_id == department_id
+    )
+    return employee_id.in_(members.correlate(None)).is_(True)
+
+
+def _build_filter_conditions(actor: Actor, filters: ScheduleFilters) -> list[ColumnElement[bool]]:
+    conditions = []
     if filters.point_id:
         conditions.append(Shift.point_id == filters.point_id)
     if filters.department_id:
-        members = select(Employee.id).where(Employee.department_id == filters.department_id)
-        conditions.append(Shift.employee_id.in_(members.correlate(None)))
+        conditions.append(_is_member(actor, Shift.employee_id, filters.department_id))
     return conditions
-
-
-def build_shift_conditions(
-    actor: Actor, filters: ScheduleFilters, dates: list[date]
-) -> list[ColumnElement[bool]]:
-    return [Shift.company_id == actor.company_id, *_build_filter_conditions(filters, dates)]
 
 
 def _build_absence_conditions(
     actor: Actor, filters: ScheduleWeekQuery | ScheduleAbsenceQuery, dates: list[date]
 ) -> list[ColumnElement[bool]]:
+    former_staff = select(Employee.id).where(
+        Employee.company_id == actor.company_id, Employee.status == EmployeeStatus.EXITED
+    )
     conditions = [
         is_absence_between(actor.company_id, dates[0], dates[-1]),
-        Employee.id == StaffRequest.employee_id,
-        Employee.status == EmployeeStatus.ACTIVE,
+        StaffRequest.employee_id.not_in(former_staff.correlate(None)),
     ]
     if filters.department_id:
-        conditions.append(Employee.department_id == filters.department_id)
+        conditions.append(_is_member(actor, StaffRequest.employee_id, filters.department_id))
     return conditions
 
 
-async def _count_shifts_by_date(
-    session: AsyncSession, *conditions: SQLColumnExpression[bool]
-) -> dict[date, int]:
-    statement = select(Shift.date, func.count()).where(*conditions).group_by(Shift.date)
+def _select_counts_by_date(dates: list[date]) -> Select[date, int]:
+    return (
+        select(Shift.date, func.count())
+        .where(Shift.date.between(dates[0], dates[-1]))
+        .group_by(Shift.date)
+    )
+
+
+def _select_department_shift_counts(
+    actor: Actor, department_id: UUID, dates: list[date]
+) -> Select[date, int]:
+    """Scoped by the employee's company, it reads only the shifts' index by employee."""
+    return (
+        _select_counts_by_date(dates)
+        .join(Employee, Shift.employee_id == Employee.id)
+        .where(Employee.company_id == actor.company_id, Employee.department_id == department_id)
+    )
+
+
+def _select_point_shift_counts(
+    actor: Actor, filters: ScheduleFilters, dates: list[date]
+) -> Select[date, int]:
+    """Counts one range of the index by point for each date, which is faster than grouping."""
+    day = func.unnest(literal(dates, ARRAY(Date))).column_valued("day")
+    point_ids = select(VerificationPoint.id).where(VerificationPoint.company_id == actor.company_id)
+    shift_count = select(func.count()).where(
+        Shift.point_id == any_(func.array(point_ids.scalar_subquery())),
+        Shift.date == day,
+        *_build_filter_conditions(actor, filters),
+    )
+    return select(day, shift_count.scalar_subquery())
+
+
+async def _load_counts(session: AsyncSession, statement: Select[date, int]) -> dict[date, int]:
     return dict((await session.execute(statement)).all())
 
 
@@ -70,10 +114,21 @@ async def get_week(
 ) -> ScheduleWeek:
     """An absence has no point, so `point_id` filters only the shifts."""
     dates = list_dates(query.first_date, DAYS_PER_WEEK)
-    # Counted apart, each total is read from an index without visiting the table.
-    conditions = build_shift_conditions(actor, query, dates)
-    shift_counts = await _count_shifts_by_date(session, *conditions)
-    needs_cover_counts = await _count_shifts_by_date(session, *conditions, Shift.needs_cover)
+    shift_counts = await _load_counts(
+        session,
+        _select_department_shift_counts(actor, query.department_id, dates)
+        if query.department_id and not query.point_id
+        else _select_point_shift_counts(actor, query, dates),
+    )
+    # Counted apart, because `needs_cover` is in neither of those indexes.
+    needs_cover_counts = await _load_counts(
+        session,
+        _select_counts_by_date(dates).where(
+            Shift.company_id == actor.company_id,
+            Shift.needs_cover,
+            *_build_filter_conditions(actor, query),
+        ),
+    )
     absent_columns = [
         func.count(StaffRequest.employee_id.distinct()).filter(
             StaffRequest.start_date <= day, day <= ABSENCE_LAST_DATE
@@ -102,7 +157,8 @@ async def list_day_shifts(
     statement = SHIFT_SUMMARIES.add_columns(VerificationPoint.name, Employee.folded_name).where(
         # Scoped by the point's company, PostgreSQL reads point by point until the page is full.
         VerificationPoint.company_id == actor.company_id,
-        *_build_filter_conditions(query, [query.date]),
+        Shift.date == query.date,
+        *_build_filter_conditions(actor, query),
     )
     if query.only_needing_cover:
         statement = statement.where(Shift.needs_cover)
@@ -115,14 +171,18 @@ async def list_day_shifts(
 async def list_day_absences(
     session: AsyncSession, *, actor: Actor, query: ScheduleAbsenceQuery
 ) -> Page[ScheduleAbsence]:
-    statement = select(
-        StaffRequest.id,
-        StaffRequest.leave_type,
-        StaffRequest.half_day,
-        ABSENCE_LAST_DATE,
-        Employee.full_name.label("employee_name"),
-        Employee.folded_name,
-    ).where(*_build_absence_conditions(actor, query, [query.date]))
+    statement = (
+        select(
+            StaffRequest.id,
+            StaffRequest.leave_type,
+            StaffRequest.half_day,
+            ABSENCE_LAST_DATE,
+            Employee.full_name.label("employee_name"),
+            Employee.folded_name,
+        )
+        .join_from(StaffRequest, Employee, StaffRequest.employee_id == Employee.id)
+        .where(*_build_absence_conditions(actor, query, [query.date]))
+    )
     order_by = [Employee.folded_name, StaffRequest.id]
     return await fetch_page(
         session, statement, item_type=ScheduleAbsence, query=query, order_by=order_by

@@ -46,6 +46,11 @@ class Shift(AuthoredRecord):
             postgresql_where=text("status = 'planned' AND NOT needs_cover"),
         ),
         Index(
+            "ix_shifts_awaiting_clock_out",
+            "planned_end",
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(
             "ix_shifts_needs_review",
             "company_id",
             "planned_start",

@@ -41,6 +41,15 @@ async def test_search_covers_the_item_the_serial_and_the_holder(manager, asset, 
     assert await list_item_names(manager, search=search) == ["Radio"]
 
 
+@pytest.mark.parametrize(("search", "expected"), [("berg", ["Radio"]), ("demir", [])])
+async def test_search_follows_the_holders_new_name(manager, employee, asset, search, expected):
+    await post_asset(manager, manager, item="Laptop")
+
+    await manager.update_record(f"/employees/{employee.id}", fullName="Maya Berg")
+
+    assert await list_item_names(manager, search=search) == expected
+
+
 async def test_returned_asset_moves_to_the_returned_list(manager, asset):
     await manager.update_record(f"/assets/{asset['id']}", returnedAt=TODAY)
 
