@@ -16,7 +16,7 @@ from shiftmark.leave.models import AbsenceDate, AbsenceKind, AbsenceState
 from shiftmark.leave.rules import get_day_fraction
 from shiftmark.requests.approvers import list_approver_ids
 from shiftmark.requests.contents import fill_request
-from shiftmark.requests.messages import notify_approvers, publish_request_change
+from shiftmark.requests.messages import mark_awaiting_read, notify_approvers, publish_request_change
 from shiftmark.requests.models import RequestAction, RequestEvent, RequestStatus, StaffRequest
 from shiftmark.requests.queries import build_summary
 from shiftmark.requests.rules import validate_may_raise
@@ -190,6 +190,7 @@ async def cancel_requests_at_exit(
         request.status = RequestStatus.CANCELLED
         record_event(session, request, RequestAction.CANCELLED, actor_id=None, note=None, now=now)
         await delete_absence_dates(session, request.id)
+        await mark_awaiting_read(session, request, approver_ids=approver_ids, now=now)
         await publish_request_change(session, request, approver_ids=approver_ids)
     # An absence that spans the exit stays approved for its earlier dates.
     await session.execute(

@@ -140,6 +140,14 @@ async def test_exit_cancels_the_pending_transfer(manager, employee, cleaning):
     assert [kind for kind, _, _ in await list_history(manager, employee)] == ["hire", "exit"]
 
 
+async def test_request_that_an_exit_cancels_no_longer_counts_as_unread(manager, employee):
+    await create_request(employee, build_advance())
+
+    await post_exit(manager, employee)
+
+    assert (await manager.get_record("/home"))["unreadNotificationCount"] == 0
+
+
 async def test_exit_cancels_pending_requests(manager, employee):
     request = await create_request(employee, build_advance())
 
