@@ -58,6 +58,7 @@ Name = Annotated[str, StringConstraints(min_length=1, max_length=200, pattern=SI
 SearchText = Annotated[str, StringConstraints(max_length=200, pattern=SINGLE_LINE_PATTERN)]
 StorableText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 FreeText = Annotated[StorableText, StringConstraints(max_length=5000)]
+RequiredFreeText = Annotated[FreeText, StringConstraints(min_length=1)]
 Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from shiftmark.accidents.models import AccidentSeverity, AccidentStatus
 from shiftmark.pagination import PageQuery
@@ -12,6 +11,7 @@ from shiftmark.schemas import (
     LocalTime,
     Name,
     RequestModel,
+    RequiredFreeText,
     ResponseModel,
 )
 
@@ -24,7 +24,7 @@ class AccidentCreate(RequestModel):
     date: LocalDate
     time: LocalTime
     location: Name
-    description: Annotated[FreeText, StringConstraints(min_length=1)]
+    description: RequiredFreeText
     severity: AccidentSeverity
     witnesses: list[Name] = Field(max_length=MAX_WITNESS_COUNT)
 

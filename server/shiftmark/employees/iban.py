@@ -11,6 +11,7 @@ from shiftmark.auth.actor import Actor
 from shiftmark.employees.changes import publish_employee_change
 from shiftmark.employees.errors import InvalidIbanError
 from shiftmark.employees.models import Employee
+from shiftmark.employees.queries import get_visible_employee
 from shiftmark.employees.schemas import BankAccount, BankAccountUpdate
 from shiftmark.errors import ForbiddenError
 from shiftmark.notifications.sending import EmailText, queue_email
@@ -36,9 +37,7 @@ def _build_change_email(iban: str | None) -> EmailText:
 async def get_bank_account(
     session: AsyncSession, *, actor: Actor, employee_id: UUID
 ) -> BankAccount:
-    employee = await get_record(session, Employee, employee_id, actor=actor)
-    if not actor.can_see_records_of(employee_id):
-        raise ForbiddenError
+    employee = await get_visible_employee(session, actor=actor, employee_id=employee_id)
     return BankAccount.model_validate(employee)
 
 

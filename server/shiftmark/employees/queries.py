@@ -80,3 +80,12 @@ async def get_active_employee(
     if employee.status is not EmployeeStatus.ACTIVE:
         raise EmployeeNotActiveError(full_name=employee.full_name)
     return employee
+
+
+async def get_visible_employee(
+    session: AsyncSession, *, actor: Actor, employee_id: UUID
+) -> Employee:
+    employee = await get_record(session, Employee, employee_id, actor=actor)
+    if not actor.can_see_records_of(employee_id):
+        raise ForbiddenError
+    return employee

@@ -1,12 +1,11 @@
 from datetime import date
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from shiftmark.employment.models import EmploymentEntryKind
 from shiftmark.pagination import PageQuery
-from shiftmark.schemas import FreeText, LocalDate, RequestModel, ResponseModel
+from shiftmark.schemas import LocalDate, RequestModel, RequiredFreeText, ResponseModel
 
 
 class EmploymentEntryCreate(RequestModel):
@@ -23,7 +22,7 @@ class PlacementCreate(EmploymentEntryCreate):
 
 
 class ExitCreate(EmploymentEntryCreate):
-    reason: Annotated[FreeText, StringConstraints(min_length=1)]
+    reason: RequiredFreeText
 
 
 class EmploymentEntryQuery(PageQuery):

@@ -3,22 +3,21 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints, computed_field
+from pydantic import AfterValidator, Field, computed_field
 
 from shiftmark.leave.models import HalfDay
 from shiftmark.pagination import PageQuery
 from shiftmark.schemas import (
     DayCount,
-    FreeText,
     Instant,
     LocalDate,
     Name,
     RequestModel,
+    RequiredFreeText,
     ResponseModel,
 )
 
 Year = Annotated[int, Field(ge=1950, le=2100)]
-Reason = Annotated[FreeText, StringConstraints(min_length=1)]
 
 
 def _require_nonzero(days: Decimal) -> Decimal:
@@ -54,7 +53,7 @@ class LeaveAdjustmentCreate(RequestModel):
         Field(ge=-366, le=366, multiple_of=Decimal("0.5")),
         AfterValidator(_require_nonzero),
     ]
-    reason: Reason
+    reason: RequiredFreeText
 
 
 class LeaveAdjustmentQuery(PageQuery, LeaveBalanceQuery):

@@ -1,13 +1,12 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
-from shiftmark.errors import ForbiddenError
+from shiftmark.employees.queries import get_visible_employee
 from shiftmark.leave.balances import load_balance
 from shiftmark.leave.calendars import compute_charged_dates
 from shiftmark.leave.models import LeaveAdjustment
@@ -30,15 +29,6 @@ from shiftmark.records import find_replayed_record, get_record
 ADJUSTMENT_SUMMARIES: Select[*tuple[Any, ...]] = select(
     *LeaveAdjustment.__table__.columns, Employee.full_name.label("author_name")
 ).join_from(LeaveAdjustment, Employee, LeaveAdjustment.created_by == Employee.id)
-
-
-async def get_visible_employee(
-    session: AsyncSession, *, actor: Actor, employee_id: UUID
-) -> Employee:
-    employee = await get_record(session, Employee, employee_id, actor=actor)
-    if not actor.can_see_records_of(employee_id):
-        raise ForbiddenError
-    return employee
 
 
 async def get_leave_balance(

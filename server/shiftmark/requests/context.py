@@ -8,8 +8,8 @@ from shiftmark.auth.actor import Actor
 from shiftmark.clock import get_local_date
 from shiftmark.companies.models import Company
 from shiftmark.companies.regions import get_country_currency, get_country_names
+from shiftmark.employees.queries import get_visible_employee
 from shiftmark.leave.calendars import find_next_free_date
-from shiftmark.leave.service import get_visible_employee
 from shiftmark.requests.schemas import CurrencyOption, RequestContext, RequestContextQuery
 from shiftmark.workflows.models import RequestType
 from shiftmark.workflows.service import describe_steps, load_workflow_steps

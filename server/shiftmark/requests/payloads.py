@@ -11,7 +11,7 @@ from pydantic import AfterValidator, Field
 from shiftmark.files.schemas import FileUrl
 from shiftmark.leave.models import HalfDay, LeaveType
 from shiftmark.leave.rules import MAX_LEAVE_DAYS
-from shiftmark.leave.schemas import LeavePeriod, Reason
+from shiftmark.leave.schemas import LeavePeriod
 from shiftmark.requests.models import OvertimeType
 from shiftmark.schemas import (
     DayCount,
@@ -21,6 +21,7 @@ from shiftmark.schemas import (
     LocalTime,
     Name,
     RequestModel,
+    RequiredFreeText,
     ResponseModel,
 )
 
@@ -43,7 +44,7 @@ class AdvanceInput(RequestModel):
     type: Literal["advance"]
     amount: Decimal = Field(gt=0, max_digits=14, decimal_places=2)
     currency: Annotated[str, AfterValidator(_require_currency)] | None = None
-    reason: Reason
+    reason: RequiredFreeText
 
 
 class OvertimeInput(RequestModel):
@@ -68,7 +69,7 @@ class VisitInput(RequestModel):
 class ResignationInput(RequestModel):
     type: Literal["resignation"]
     last_working_day: LocalDate
-    reason: Reason
+    reason: RequiredFreeText
 
 
 PayloadInput = Annotated[

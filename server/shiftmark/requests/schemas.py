@@ -6,11 +6,18 @@ from uuid import UUID
 from pydantic import Field
 
 from shiftmark.leave.models import HalfDay, LeaveType
-from shiftmark.leave.schemas import LeaveBalance, Reason
+from shiftmark.leave.schemas import LeaveBalance
 from shiftmark.pagination import PageQuery
 from shiftmark.requests.models import OvertimeType, RequestAction, RequestStatus
 from shiftmark.requests.payloads import Payload, PayloadInput
-from shiftmark.schemas import DayCount, FreeText, Instant, RequestModel, ResponseModel
+from shiftmark.schemas import (
+    DayCount,
+    FreeText,
+    Instant,
+    RequestModel,
+    RequiredFreeText,
+    ResponseModel,
+)
 from shiftmark.workflows.models import RequestType
 from shiftmark.workflows.schemas import StepHolders, WorkflowStep
 
@@ -36,13 +43,13 @@ class RequestApproval(RequestDecision):
 
 
 class RequestRejection(RequestDecision):
-    reason: Reason
+    reason: RequiredFreeText
 
 
 class RequestCancellation(RequestModel):
     """`reason` is required, except from the requester of a pending request."""
 
-    reason: Reason | None = None
+    reason: RequiredFreeText | None = None
 
 
 class RequestScope(StrEnum):

@@ -1,12 +1,9 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
-from shiftmark.schemas import FreeText, Instant, LocalTime, RequestModel, ResponseModel
+from shiftmark.schemas import Instant, LocalTime, RequestModel, RequiredFreeText, ResponseModel
 from shiftmark.shift_reviews.models import ShiftReviewAction
-
-Reason = Annotated[FreeText, StringConstraints(min_length=1)]
 
 
 class ShiftCorrectionCreate(RequestModel):
@@ -16,7 +13,7 @@ class ShiftCorrectionCreate(RequestModel):
         description="Null corrects only the clock-in, and leaves the end and the breaks alone."
     )
     break_minutes: int = Field(default=0, ge=0, le=1440)
-    reason: Reason
+    reason: RequiredFreeText
 
 
 class ShiftApproval(RequestModel):
@@ -27,7 +24,7 @@ class ShiftApproval(RequestModel):
 
 class ShiftCorrectionDecline(RequestModel):
     request_id: UUID
-    reason: Reason
+    reason: RequiredFreeText
 
 
 class ShiftReviewEntryDetail(ResponseModel):

@@ -8,13 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee
-from shiftmark.employees.queries import NAME_ORDER
-from shiftmark.errors import ForbiddenError
+from shiftmark.employees.queries import NAME_ORDER, get_visible_employee
 from shiftmark.leave.holidays import list_holidays
 from shiftmark.leave.rules import list_dates
 from shiftmark.pagination import Page, fetch_page
 from shiftmark.points.models import VerificationPoint
-from shiftmark.records import get_record
 from shiftmark.reports.facts import ABSENCES, OVERTIME, SHIFTS, DateRange, build_parameters
 from shiftmark.schemas import ResponseModel
 from shiftmark.text import build_search_conditions
@@ -109,9 +107,7 @@ async def _load_days(
 async def get_timesheet(
     session: AsyncSession, *, actor: Actor, employee_id: UUID, dates: DateRange
 ) -> Timesheet:
-    await get_record(session, Employee, employee_id, actor=actor)
-    if not actor.can_see_records_of(employee_id):
-        raise ForbiddenError
+    await get_visible_employee(session, actor=actor, employee_id=employee_id)
     summaries = await session.execute(
         SUMMARIES.where(Employee.id == employee_id), build_parameters(actor, dates)
     )
