@@ -110,7 +110,7 @@ test('a medical visit with a photo is queued offline and sent on reconnecting', 
   await openRequestForm(page, /Medical visit/);
   await page.context().setOffline(true);
   await page.getByLabel('Clinic').fill('Praxis am Park');
-  const content = new Uint8Array(await readFile('assets/icon.png'));
+  const content = await readFile('assets/icon.png');
   await presentFile(page, { name: 'note.png', type: 'image/png', content });
   await pressButton(page, /Add.*photo/);
   await pressButton(page, /Take.*photo/);

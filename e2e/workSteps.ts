@@ -49,7 +49,7 @@ export async function attachPhoto(page: Page, content?: Uint8Array): Promise<voi
   await presentFile(page, {
     name: 'photo.png',
     type: 'image/png',
-    content: content ?? new Uint8Array(await readFile(IMAGE_PATH)),
+    content: content ?? (await readFile(IMAGE_PATH)),
   });
   await pressButton(page, 'Add photo');
   await pressButton(page, 'Take a photo');

@@ -79,9 +79,9 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   const presentedFiles: File[] = [];
 
   const controls: FakeDeviceControls = {
-    presentTag: (tagId) => tag.present(tagId.replace(/[\s:-]/g, '').toUpperCase()),
-    presentQrValue: qrCode.present,
-    presentBeacon: (uuid) => beacon.present(uuid.toLowerCase()),
+    presentTag: (tagId) => tag.presentValue(tagId.replace(/[\s:-]/g, '').toUpperCase()),
+    presentQrValue: qrCode.presentValue,
+    presentBeacon: (uuid) => beacon.presentValue(uuid.toLowerCase()),
     presentFile: (file) => void presentedFiles.push(file),
     setPosition: (position) => store.setState({ position: { ...PRECISE_FIX, ...position } }),
     setAvailability: (sensor, availability) => setAvailability(store, sensor, availability),

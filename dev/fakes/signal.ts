@@ -1,7 +1,7 @@
 /** A tag, QR code or beacon near the phone. */
 export interface FakeSignal {
   /** Delivers `value` once: to the current listeners, or else to the next one that subscribes. */
-  present(value: string): void;
+  presentValue(value: string): void;
   subscribe(listener: (value: string) => void): () => void;
 }
 
@@ -17,7 +17,7 @@ export function createFakeSignal(): FakeSignal {
   }
 
   return {
-    present(value) {
+    presentValue(value) {
       pendingValue = value;
       deliverPendingValue();
     },

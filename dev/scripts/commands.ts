@@ -2,7 +2,7 @@ import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const DEV_SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/server');
 
 /** Starts Python in dev/server, where it does not read the real settings in server/.env. */

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Account, Home, ManagerOverview } from '@/services/generated/api';
-
-import { emptyAccidentsHome } from './home/accidents';
-import { emptyAnnouncementsHome } from './home/announcements';
-import { emptyPatrolsHome } from './home/patrols';
-import { emptyRequestsHome } from './home/requests';
-import { emptyShiftReviewsHome } from './home/shiftReviews';
-import { emptyTasksHome } from './home/tasks';
+import type { Account, Home, ManagerOverview, PatrolsHome } from '@/services/generated/api';
 
 /** Tests run at this instant: a Monday morning in Berlin. */
 export const NOW = '2027-03-01T09:00:00+01:00';
+
+export const emptyPatrolsHome: PatrolsHome = {
+  routesVersion: 0,
+  scheduledPatrols: [],
+  missedCount: 0,
+  incompleteCount: 0,
+};
 
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
@@ -32,8 +32,8 @@ export function buildManagerOverview(overrides: Partial<ManagerOverview> = {}): 
       hasPoints: true,
       hasShifts: true,
     },
-    accidents: emptyAccidentsHome,
-    shiftReviews: emptyShiftReviewsHome,
+    accidents: { openCount: 0 },
+    shiftReviews: { pendingCount: 0 },
     attendance: {
       counts: { total: 0, onShift: 0, notIn: 0, later: 0 },
       notInShifts: [],
@@ -48,10 +48,14 @@ export function buildHome(account: Account, overrides: Partial<Home> = {}): Home
     account,
     shifts: [],
     unreadNotificationCount: 0,
-    announcements: emptyAnnouncementsHome,
+    announcements: { unread: [] },
     patrols: emptyPatrolsHome,
-    requests: emptyRequestsHome,
-    tasks: emptyTasksHome,
+    requests: {
+      balance: { employeeId: '', year: 2027, earned: 0, used: 0, pending: 0, remaining: 0 },
+      awaitingCount: 0,
+      holdsStep: false,
+    },
+    tasks: { openTasks: { items: [], nextCursor: null }, inspectionPlansVersion: 0 },
     manager: account.role === 'manager' ? buildManagerOverview() : null,
     ...overrides,
   };

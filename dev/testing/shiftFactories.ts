@@ -9,7 +9,7 @@ export const TAG_ID = '04A224B1C35E80';
 export const BEACON_UUID = 'f7826da6-4fa2-4e98-8024-bc5b71e0893e';
 export const POINT_POSITION = { lat: 52.52, lng: 13.405 };
 
-export function hashValue(value: string): string {
+function hashValue(value: string): string {
   return createHash('sha256').update(value).digest('hex');
 }
 

@@ -31,6 +31,7 @@ export async function presentFile(
   await page.evaluate(
     ({ name, type, content }) =>
       shiftmarkDev.presentFile(new File([new Uint8Array(content)], name, { type })),
-    file,
+    // A Buffer has the type of a Uint8Array, but would reach the page as a plain object.
+    { ...file, content: new Uint8Array(file.content) },
   );
 }

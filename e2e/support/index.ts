@@ -1,10 +1,10 @@
 export { expect } from '@playwright/test';
 
-export { createApi, getData } from './api';
+export { getData } from './api';
 export { createCompany, createEmployee, createPoint, createPunch, createShift } from './company';
 export { controlDevice, presentFile } from './device';
 export { test } from './fixtures';
-export { listMail, readCode } from './mail';
+export { readCode } from './mail';
 export { holdRequests } from './network';
 export { captureAtText, captureScreen } from './screenshots';
 export { getLocalTime } from './time';

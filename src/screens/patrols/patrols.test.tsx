@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
-import { emptyPatrolsHome } from '../../../dev/testing/home/patrols';
+import { emptyPatrolsHome } from '../../../dev/testing/factories';
 import { buildPatrolRoute, getTagId } from '../../../dev/testing/patrolFactories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { buildEmployee } from '../../../dev/testing/setupFactories';

@@ -1,3 +1,0 @@
-import type { AnnouncementsHome } from '@/services/generated/api';
-
-export const emptyAnnouncementsHome: AnnouncementsHome = { unread: [] };
