@@ -33,7 +33,7 @@ export function createSocketPushGateway(): SocketPushGateway {
     },
     attachSocket(socket) {
       let isRegistered = false;
-      // The server speaks only to an authenticated socket, so its message is the cue to register.
+      // The server sends only to an authenticated socket, so its first message allows registering.
       socket.addEventListener('message', (event) => {
         const message = JSON.parse(event.data) as LiveMessage | PushMessage;
         if ('notification' in message) deliverMessage(message.notification);

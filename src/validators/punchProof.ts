@@ -1,4 +1,4 @@
-/** The server's proof checks, repeated so that a wrong code or place is reported offline too. */
+/** The server's proof checks, repeated so that a wrong code or position is reported offline too. */
 import { getDistance } from 'geolib';
 
 import { createLocalRefusal } from '@/services/errors';

@@ -1,6 +1,4 @@
 export const common = {
-  appName: 'Shiftmark',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -24,7 +24,7 @@ const steps = fc.array(
 /** Performs `step` on the phone, and notes in `walks` what the guards did. */
 async function performStep(phone, walks, step) {
   const walk = walks.find(({ accountId, isEnded }) => accountId === phone.accountId && !isEnded);
-  const perform = (action) => (step.isCrashing ? phone.crashDuring(action) : action());
+  const runAction = (action) => (step.isCrashing ? phone.crashDuring(action) : action());
   switch (step.type) {
     case 'start': {
       const { isRefused } = step;
@@ -33,14 +33,14 @@ async function performStep(phone, walks, step) {
         ...(isRefused && { id: REFUSED_ROUTE_ID }),
       });
       if (!walk) walks.push({ accountId: phone.accountId, tagIds: [], isEnded: false, isRefused });
-      return perform(() => phone.recorder.startRun(route));
+      return runAction(() => phone.recorder.startRun(route));
     }
     case 'scan':
       if (walk) walk.tagIds = [...new Set([...walk.tagIds, getTagId(step.index)])];
-      return perform(() => phone.recorder.recordScan(getTagId(step.index)));
+      return runAction(() => phone.recorder.recordScan(getTagId(step.index)));
     case 'finish':
       if (walk) walk.isEnded = true;
-      return perform(() => phone.recorder.finishRun());
+      return runAction(() => phone.recorder.finishRun());
     case 'fault':
       phone.fault = step.fault;
       return undefined;

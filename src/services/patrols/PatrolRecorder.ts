@@ -19,7 +19,7 @@ import { appendTrackPoint, buildSyncBody, type FinishedRun, type LocalRun } from
 const FORMAT_VERSION = 1;
 const REPEATED_READ_MS = 5000;
 const TRACK_SAVE_INTERVAL_MS = 30_000;
-/** A run that the guard forgot to finish must not follow them home. */
+/** Stops recording the guard's position in a run that was never finished. */
 const MAX_TRACK_DURATION_MS = 12 * 60 * 60_000;
 const MAX_FIX_AGE_MS = 60_000;
 const MAX_FIX_ACCURACY_M = 50;

@@ -1,4 +1,4 @@
-export interface NfcSessionOptions {
+interface NfcSessionOptions {
   /** Whether a session that the system ends is opened again. */
   isContinuous: boolean;
   onTag(tagId: string): void;
