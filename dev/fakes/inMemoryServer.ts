@@ -57,7 +57,7 @@ function createErrorResponse(
 export class InMemoryServer {
   readonly requests: ReceivedRequest[] = [];
   private readonly collections = new Map<string, StoredRecord[]>();
-  private readonly handlers: Handler[] = [];
+  private handlers: Handler[] = [];
   private writesReleased?: Promise<void>;
 
   /** Makes records available at `path` and at `path/{id}`. */
@@ -112,6 +112,13 @@ export class InMemoryServer {
     let releaseWrites = (): void => undefined;
     this.writesReleased = new Promise((resolve) => (releaseWrites = resolve));
     return releaseWrites;
+  }
+
+  /** Ends a refusal or a failure: the operation stores and returns records again. */
+  removeHandlers<M extends Method>(method: M, path: PathsWith<M>): void {
+    this.handlers = this.handlers.filter(
+      (handler) => handler.method !== method || !handler.pathPattern.test(path),
+    );
   }
 
   readonly fetch = async (request: Request): Promise<Response> => {

@@ -8,10 +8,14 @@ import { spacing } from '@/theme';
 import { Banner } from './Banner';
 import { useAnnouncement } from './useAnnouncement';
 
-export function OfflineBanner(): ReactElement | null {
-  const message = useIsOnline() ? null : t('components.offlineBanner');
-  useAnnouncement(message);
-  if (message === null) return null;
+export function OfflineBanner({
+  message = t('components.offlineBanner'),
+}: {
+  message?: string;
+}): ReactElement | null {
+  const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? null : message);
+  if (isOnline) return null;
   return (
     <View aria-live="polite" style={styles.container}>
       <Banner tone="warning" icon="cloud-offline-outline" message={message} />

@@ -11,6 +11,8 @@ export interface ScreenFrameProps {
   header?: ReactNode;
   /** Set to false where the screen shows the offline state itself. */
   hasOfflineBanner?: boolean;
+  /** Replaces the offline banner's general text. */
+  offlineMessage?: string;
   children?: ReactNode;
 }
 
@@ -18,6 +20,7 @@ export interface ScreenFrameProps {
 export function ScreenFrame({
   header,
   hasOfflineBanner = true,
+  offlineMessage,
   children,
 }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
@@ -33,7 +36,7 @@ export function ScreenFrame({
       }}
     >
       {header}
-      {hasOfflineBanner && <OfflineBanner />}
+      {hasOfflineBanner && <OfflineBanner message={offlineMessage} />}
       {children}
     </View>
   );

@@ -90,11 +90,11 @@ export function useEditGuard(hasEdits: boolean): () => void {
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   { save, sentMessage }: { save(values: Output): Promise<SubmitOutcome>; sentMessage: string },
-): FormSubmission & { closeForm(): void } {
+): FormSubmission & { offlineMessage: string; closeForm(): void } {
   const closeForm = useEditGuard(form.formState.isDirty);
   const submission = useSubmitHandler(form, async (values) => {
     showOutcome(await save(values), sentMessage);
     closeForm();
   });
-  return { ...submission, closeForm };
+  return { ...submission, offlineMessage: t('outbox.offlineForm'), closeForm };
 }

@@ -2,6 +2,7 @@ export const outbox = {
   title: 'Pending records',
   subtitle: 'Saved on this phone until they are sent',
   willSend: 'Will send when online',
+  offlineForm: "You're offline. Will send when online.",
   failedToast: '%{title} was not accepted. %{reason}',
   states: { local: 'Local', syncing: 'Syncing', synced: 'Synced', failed: 'Failed' },
   sections: { runs: 'Patrols and inspections', others: 'Other records' },

@@ -44,6 +44,7 @@ export const schedule = {
   start: 'Start',
   end: 'End',
   length: 'This shift',
+  unknownLength: '–',
   endsSameDay: 'Ends the same day',
   endsNextDay: 'Ends the next day',
   added: 'Shift planned',
@@ -71,7 +72,7 @@ export const schedule = {
     firstDate: 'From',
     lastDate: 'Until',
     lastDateRequired: 'Choose a day on or after the first.',
-    overnight: '%{duration}, ends the next day',
+    overnight: 'Usually %{duration}, ends the next day',
   },
   series: {
     title: 'Edit shifts',

@@ -27,6 +27,7 @@ function IbanForm({ storedIban }: { storedIban: string | null }): ReactElement {
   return (
     <FormScreen
       {...submission}
+      offlineMessage={t('failures.needsConnection')}
       submitLabel={t('common.save')}
       header={<ScreenHeader title={t('profile.iban.section')} />}
     >

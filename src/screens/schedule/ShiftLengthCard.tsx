@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useDurationText } from '@/hooks/useDurationText';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
-import { addDaysToDate, formatDate, formatDuration } from '@/utils/dates';
-import { countPlannedMinutes, endsNextDay } from '@/utils/plannedTimes';
+import { addDaysToDate, formatDate } from '@/utils/dates';
+import { endsNextDay } from '@/utils/plannedTimes';
 import type { ShiftFields, ShiftValues } from '@/validators/shift';
 
 interface ShiftLengthCardProps {
@@ -17,13 +18,14 @@ interface ShiftLengthCardProps {
 export function ShiftLengthCard({ control }: ShiftLengthCardProps): ReactElement {
   const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
   const isOvernight = endsNextDay(startTime, endTime);
+  const duration = useDurationText({ date, startTime, endTime });
   return (
     <Card tone="accent" style={styles.card}>
       <View>
         <Text variant="detail" color="secondary">
           {t('schedule.length')}
         </Text>
-        <Text variant="figure">{formatDuration(countPlannedMinutes(startTime, endTime))}</Text>
+        <Text variant="figure">{duration}</Text>
       </View>
       <View>
         <Text variant="detail" color="secondary" align="right">

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
@@ -10,6 +10,7 @@ async function renderSchedule(shifts = []) {
   const server = new InMemoryServer();
   server.addRecords('/shifts', shifts);
   server.addRecords('/schedule/shifts', shifts);
+  server.setResponse('get', '/shifts/duration', { minutes: 480 });
   server.setResponse('get', '/schedule/week', { days: [] });
   server.setResponse('get', '/shifts/{id}/series', { shiftCount: 0, lastDate: null });
   server.setResponse('get', '/shifts/{id}/review', {
@@ -69,7 +70,35 @@ test('an end before the start is shown as the next day', async () => {
   await pickEndTime('06:30');
 
   expect(screen.getByText('Ends the next day')).toBeOnTheScreen();
-  expect(screen.getByText('21h 30m')).toBeOnTheScreen();
+});
+
+test("the length is the server's, which follows daylight saving", async () => {
+  const { server } = await renderSchedule();
+  await pressButton('Plan a shift');
+  server.setResponse('get', '/shifts/duration', { minutes: 1230 });
+
+  await pickEndTime('06:30');
+
+  expect(screen.getByText('20h 30m')).toBeOnTheScreen();
+});
+
+test('offline, changed times show no length', async () => {
+  const { device } = await renderSchedule();
+  await pressButton('Plan a shift');
+  act(() => device.setAirplaneMode(true));
+
+  await pickEndTime('06:30');
+
+  expect(screen.queryByText(/^\d+h/)).toBeNull();
+});
+
+test('offline, the form says before saving that it will be sent later', async () => {
+  const { device } = await renderSchedule();
+  act(() => device.setAirplaneMode(true));
+
+  await pressButton('Plan a shift');
+
+  expect(screen.getByText("You're offline. Will send when online.")).toBeOnTheScreen();
 });
 
 test('an edit sends only the changed time', async () => {

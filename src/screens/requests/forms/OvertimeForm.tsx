@@ -11,15 +11,16 @@ import { TimeField } from '@/components/form/TimeField';
 import { FormScreen } from '@/components/FormScreen';
 import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useDurationText } from '@/hooks/useDurationText';
 import { useHolidays } from '@/hooks/useLeave';
 import { useRequestContext } from '@/hooks/useRequests';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { OvertimeType } from '@/services/generated/api';
-import { addDaysToDate, formatDate, formatDuration, getToday } from '@/utils/dates';
+import { addDaysToDate, formatDate, getToday } from '@/utils/dates';
 import { getYear } from '@/utils/leaveDates';
 import { suggestOvertimeType } from '@/utils/overtime';
-import { countPlannedMinutes, endsNextDay } from '@/utils/plannedTimes';
+import { endsNextDay } from '@/utils/plannedTimes';
 import { overtimeSchema } from '@/validators/request';
 
 import { FigureRow } from '../FigureRow';
@@ -48,6 +49,7 @@ export function OvertimeForm({ employee, refusedEntry }: RequestFormProps): Reac
   const { control } = form;
   const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
   const isOvernight = endsNextDay(startTime, endTime);
+  const duration = useDurationText({ date, startTime, endTime });
   const steps = useRequestContext('overtime', employee.id).data?.steps;
   const holidays = useHolidays(getYear(date)).data ?? [];
   const [chosenType, setChosenType] = useState(refused?.overtimeType);
@@ -87,10 +89,7 @@ export function OvertimeForm({ employee, refusedEntry }: RequestFormProps): Reac
       <Card tone="accent">
         <FigureRow
           figures={[
-            {
-              label: t('requests.form.length'),
-              value: formatDuration(countPlannedMinutes(startTime, endTime)),
-            },
+            { label: t('requests.form.length'), value: duration },
             {
               label: t(isOvernight ? 'requests.form.endsNextDay' : 'requests.form.endsSameDay'),
               value: formatDate(isOvernight ? addDaysToDate(date, 1) : date),
