@@ -116,7 +116,7 @@ test('a medical visit with a photo is queued offline and sent on reconnecting', 
   await pressButton(page, /Take.*photo/);
   await expect(page.getByRole('button', { name: /Remove.*photo/ })).toBeVisible();
   await pressButton(page, 'Send request');
-  await expect(page.getByText('Will send when online').first()).toBeVisible();
+  await expect(page.getByText('Will send when online', { exact: true }).first()).toBeVisible();
 
   await page.context().setOffline(false);
 

@@ -67,6 +67,14 @@ test('the leave form opens on the next free working day', async () => {
   expect(screen.getByRole('button', { name: 'From, Wed 10 Mar' })).toBeOnTheScreen();
 });
 
+test('offline, the leave form says before sending that it will be queued', async () => {
+  const { device } = await renderLeaveForm();
+
+  await act(async () => device.setAirplaneMode(true));
+
+  expect(screen.getByText("You're offline. Will send when online.")).toBeOnTheScreen();
+});
+
 test('queued leave that is refused reopens with its input, and the correction replaces it', async () => {
   const { server, device } = await renderLeaveForm();
   await act(async () => device.setAirplaneMode(true));

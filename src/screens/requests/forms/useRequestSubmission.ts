@@ -52,13 +52,13 @@ export function useRequestSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   refusedEntry: RequestFormProps['refusedEntry'],
   buildDraft: (values: Output) => Omit<RequestDraft, 'id'>,
-): FormSubmission & { submitLabel: string } {
+): FormSubmission & { offlineMessage: string; submitLabel: string } {
   const { fileStore } = useDevice();
   const outbox = useOutbox();
   const { employeeId } = useAccount();
   const [id] = useState(() => refusedEntry?.payload.id ?? randomUUID());
 
-  const { onSubmit, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     async save(values) {
       const draft = { ...buildDraft(values), id };
       const { employee, payload } = draft;
@@ -80,9 +80,8 @@ export function useRequestSubmission<Values extends FieldValues, Output>(
   const { isDirty, isSubmitted } = form.formState;
   const refusal = isDirty || isSubmitted ? undefined : refusedEntry?.refusal;
   return {
-    onSubmit,
-    isSubmitting,
-    errorMessage: refusal ? describeRefusal(refusal) : errorMessage,
+    ...submission,
+    errorMessage: refusal ? describeRefusal(refusal) : submission.errorMessage,
     submitLabel: t('requests.form.send'),
   };
 }
