@@ -19,15 +19,11 @@ export function DetailRow({ label, value, isStacked = false }: DetailRowProps): 
   const isText = typeof value === 'string' || typeof value === 'number';
   return (
     <View style={[styles.row, isStacked ? styles.stacked : styles.inline]}>
-      <Text variant="detail" color="secondary" style={!isStacked && styles.inlineLabel}>
+      <Text variant="detail" color="secondary">
         {label}
       </Text>
       {isText ? (
-        <Text
-          variant={isStacked ? 'body' : 'rowTitle'}
-          align={isStacked ? 'left' : 'right'}
-          style={!isStacked && styles.inlineValue}
-        >
+        <Text variant={isStacked ? 'body' : 'rowTitle'} style={!isStacked && styles.inlineValue}>
           {value}
         </Text>
       ) : (
@@ -39,13 +35,16 @@ export function DetailRow({ label, value, isStacked = false }: DetailRowProps): 
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingHorizontal: ROW_INSET, paddingVertical: spacing.md },
+  // A value that does not fit beside its label moves under it.
   inline: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.lg,
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
   },
   stacked: { gap: spacing.xs },
-  inlineLabel: { maxWidth: '50%', flexShrink: 0 },
-  inlineValue: { flex: 1, minWidth: 0 },
+  inlineValue: { maxWidth: '100%' },
 });

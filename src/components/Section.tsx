@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     marginBottom: -spacing.xs,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm + 2 },
   content: { gap: spacing.sm + 2 },
 });

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { Stepper } from '@/components/Stepper';
 import { t } from '@/i18n';
 
 interface YearStepperProps {
@@ -12,24 +10,11 @@ interface YearStepperProps {
 
 export function YearStepper({ year, onChange }: YearStepperProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon="chevron-back"
-        label={t('leave.previousYear')}
-        onPress={() => onChange(year - 1)}
-      />
-      <Text variant="heading" aria-live="polite" isTabular>
-        {year}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label={t('leave.nextYear')}
-        onPress={() => onChange(year + 1)}
-      />
-    </View>
+    <Stepper
+      label={String(year)}
+      previousLabel={t('leave.previousYear')}
+      nextLabel={t('leave.nextYear')}
+      onStep={(stepCount) => onChange(year + stepCount)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});
