@@ -11,7 +11,15 @@ import {
   openTab,
 } from '../requestSteps';
 import { pickDateOrTime, pickOption, pressButton } from '../setupSteps';
-import { captureAtText, expect, getData, signIn, test } from '../support';
+import {
+  captureAtText,
+  captureScreen,
+  controlDevice,
+  expect,
+  getData,
+  signIn,
+  test,
+} from '../support';
 
 function goBack(page: Page): Promise<void> {
   return pressButton(page, 'Back');
@@ -53,6 +61,25 @@ test("an employee's requests and forms", async ({ openApp }) => {
   await captureAtText(page, '13.5 days', 'requests-form-leave');
 });
 
+test("withdrawing a request, and a doctor's report", async ({ company, openApp }) => {
+  const employee = await createDailyWorker(company);
+  await createRequest(employee, buildLeave(getDateAhead(company, 7)));
+  const page = await openApp(employee);
+  await openTab(page, 'Requests');
+  await pressButton(page, /Annual leave.*Pending/);
+  await pressButton(page, 'Cancel request');
+  await captureAtText(page, 'Cancel this request?', 'requests-withdrawal');
+  await pressButton(page, 'Keep it');
+  await goBack(page);
+
+  await openRequestForm(page, /Medical visit/);
+  await pressButton(page, /Add.*photo/);
+  await captureAtText(page, /Take.*photo/, 'requests-form-visit-photo-source');
+  await controlDevice(page, 'setAvailability', 'camera', 'denied');
+  await pressButton(page, /Take.*photo/);
+  await captureAtText(page, /camera access/i, 'requests-form-visit-denied');
+});
+
 test('leave that is queued offline and refused later', async ({ company, openApp }) => {
   const page = await openApp(await createDailyWorker(company));
   await openTab(page, 'Requests');
@@ -75,7 +102,8 @@ test("a manager's approvals", async ({ openApp }) => {
   await openTab(page, 'Approvals');
   await captureAtText(page, 'Step 2 of 2', 'requests-approvals');
   await pressButton(page, /Lena Fischer.*Annual leave/);
-  await captureAtText(page, 'Choose a cover', 'requests-approval-leave');
+  await page.getByText('Choose a cover').waitFor();
+  await captureScreen(page, 'requests-approval-leave');
   await chooseCover(page, 'Noah Schneider');
   await captureAtText(page, /Free for/, 'requests-approval-cover');
   await pressButton(page, 'Reject');
@@ -134,7 +162,7 @@ test('cancelling started leave, and adjusting the balance', async ({ company, op
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('textbox', { name: 'Days' }).fill('2');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Days not taken');
-  await captureAtText(page, /remaining in/, 'requests-adjustment-form');
+  await captureAtText(page, 'After saving', 'requests-adjustment-form');
   await pressButton(page, 'Save');
   await goBack(page);
 
@@ -162,6 +190,9 @@ test('holidays', async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openTab(page, 'Approvals');
   await pressButton(page, 'My requests');
+  await openRequestForm(page, /Leave/);
+  await captureAtText(page, /Goes to/, 'requests-form-leave-manager');
+  await goBack(page);
   await pressButton(page, 'Holidays');
   await captureAtText(page, 'Good Friday', 'requests-holidays');
   await pressButton(page, /Good Friday/);

@@ -29,8 +29,7 @@ test('flagged shifts in the demo company', async ({ openApp }) => {
   await captureAtText(page, 'Breaks in minutes', 'shift-correction');
   await page.getByLabel('Reason').fill('The gate log shows when he left.');
   await pressButton(page, 'Save correction');
-  await page.getByText('Corrected by Daniel Okafor').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'shift-review-corrected');
+  await captureAtText(page, 'Corrected by Daniel Okafor', 'shift-review-corrected');
 });
 
 test('a late shift', async ({ company, openApp }) => {

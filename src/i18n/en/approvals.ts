@@ -24,7 +24,7 @@ export const approvals = {
   stepApproved: 'Approved, and sent to the next step',
   reject: 'Reject',
   rejectTitle: 'Reject this request?',
-  rejectMessage: '%{name} will see your reason.',
+  rejectMessage: 'Your reason goes to %{name}.',
   rejectConfirm: 'Reject request',
   rejected: 'Request rejected',
   impact: {

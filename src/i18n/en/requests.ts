@@ -54,6 +54,7 @@ export const requests = {
     amount: 'Amount',
     currency: 'Currency',
     companyCurrency: "In the company's currency",
+    amountPlaceholder: 'For example, 250',
     invalidAmount: 'Enter an amount above 0, like 250 or 99.50.',
     suggestedType: 'Suggested from the date and time',
     length: 'Overtime',
@@ -107,7 +108,6 @@ export const requests = {
     adjustNext: 'Adjust the balance next',
     adjustNextHint: "To give back the days that weren't taken",
   },
-  showMore: 'Show more',
 };
 
 export const requestErrors = {

@@ -46,7 +46,8 @@ export const shiftReviews = {
   form: {
     start: 'Clock-in',
     end: 'Clock-out',
-    stillWorking: 'Still on shift',
+    stillWorking: 'Not yet',
+    recorded: 'On record now',
     nextDay: 'On the next day',
     breakMinutes: 'Breaks in minutes',
     wholeMinutes: 'Enter whole minutes.',
@@ -61,7 +62,7 @@ export const shiftReviews = {
     confirm: 'Send report',
     sent: 'Late-arrival report sent',
     sentBy: '%{name} · %{time}',
-    point: 'Point',
+    lateBy: 'Late by',
     plannedStart: 'Planned start',
     clockIn: 'Clocked in',
     sender: 'Sent by',

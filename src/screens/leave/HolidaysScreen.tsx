@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
@@ -17,6 +16,7 @@ import { deleteHoliday, saveHoliday } from '@/services/operations/leave';
 import { formatLongDate, getToday } from '@/utils/dates';
 import { getYear } from '@/utils/leaveDates';
 
+import { DateSquare } from './DateSquare';
 import { HolidaySheet } from './HolidaySheet';
 import { YearStepper } from './YearStepper';
 
@@ -58,8 +58,8 @@ export function HolidaysScreen(): ReactElement {
                 <ListRow
                   key={holiday.date}
                   leading={
-                    <IconSquare
-                      icon="sunny-outline"
+                    <DateSquare
+                      date={holiday.date}
                       tone={holiday.date < getToday() ? 'neutral' : 'orange'}
                     />
                   }

@@ -16,8 +16,10 @@ import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
 import { joinDetails } from '@/screens/requests/requestLabels';
 import { createLeaveAdjustment } from '@/services/operations/leave';
-import { formatDayChange, formatDays } from '@/utils/leaveDates';
-import { ADJUSTMENT_DIRECTIONS, adjustmentSchema } from '@/validators/leave';
+import { formatDayChange } from '@/utils/leaveDates';
+import { ADJUSTMENT_DIRECTIONS, adjustmentSchema, getDayChange } from '@/validators/leave';
+
+import { AdjustmentPreviewCard } from './AdjustmentPreviewCard';
 
 export function LeaveAdjustmentScreen({
   route,
@@ -31,7 +33,8 @@ export function LeaveAdjustmentScreen({
   });
   const { control } = form;
   const employeeName = useEmployee(employeeId).data?.fullName;
-  const balance = useLeaveBalance(employeeId, Number(useWatch({ control, name: 'year' }))).data;
+  const [direction, days, chosenYear] = useWatch({ control, name: ['direction', 'days', 'year'] });
+  const balance = useLeaveBalance(employeeId, Number(chosenYear)).data;
   const title = t('leave.adjustments.new');
 
   const submission = useFormSubmission(form, {
@@ -64,13 +67,6 @@ export function LeaveAdjustmentScreen({
         control={control}
         name="year"
         label={t('leave.adjustments.year')}
-        hint={
-          balance &&
-          t('leave.adjustments.remainingNow', {
-            days: formatDays(balance.remaining),
-            year: balance.year,
-          })
-        }
         options={[year - 1, year, year + 1].map(String).map((value) => ({ value, label: value }))}
       />
       <TextField
@@ -79,6 +75,12 @@ export function LeaveAdjustmentScreen({
         label={t('leave.adjustments.days')}
         inputMode="decimal"
       />
+      {balance && (
+        <AdjustmentPreviewCard
+          remainingDays={balance.remaining}
+          dayChange={getDayChange(direction, days)}
+        />
+      )}
       <TextField
         multiline
         control={control}

@@ -8,6 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
+import { SectionFallback } from '@/components/SectionFallback';
 import { StatusPill } from '@/components/StatusPill';
 import { UnsentEntries } from '@/components/UnsentEntries';
 import { useEmployee } from '@/hooks/useEmployees';
@@ -32,6 +33,8 @@ export function LeaveBalanceScreen({
   const employeeName = useEmployee(employeeId).data?.fullName;
   const balance = useLeaveBalance(employeeId, year);
   const adjustments = useLeaveAdjustments(employeeId, year);
+  // When neither query has data, the list's error or offline state stands for both.
+  const hasBalanceSection = balance.isLoading || Boolean(balance.data ?? adjustments.data);
 
   return (
     <Screen
@@ -59,10 +62,15 @@ export function LeaveBalanceScreen({
         header={
           <>
             <YearStepper year={year} onChange={setYear} />
-            <Section label={getBalanceLabel(balance.data)}>
-              {balance.data && <BalanceTiles balance={balance.data} />}
-              {balance.isLoading && <BalanceSkeleton />}
-            </Section>
+            {hasBalanceSection && (
+              <Section label={getBalanceLabel(balance.data)}>
+                {balance.data ? (
+                  <BalanceTiles balance={balance.data} />
+                ) : (
+                  <SectionFallback query={balance} skeleton={<BalanceSkeleton />} />
+                )}
+              </Section>
+            )}
             <UnsentEntries operations={[createLeaveAdjustment]} />
           </>
         }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { spacing, type ContentColor } from '@/theme';
 
 export interface Figure {
@@ -17,16 +18,18 @@ interface FigureRowProps {
 
 /** Labelled values across a card. The second of a pair is aligned to the right. */
 export function FigureRow({ figures, variant = 'figure' }: FigureRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const isPair = figures.length === 2;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isPair && styles.wrapping]}>
       {figures.map(({ label, value, color }, index) => {
-        const align = figures.length === 2 && index === 1 ? 'right' : 'left';
+        const align = isPair && index === 1 ? 'right' : 'left';
         return (
-          <View key={label} accessible aria-label={`${label}, ${value}`}>
+          <View key={label} accessible aria-label={`${label}, ${value}`} style={styles.figure}>
             <Text variant="detail" color="secondary" align={align}>
               {label}
             </Text>
-            <Text variant={variant} color={color} align={align}>
+            <Text variant={isNarrow ? 'heading' : variant} color={color} align={align}>
               {value}
             </Text>
           </View>
@@ -37,5 +40,12 @@ export function FigureRow({ figures, variant = 'figure' }: FigureRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: spacing.md,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  figure: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chips } from '@/components/Chips';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +11,7 @@ import { t } from '@/i18n';
 import { UnsentAccidents } from '@/screens/accidents/UnsentAccidents';
 import type { RequestStatus, RequestType } from '@/services/generated/api';
 import { createRequest } from '@/services/operations/requests';
+import { spacing } from '@/theme';
 
 import { REQUEST_TYPES } from './requestLabels';
 import { RequestRow } from './RequestRow';
@@ -28,6 +30,9 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
   });
   const hasUnsentRequests = useUnsentEntries(createRequest).length > 0;
 
+  const isFiltered = type !== '' || status !== '';
+  const hasFilters = isFiltered || query.data?.pages[0]?.items.length !== 0;
+
   function clearFilters(): void {
     setType('');
     setStatus('');
@@ -38,29 +43,33 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
       query={query}
       header={
         <>
-          <Chips<RequestType | ''>
-            isScrollable
-            label={t('requests.typeFilter')}
-            options={[
-              { value: '', label: t('requests.all') },
-              ...REQUEST_TYPES.map((value) => ({
-                value,
-                label: t(`requests.types.${value}.name`),
-              })),
-            ]}
-            value={type}
-            onChange={setType}
-          />
-          <Chips<RequestStatus | ''>
-            isScrollable
-            label={t('requests.statusFilter')}
-            options={[
-              { value: '', label: t('requests.anyStatus') },
-              ...STATUSES.map((value) => ({ value, label: t(`requests.statuses.${value}`) })),
-            ]}
-            value={status}
-            onChange={setStatus}
-          />
+          {hasFilters && (
+            <View style={styles.filters}>
+              <Chips<RequestType | ''>
+                isScrollable
+                label={t('requests.typeFilter')}
+                options={[
+                  { value: '', label: t('requests.all') },
+                  ...REQUEST_TYPES.map((value) => ({
+                    value,
+                    label: t(`requests.types.${value}.name`),
+                  })),
+                ]}
+                value={type}
+                onChange={setType}
+              />
+              <Chips<RequestStatus | ''>
+                isScrollable
+                label={t('requests.statusFilter')}
+                options={[
+                  { value: '', label: t('requests.anyStatus') },
+                  ...STATUSES.map((value) => ({ value, label: t(`requests.statuses.${value}`) })),
+                ]}
+                value={status}
+                onChange={setStatus}
+              />
+            </View>
+          )}
           <UnsentRequests />
           <UnsentAccidents />
         </>
@@ -69,7 +78,7 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
         <RequestRow request={request} showsEmployee={request.employeeId !== employeeId} />
       )}
       empty={
-        type || status ? (
+        isFiltered ? (
           <EmptyState
             icon="funnel-outline"
             title={t('requests.noMatchTitle')}
@@ -90,3 +99,5 @@ export function OwnRequestList({ onAdd }: { onAdd(): void }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ filters: { gap: spacing.sm } });

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
+import { pageStyles } from '@/components/pageStyles';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import type { RequestSummary } from '@/services/generated/api';
+import { spacing } from '@/theme';
 
 import {
   describeRequest,
@@ -21,6 +25,18 @@ interface RequestRowProps {
   request: RequestSummary;
   /** Leads with the person, for a list of several people's requests. */
   showsEmployee?: boolean;
+}
+
+function RequestTypeLine({ request }: { request: RequestSummary }): ReactElement {
+  const { icon, tone } = REQUEST_ICONS[request.type];
+  return (
+    <View style={styles.typeLine}>
+      <Icon name={icon} size={14} color={tone} />
+      <Text variant="label" color={tone} style={pageStyles.fill}>
+        {getRequestName(request)}
+      </Text>
+    </View>
+  );
 }
 
 export function RequestRow({ request, showsEmployee = false }: RequestRowProps): ReactElement {
@@ -37,8 +53,6 @@ export function RequestRow({ request, showsEmployee = false }: RequestRowProps):
         )
       }
       title={showsEmployee ? employeeName : getRequestName(request)}
-      subtitle={showsEmployee ? getRequestName(request) : null}
-      subtitleColor="default"
       trailing={
         <StatusPill
           label={showsStep ? formatStep(request) : t(`requests.statuses.${status}`)}
@@ -47,9 +61,14 @@ export function RequestRow({ request, showsEmployee = false }: RequestRowProps):
       }
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
     >
+      {showsEmployee && <RequestTypeLine request={request} />}
       <Text variant="detail" color="secondary">
         {describeRequest(request)}
       </Text>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  typeLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -65,6 +65,11 @@ export function getRequestName(request: {
   return t(`requests.types.${request.type}.name`);
 }
 
+/** Keeps a number on the same line as its unit. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** The line under a request's name in a list. */
 export function describeRequest(request: RequestSummary): string {
   const { startDate, endDate, halfDay, leaveDays, amount, currency, overtimeMinutes } = request;
@@ -72,9 +77,9 @@ export function describeRequest(request: RequestSummary): string {
   if (halfDay) return joinDetails(date, t(`leave.halves.${halfDay}`));
   if (endDate && leaveDays) {
     const dates = startDate === endDate ? date : formatDateSpan(startDate, endDate);
-    return joinDetails(dates, formatDays(leaveDays));
+    return joinDetails(dates, preventLineBreaks(formatDays(leaveDays)));
   }
   if (amount && currency) return joinDetails(date, formatMoney(amount, currency));
-  if (overtimeMinutes) return joinDetails(date, formatDuration(overtimeMinutes));
+  if (overtimeMinutes) return joinDetails(date, preventLineBreaks(formatDuration(overtimeMinutes)));
   return request.type === 'resignation' ? t('requests.lastDayOn', { date }) : date;
 }

@@ -9,6 +9,7 @@ import { TimeField } from '@/components/form/TimeField';
 import { FormScreen } from '@/components/FormScreen';
 import { Row } from '@/components/Row';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Section } from '@/components/Section';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { t } from '@/i18n';
 import { ShiftFacts } from '@/screens/shifts/ShiftFacts';
@@ -48,7 +49,7 @@ export function CorrectionForm({
       header={
         <ScreenHeader
           title={t(`shiftReviews.${variant}.title`)}
-          subtitle={`${shift.employeeName} · ${formatDate(shift.date)}`}
+          subtitle={`${formatDate(shift.date)} · ${shift.employeeName}`}
         />
       }
     >
@@ -81,7 +82,9 @@ export function CorrectionForm({
         multiline
       />
       <Banner tone="accent" message={t(`shiftReviews.${variant}.note`)} />
-      <ShiftFacts shift={shift} />
+      <Section label={t('shiftReviews.form.recorded')}>
+        <ShiftFacts shift={shift} />
+      </Section>
     </FormScreen>
   );
 }

@@ -7,14 +7,13 @@ import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { QueryContent } from '@/components/QueryContent';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { StatTile } from '@/components/StatTile';
 import { useAccount } from '@/hooks/useServices';
 import { useShiftReview } from '@/hooks/useShiftReviews';
 import { useShift } from '@/hooks/useShifts';
 import { t } from '@/i18n';
+import { PersonCard } from '@/screens/requests/PersonCard';
 import type { LateReportDetail, ShiftSummary } from '@/services/generated/api';
 import { formatDateTime, formatDuration, formatLongDate, formatTime } from '@/utils/dates';
 
@@ -29,25 +28,23 @@ function ReportContent({
   const isOutdated = shift.clockInAt !== report.clockInAt;
   return (
     <>
-      <Row>
-        <StatTile
-          isHorizontal
-          icon="alarm-outline"
-          tone="warning"
-          figure={t('shifts.lateBy', { duration: formatDuration(report.minutesLate) })}
-          label={shift.employeeName}
-        />
-      </Row>
+      <PersonCard
+        name={shift.employeeName}
+        detail={shift.pointName}
+        figures={[
+          {
+            label: t('shiftReviews.lateReport.plannedStart'),
+            value: formatTime(shift.plannedStart),
+          },
+          { label: t('shiftReviews.lateReport.clockIn'), value: formatTime(report.clockInAt) },
+          {
+            label: t('shiftReviews.lateReport.lateBy'),
+            value: formatDuration(report.minutesLate),
+            color: 'danger',
+          },
+        ]}
+      />
       <ListCard>
-        <DetailRow label={t('shiftReviews.lateReport.point')} value={shift.pointName} />
-        <DetailRow
-          label={t('shiftReviews.lateReport.plannedStart')}
-          value={formatTime(shift.plannedStart)}
-        />
-        <DetailRow
-          label={t('shiftReviews.lateReport.clockIn')}
-          value={formatTime(report.clockInAt)}
-        />
         <DetailRow label={t('shiftReviews.lateReport.sender')} value={report.senderName} />
         <DetailRow
           label={t('shiftReviews.lateReport.sentAt')}

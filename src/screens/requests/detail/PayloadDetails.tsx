@@ -5,7 +5,7 @@ import { ListCard } from '@/components/ListCard';
 import { StoredPhoto } from '@/components/StoredPhoto';
 import { t } from '@/i18n';
 import type { RequestDetail } from '@/services/generated/api';
-import { formatDateTime, getDatePart } from '@/utils/dates';
+import { formatDateTime, formatTimeRange, getDatePart } from '@/utils/dates';
 
 type Payload = RequestDetail['payload'];
 
@@ -23,6 +23,10 @@ function listRows(payload: Payload): ComponentProps<typeof DetailRow>[] {
     case 'overtime': {
       const isOvernight = getDatePart(payload.overtimeStart) !== getDatePart(payload.overtimeEnd);
       return [
+        {
+          label: t('requests.detail.time'),
+          value: formatTimeRange(payload.overtimeStart, payload.overtimeEnd),
+        },
         {
           label: t('requests.form.type'),
           value: t(`requests.overtimeTypes.${payload.overtimeType}`),

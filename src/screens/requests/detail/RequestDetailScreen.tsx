@@ -4,6 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { StatusPill } from '@/components/StatusPill';
 import { useRequest } from '@/hooks/useRequests';
 import { t } from '@/i18n';
@@ -34,6 +36,16 @@ function DetailHeader({ request }: { request: RequestDetail }): ReactElement {
   );
 }
 
+function DetailSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={136} radius="card" />
+      <Skeleton height={72} radius="card" />
+      <Skeleton height={186} radius="card" />
+    </SkeletonGroup>
+  );
+}
+
 export function RequestDetailScreen({
   route,
 }: StaticScreenProps<{ requestId: string }>): ReactElement {
@@ -44,7 +56,7 @@ export function RequestDetailScreen({
   if (!request) {
     return (
       <Screen header={<ScreenHeader title={t('requests.detail.title')} />}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       </Screen>
     );
   }

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
-import { Card } from '@/components/Card';
-import { pageStyles } from '@/components/pageStyles';
-import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import type { RequestDetail } from '@/services/generated/api';
-import { spacing } from '@/theme';
-import { formatDate, formatDuration, formatTimeRange } from '@/utils/dates';
+import { formatDate, formatDuration } from '@/utils/dates';
 import { formatDateSpan } from '@/utils/leaveDates';
 
-import { FigureRow, type Figure } from '../FigureRow';
+import type { Figure } from '../FigureRow';
+import { PersonCard } from '../PersonCard';
 import { formatMoney, joinDetails } from '../requestLabels';
 
 function listBalanceFigures({ balances, status }: RequestDetail): Figure[] {
@@ -40,10 +35,7 @@ function listFigures(request: RequestDetail): Figure[] {
     case 'overtime':
       return [
         date,
-        {
-          label: t('requests.detail.time'),
-          value: formatTimeRange(payload.overtimeStart, payload.overtimeEnd),
-        },
+
         { label: t('requests.detail.length'), value: formatDuration(payload.overtimeMinutes) },
       ];
     case 'advance':
@@ -58,26 +50,11 @@ function listFigures(request: RequestDetail): Figure[] {
 }
 
 export function RequesterCard({ request }: { request: RequestDetail }): ReactElement {
-  const job = joinDetails(request.titleName, request.departmentName);
   return (
-    <Card style={styles.card}>
-      <View style={styles.person}>
-        <Avatar name={request.employeeName} size="medium" />
-        <View style={pageStyles.fill}>
-          <Text variant="button">{request.employeeName}</Text>
-          {job ? (
-            <Text variant="detail" color="secondary">
-              {job}
-            </Text>
-          ) : null}
-        </View>
-      </View>
-      <FigureRow variant="heading" figures={listFigures(request)} />
-    </Card>
+    <PersonCard
+      name={request.employeeName}
+      detail={joinDetails(request.titleName, request.departmentName)}
+      figures={listFigures(request)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-});

@@ -53,6 +53,7 @@ export function AdvanceForm({ employee, refusedEntry }: RequestFormProps): React
         name="amount"
         label={t('requests.form.amount')}
         hint={context ? undefined : t('requests.form.companyCurrency')}
+        placeholder={t('requests.form.amountPlaceholder')}
         icon="wallet-outline"
         inputMode="decimal"
       />
