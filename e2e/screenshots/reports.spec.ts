@@ -28,10 +28,10 @@ test('timesheets of the demo company', async ({ openApp }) => {
   await captureAtText(page, 'Amara Diallo', 'timesheets');
 
   await pressButton(page, /Emre Öztürk/);
-  await captureAtText(page, 'Mon', 'timesheet');
-  await captureAtText(page, 'Still to review', 'timesheet-totals');
+  await captureAtText(page, 'Leave days', 'timesheet');
+  await captureAtText(page, /shifts? worked/, 'timesheet-totals');
   await pressButton(page, 'Next month');
-  await captureAtText(page, 'Mon', 'timesheet-current');
+  await captureAtText(page, 'Leave days', 'timesheet-current');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Next month');
@@ -39,7 +39,7 @@ test('timesheets of the demo company', async ({ openApp }) => {
     .getByRole('button', { name: /\d+ to review/ })
     .first()
     .click();
-  await captureAtText(page, 'Shifts this month', 'timesheet-to-review');
+  await captureAtText(page, 'Still to review', 'timesheet-to-review');
   await pressButton(page, 'Back');
 
   await page.getByPlaceholder('Search by name').filter({ visible: true }).fill('zzz');
@@ -50,6 +50,11 @@ test('reports without records, and the export', async ({ company, openApp }) => 
   const page = await openApp(company.manager);
   await page.getByRole('tab', { name: 'Reports' }).click();
   await captureAtText(page, /^No leave in/, 'reports-empty');
+
+  await pressButton(page, /^Timesheets Each/);
+  await pressButton(page, /Daniel Okafor/);
+  await captureAtText(page, 'Shifts this month', 'timesheet-empty');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'Export for payroll');
   await captureAtText(page, 'Export and share', 'payroll-export');

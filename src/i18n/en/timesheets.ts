@@ -34,16 +34,21 @@ export const timesheets = {
   totals: {
     shifts: 'Shifts this month',
     extras: 'Overtime and leave',
-    workedCount: 'Shifts worked',
+    workedShifts: {
+      zero: 'No shift worked yet',
+      one: '1 shift worked · %{breaks} of breaks',
+      other: '%{count} shifts worked · %{breaks} of breaks',
+    },
     missedCount: 'Shifts missed',
     late: 'Late arrivals',
+    lateness: { one: 'Once, by %{duration}', other: '%{count} times, %{duration} in all' },
     unreviewedCount: 'Still to review',
     reportDays: 'Report days',
   },
   export: {
     open: 'Export for payroll',
     title: 'Payroll export',
-    subtitle: 'Everyone on the payroll, in all departments',
+    subtitle: 'Everyone, in all departments',
     formats: {
       xlsx: { title: 'Excel workbook', hint: 'The summary and every shift' },
       summary: { title: 'CSV summary', hint: 'Totals, IBAN and advances' },

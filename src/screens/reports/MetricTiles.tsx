@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/Row';
 import { StatTile } from '@/components/StatTile';
 import { t } from '@/i18n';
 import type { ReportTotals } from '@/services/generated/api';
+import { spacing } from '@/theme';
 
 import { METRICS, type Metric } from './metrics';
 
@@ -30,7 +32,7 @@ export function MetricTiles({ totals, selectedMetric, onSelect }: MetricTilesPro
   }
 
   return (
-    <>
+    <View style={styles.grid}>
       <Row>
         {renderTile('leaveDays')}
         {renderTile('overtimeMinutes')}
@@ -39,6 +41,8 @@ export function MetricTiles({ totals, selectedMetric, onSelect }: MetricTilesPro
         {renderTile('lateCount')}
         {renderTile('accidentCount')}
       </Row>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ grid: { gap: spacing.sm + 2 } });

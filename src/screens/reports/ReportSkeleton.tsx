@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/Row';
 import { Skeleton } from '@/components/Skeleton';
-import { spacing } from '@/theme';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
 
 export function ReportSkeleton(): ReactElement {
   const tileRow = (
     <Row>
-      <Skeleton height={72} radius="card" />
-      <Skeleton height={72} radius="card" />
+      <Skeleton height={69} radius="card" />
+      <Skeleton height={69} radius="card" />
     </Row>
   );
   return (
-    <View style={styles.skeleton}>
+    <SkeletonGroup>
       {tileRow}
       {tileRow}
       <Skeleton height={222} radius="card" />
-    </View>
+    </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

@@ -15,16 +15,21 @@ interface MetricStyle {
   formatValue(value: number): string;
 }
 
+/** "12,480.5" */
+function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
 /** "412.5h" */
 export function formatHours(minutes: number): string {
-  return t('dates.hours', { hours: Math.round(minutes / 6) / 10 });
+  return t('dates.hours', { hours: formatNumber(Math.round(minutes / 6) / 10) });
 }
 
 export const METRICS: Record<Metric, MetricStyle> = {
   leaveDays: {
     icon: 'airplane-outline',
     tone: 'accent',
-    formatFigure: String,
+    formatFigure: formatNumber,
     formatValue: formatDays,
   },
   overtimeMinutes: {
@@ -36,13 +41,13 @@ export const METRICS: Record<Metric, MetricStyle> = {
   lateCount: {
     icon: 'alarm-outline',
     tone: 'warning',
-    formatFigure: String,
+    formatFigure: formatNumber,
     formatValue: (count) => t('reports.lateCount', { count }),
   },
   accidentCount: {
     icon: 'medkit-outline',
     tone: 'orange',
-    formatFigure: String,
+    formatFigure: formatNumber,
     formatValue: (count) => t('reports.accidentCount', { count }),
   },
 };

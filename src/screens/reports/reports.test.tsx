@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
@@ -7,10 +7,10 @@ import { pressButton, pressControl } from '../../../dev/testing/userActions';
 
 const TOTALS = { leaveDays: 4.5, overtimeMinutes: 0, lateCount: 0, accidentCount: 0 };
 
-async function renderReports() {
+async function renderReports(totals = TOTALS) {
   const server = new InMemoryServer();
   server.setResponse('get', '/reports', {
-    totals: TOTALS,
+    totals,
     buckets: [{ ...TOTALS, date: '2027-01-04' }],
     departments: [
       { ...TOTALS, id: 'facilities', name: 'Facilities', leaveDays: 0.5 },
@@ -48,4 +48,22 @@ test('an export that the share sheet refuses says so', async () => {
   await pressButton('Export and share');
 
   expect(await screen.findByText("The file couldn't be shared. Try again.")).toBeOnTheScreen();
+});
+
+test('an export is not shared once its sheet has been closed', async () => {
+  const { adapters } = await renderReports();
+  const shareFile = jest.spyOn(adapters.fileStore, 'shareFile');
+  await pressButton('Export for payroll');
+  fireEvent.press(screen.getByRole('button', { name: 'Export and share' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(shareFile).not.toHaveBeenCalled();
+});
+
+test('a large total has thousands separators', async () => {
+  await renderReports({ ...TOTALS, leaveDays: 12480.5 });
+
+  expect(screen.getByRole('button', { name: 'Leave days, 12,480.5' })).toBeOnTheScreen();
 });

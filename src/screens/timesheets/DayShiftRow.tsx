@@ -38,7 +38,6 @@ export function DayShiftRow({ shift }: { shift: TimesheetShift }): ReactElement 
     shift.late && t('shifts.lateBy', { duration: formatDuration(shift.lateMinutes) });
   return (
     <ListRow
-      hasChevron
       leading={<IconSquare {...DAY_STATE_STYLES[getShiftState(shift)]} />}
       title={describeTimes(shift)}
       subtitle={[shift.pointName, describeOutcome(shift), lateness].filter(Boolean).join(' · ')}

@@ -91,7 +91,7 @@ export function MonthCalendar({ days, selectedDate, onSelect }: MonthCalendarPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
   legend: {

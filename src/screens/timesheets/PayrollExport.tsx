@@ -21,12 +21,41 @@ const FILE_OPTIONS: { value: PayrollFile; icon: IconName; tone: Tone }[] = [
   { value: 'shifts', icon: 'list-outline', tone: 'orange' },
 ];
 
-function PayrollExportForm({ initialMonth }: { initialMonth: string }): ReactElement {
+interface PayrollSheetProps {
+  initialMonth: string;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** Give it the `key` of `useSheet`. */
+function PayrollSheet({ initialMonth, isVisible, onClose }: PayrollSheetProps): ReactElement {
   const [month, setMonth] = useState(initialMonth);
   const [file, setFile] = useState<PayrollFile>('xlsx');
-  const { shareFile, isBusy, errorMessage } = usePayrollExport();
+  const { shareFile, cancelExport, isBusy, errorMessage } = usePayrollExport();
+
+  function closeSheet(): void {
+    cancelExport();
+    onClose();
+  }
+
   return (
-    <>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('timesheets.export.title')}
+      subtitle={t('timesheets.export.subtitle')}
+      onClose={closeSheet}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          <Button
+            icon="share-outline"
+            label={t('timesheets.export.share')}
+            isBusy={isBusy}
+            onPress={() => shareFile({ month, file })}
+          />
+        </>
+      }
+    >
       <PeriodStepper month={month} onChange={setMonth} />
       <ListCard>
         {FILE_OPTIONS.map(({ value, icon, tone }) => (
@@ -40,18 +69,8 @@ function PayrollExportForm({ initialMonth }: { initialMonth: string }): ReactEle
           />
         ))}
       </ListCard>
-      {errorMessage ? (
-        <Banner tone="danger" message={errorMessage} />
-      ) : (
-        <Banner message={t('timesheets.export.notice')} />
-      )}
-      <Button
-        icon="share-outline"
-        label={t('timesheets.export.share')}
-        isBusy={isBusy}
-        onPress={() => shareFile({ month, file })}
-      />
-    </>
+      <Banner message={t('timesheets.export.notice')} />
+    </BottomSheet>
   );
 }
 
@@ -61,14 +80,12 @@ export function PayrollExport({ month }: { month: string }): ReactElement {
   return (
     <>
       <IconButton icon="share-outline" label={t('timesheets.export.open')} onPress={sheet.open} />
-      <BottomSheet
+      <PayrollSheet
+        key={sheet.key}
+        initialMonth={month}
         isVisible={sheet.isVisible}
-        title={t('timesheets.export.title')}
-        subtitle={t('timesheets.export.subtitle')}
         onClose={sheet.close}
-      >
-        <PayrollExportForm initialMonth={month} />
-      </BottomSheet>
+      />
     </>
   );
 }

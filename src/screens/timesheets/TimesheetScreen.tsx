@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { StatTile } from '@/components/StatTile';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -22,6 +23,19 @@ import { useTimesheet } from './useTimesheets';
 
 /** `month` is `yyyy-MM`. The defaults are the user and the current month. */
 type TimesheetScreenProps = StaticScreenProps<{ employeeId?: string; month?: string } | undefined>;
+
+function TimesheetSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Row>
+        <Skeleton height={74} radius="card" />
+        <Skeleton height={74} radius="card" />
+        <Skeleton height={74} radius="card" />
+      </Row>
+      <Skeleton height={312} radius="card" />
+    </SkeletonGroup>
+  );
+}
 
 export function TimesheetScreen({ route }: TimesheetScreenProps): ReactElement {
   const account = useAccount();
@@ -45,7 +59,7 @@ export function TimesheetScreen({ route }: TimesheetScreenProps): ReactElement {
       }
     >
       <PeriodStepper month={month} onChange={setMonth} />
-      <QueryContent query={query} skeleton={<Skeleton height={400} radius="card" />}>
+      <QueryContent query={query} skeleton={<TimesheetSkeleton />}>
         {(timesheet) => (
           <>
             <Row>

@@ -32,6 +32,8 @@ function describeFile({ month, file }: PayrollSelection): { name: string; mimeTy
 
 interface PayrollExport {
   shareFile(selection: PayrollSelection): void;
+  /** Ignores a download in progress, so that no share sheet appears unasked. */
+  cancelExport(): void;
   isBusy: boolean;
   errorMessage: string | null;
 }
@@ -47,11 +49,11 @@ export function usePayrollExport(): PayrollExport {
   return {
     shareFile(selection) {
       sharing.reset();
-      // The callback is dropped if the sheet closes first, so no share sheet appears unasked.
       download.mutate(selection, {
         onSuccess: (content) => sharing.mutate({ selection, content }),
       });
     },
+    cancelExport: download.reset,
     isBusy: download.isPending || sharing.isPending,
     errorMessage: download.isError ? describeError(download.error) : sharingMessage,
   };
