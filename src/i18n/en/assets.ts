@@ -1,7 +1,7 @@
 export const assets = {
   title: 'Assets',
-  subtitle: 'Company property handed to staff',
-  search: 'Search item, serial or name',
+  subtitle: 'Company property',
+  search: 'Item, serial or name',
   status: 'Status',
   lists: {
     held: {

@@ -66,8 +66,8 @@ export const imports = {
     exited: 'Exited',
     showMore: 'Show more (%{number} left)',
     leftOut: {
-      one: '1 row has a problem and will be left out.',
-      other: '%{number} rows have problems and will be left out.',
+      one: '1 row will be left out.',
+      other: '%{number} rows will be left out.',
     },
     confirm: { one: 'Add 1 person', other: 'Add %{number} people' },
   },

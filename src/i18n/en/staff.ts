@@ -2,7 +2,6 @@ export const staff = {
   title: 'Staff',
   status: 'Status',
   statuses: { active: 'Current', exited: 'Former', all: 'All' },
-  allDepartments: 'All departments',
   assets: 'Assets handed out',
   import: 'Import a spreadsheet',
   showMore: 'Show more',

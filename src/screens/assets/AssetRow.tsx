@@ -27,11 +27,17 @@ export function AssetRow({ asset, showsHolder = false, ...rowProps }: AssetRowPr
         returnedAt ? <IconSquare icon="checkmark" tone="neutral" /> : <IconSquare {...ASSET_ICON} />
       }
       title={asset.item}
-      subtitle={[showsHolder && asset.employeeName, asset.serial].filter(Boolean).join(' · ')}
+      subtitle={showsHolder ? asset.employeeName : null}
+      subtitleColor="default"
     >
-      <Text variant="caption" color={isOverdue ? 'danger' : 'secondary'}>
-        {isOverdue ? t('assets.overdue') : dateText}
+      <Text variant="detail" color="secondary">
+        {[asset.serial, dateText].filter(Boolean).join(' · ')}
       </Text>
+      {isOverdue && (
+        <Text variant="label" color="danger">
+          {t('assets.overdue')}
+        </Text>
+      )}
     </ListRow>
   );
 }

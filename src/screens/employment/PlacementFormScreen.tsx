@@ -20,7 +20,6 @@ import { getToday } from '@/utils/dates';
 import { placementSchema } from '@/validators/employment';
 import { toReference } from '@/validators/references';
 
-import { IdentityCard } from '../staff/IdentityCard';
 import { EffectBanners } from './EffectBanners';
 
 const OPERATIONS = { transfer: createTransfer, rehire: createRehire };
@@ -66,19 +65,23 @@ function PlacementForm({ employee, kind }: PlacementFormProps): ReactElement {
     sentMessage: t(`employment.${kind}.saved`),
   });
 
+  function describeCurrentUnit(name: string | null): string | undefined {
+    return name ? t(`employment.${kind}.currentUnit`, { name }) : undefined;
+  }
+
   return (
     <FormScreen
       {...submission}
       submitLabel={t(`employment.${kind}.submit`)}
-      header={<ScreenHeader title={title} />}
+      header={<ScreenHeader title={title} subtitle={employee.fullName} />}
     >
-      <IdentityCard person={employee} />
       <UnitField
         isClearable
         control={control}
         name="department"
         kind="department"
         label={t(`employment.${kind}.department`)}
+        hint={describeCurrentUnit(employee.departmentName)}
       />
       <UnitField
         isClearable
@@ -86,6 +89,7 @@ function PlacementForm({ employee, kind }: PlacementFormProps): ReactElement {
         name="title"
         kind="title"
         label={t(`employment.${kind}.jobTitle`)}
+        hint={describeCurrentUnit(employee.titleName)}
       />
       <DateField control={control} name="effectiveDate" label={t(`employment.${kind}.date`)} />
       <EffectBanners employeeId={employee.id} kind={kind} effectiveDate={effectiveDate} />

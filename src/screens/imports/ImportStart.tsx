@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DetailRow } from '@/components/DetailRow';
 import { IconSquare } from '@/components/IconSquare';
@@ -6,12 +7,24 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { SignalStatus } from '@/components/SignalStatus';
+import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
+import type { ImportColumn } from '@/services/generated/api';
+import { spacing, type Tone } from '@/theme';
 
-import { formatColumns } from './importTexts';
 import { useShareTemplate } from './useShareTemplate';
 import { IMPORT_LIMIT_MB } from './useStaffImport';
+
+function ColumnPills({ columns, tone }: { columns: ImportColumn[]; tone: Tone }): ReactElement {
+  return (
+    <View style={styles.pills}>
+      {columns.map((column) => (
+        <StatusPill key={column} tone={tone} label={t(`imports.columns.${column}`)} />
+      ))}
+    </View>
+  );
+}
 
 export function ImportStart(): ReactElement {
   const { shareTemplate, isBusy } = useShareTemplate();
@@ -28,12 +41,22 @@ export function ImportStart(): ReactElement {
           <DetailRow
             isStacked
             label={t('imports.start.required')}
-            value={formatColumns(['full_name', 'email', 'hire_date', 'annual_leave_days'])}
+            value={
+              <ColumnPills
+                tone="accent"
+                columns={['full_name', 'email', 'hire_date', 'annual_leave_days']}
+              />
+            }
           />
           <DetailRow
             isStacked
             label={t('imports.start.optional')}
-            value={formatColumns(['department', 'title', 'role', 'used_leave_days'])}
+            value={
+              <ColumnPills
+                tone="neutral"
+                columns={['department', 'title', 'role', 'used_leave_days']}
+              />
+            }
           />
         </ListCard>
       </Section>
@@ -52,3 +75,7 @@ export function ImportStart(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+});

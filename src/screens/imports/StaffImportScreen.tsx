@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -9,6 +10,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SignalStatus } from '@/components/SignalStatus';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportPreview } from './ImportPreview';
@@ -123,7 +125,14 @@ export function StaffImportScreen(): ReactElement {
       }
       footer={!isWaiting && <StepActions {...staffImport} />}
     >
-      <StepContent {...staffImport} />
+      <View style={[styles.content, (isWaiting || step.name === 'done') && styles.centered]}>
+        <StepContent {...staffImport} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg },
+  centered: { justifyContent: 'center', paddingBottom: spacing.xxl * 2 },
+});

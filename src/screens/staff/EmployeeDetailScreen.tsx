@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { useEmployee } from '@/hooks/useEmployees';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { t } from '@/i18n';
@@ -46,6 +49,19 @@ function EmployeeSections({ employee }: { employee: EmployeeDetail }): ReactElem
   );
 }
 
+function EmployeeSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={106} radius="card" />
+      <Row>
+        <Skeleton height={44} radius="field" />
+        <Skeleton height={44} radius="field" />
+      </Row>
+      <Skeleton height={340} radius="card" />
+    </SkeletonGroup>
+  );
+}
+
 export function EmployeeDetailScreen({
   route,
 }: StaticScreenProps<{ employeeId: string }>): ReactElement {
@@ -68,7 +84,7 @@ export function EmployeeDetailScreen({
         />
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<EmployeeSkeleton />}>
         {(employee) => <EmployeeSections employee={employee} />}
       </QueryContent>
     </Screen>

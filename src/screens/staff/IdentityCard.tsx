@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { t } from '@/i18n';
 import type { EmployeeSummary, Role } from '@/services/generated/api';
 import { spacing } from '@/theme';
@@ -21,13 +22,18 @@ export function IdentityCard({ person }: IdentityCardProps): ReactElement {
   const employee = 'status' in person ? person : null;
   const job = employee && describeJob(employee);
   const pill = employee && getEmployeePill(employee);
+  // Beside the avatar, a long name would break within its words.
+  const isStacked = useIsNarrow();
+  const align = isStacked ? 'center' : 'left';
   return (
-    <Card style={styles.card}>
+    <Card style={isStacked ? styles.stackedCard : styles.card}>
       <Avatar name={person.fullName} size="large" />
-      <View style={styles.texts}>
-        <Text variant="heading">{person.fullName}</Text>
+      <View style={isStacked ? styles.stackedTexts : styles.texts}>
+        <Text variant="heading" align={align}>
+          {person.fullName}
+        </Text>
         {job ? (
-          <Text variant="detail" color="secondary">
+          <Text variant="detail" color="secondary" align={align}>
             {job}
           </Text>
         ) : null}
@@ -40,4 +46,6 @@ export function IdentityCard({ person }: IdentityCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   texts: { flex: 1, gap: spacing.xs },
+  stackedCard: { alignItems: 'center', gap: spacing.sm },
+  stackedTexts: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.xs },
 });

@@ -5,33 +5,42 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { UnsentEntries } from '@/components/UnsentEntries';
-import { useEmployees, type EmployeeFilters } from '@/hooks/useEmployees';
+import { useEmployees } from '@/hooks/useEmployees';
 import { useSearch } from '@/hooks/useSearch';
-import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
+import { DepartmentHeader } from '@/screens/reports/DepartmentHeader';
 import { createEmployee, updateEmployee } from '@/services/operations/employees';
+import type { Reference } from '@/validators/references';
 
 import { EmployeeRow } from './EmployeeRow';
-import { StaffFilters } from './StaffFilters';
 import { StaffShortcuts } from './StaffShortcuts';
+
+const STATUSES = ['active', 'exited', 'all'] as const;
+
+type StatusFilter = (typeof STATUSES)[number];
 
 export function StaffListScreen(): ReactElement {
   const navigation = useNavigation();
-  const { companyName } = useAccount();
   const search = useSearch();
-  const [filters, setFilters] = useState<EmployeeFilters>({ status: 'active' });
-  const query = useEmployees({ ...filters, search: search.term });
+  const [status, setStatus] = useState<StatusFilter>('active');
+  const [department, setDepartment] = useState<Reference | null>(null);
+  const query = useEmployees({
+    status: status === 'all' ? undefined : status,
+    departmentId: department?.id,
+    search: search.term,
+  });
   const addEmployee = (): void => navigation.navigate('EmployeeForm');
   return (
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader
+        <DepartmentHeader
           title={t('staff.title')}
-          subtitle={companyName}
+          department={department}
+          onChange={setDepartment}
           trailing={
             <IconButton variant="primary" icon="add" label={t('staff.add')} onPress={addEmployee} />
           }
@@ -49,7 +58,12 @@ export function StaffListScreen(): ReactElement {
               value={search.text}
               onChangeText={search.setText}
             />
-            <StaffFilters filters={filters} onChange={setFilters} />
+            <SegmentedControl<StatusFilter>
+              label={t('staff.status')}
+              options={STATUSES.map((value) => ({ value, label: t(`staff.statuses.${value}`) }))}
+              value={status}
+              onChange={setStatus}
+            />
             <UnsentEntries operations={[createEmployee, updateEmployee]} />
           </>
         }

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { UNIT_ICONS } from '@/components/UnitList';
 import { t } from '@/i18n';
 import { spacing, type Tone } from '@/theme';
@@ -22,19 +22,19 @@ interface ShortcutProps {
 
 function Shortcut({ icon, tone, label, onPress }: ShortcutProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.shortcut}>
+    <Touchable onPress={onPress} style={styles.shortcut}>
       <IconSquare icon={icon} tone={tone} size="small" />
-      <Text variant="pill" align="center" maxFontSizeMultiplier={1.15}>
+      <Text variant="tab" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-    </Card>
+    </Touchable>
   );
 }
 
 export function StaffShortcuts(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Row>
+    <Card style={styles.card}>
       <Shortcut
         icon="document-text-outline"
         tone="success"
@@ -51,16 +51,17 @@ export function StaffShortcuts(): ReactElement {
         label={t('staff.assets')}
         onPress={() => navigation.navigate('Assets')}
       />
-    </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: 0 },
   shortcut: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xs + 2,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
   },
 });

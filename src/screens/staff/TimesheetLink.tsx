@@ -11,7 +11,7 @@ export function TimesheetLink({ employeeId }: { employeeId: string }): ReactElem
   return (
     <ListCard>
       <ListRow
-        leading={<IconSquare icon="time-outline" tone="success" />}
+        leading={<IconSquare icon="calendar-number-outline" tone="success" />}
         title={t('timesheets.single')}
         subtitle={t('staff.timesheetHint')}
         onPress={() => navigation.navigate('Timesheet', { employeeId })}

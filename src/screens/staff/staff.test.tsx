@@ -90,7 +90,8 @@ test('the list starts with current staff and narrows to a department', async () 
   const department = buildUnit({ name: 'Facilities' });
   const { server } = await renderStaff([], [department]);
 
-  await pressControl('radio', 'Facilities');
+  await pressButton(/^Filter by department/);
+  await pressButton(/^Facilities/);
 
   const { query } = server.requests.findLast(({ path }) => path === '/employees');
   expect([query.get('status'), query.get('departmentId')]).toEqual(['active', department.id]);
