@@ -44,14 +44,14 @@ def upgrade() -> None:
     )
     op.drop_index("ix_requests_absence_last_date", "requests")
     op.create_index(
-        "ix_requests_approved_absence_dates",
+        "ix_requests_absence_dates",
         "requests",
         [
             "company_id",
+            "status",
             sa.literal_column("coalesce(end_date, start_date + (report_days - 1))"),
             "start_date",
         ],
-        postgresql_where=sa.text("status = 'approved'"),
     )
     op.create_index(
         "ix_shifts_awaiting_clock_out",

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
@@ -46,7 +46,9 @@ async def list_employees(
     if query.department_id:
         statement = statement.where(Employee.department_id == query.department_id)
     if query.status:
-        statement = statement.where(Employee.status == query.status)
+        # Inlined, because a prepared statement would read exited staff with the plan for active.
+        status = literal(query.status, Employee.status.type, literal_execute=True)
+        statement = statement.where(Employee.status == status)
     return await fetch_page(
         session, statement, item_type=EmployeeSummary, query=query, order_by=NAME_ORDER
     )

@@ -5,15 +5,12 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, and_, literal_column, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.leave.rules import list_dates
 from shiftmark.requests.models import ABSENCE_LAST_DATE, RequestStatus, StaffRequest
 from shiftmark.workflows.models import RequestType
-
-# Inlined, because the plan of a prepared statement could not use the partial index.
-APPROVED = literal_column(f"'{RequestStatus.APPROVED}'", Text)
 
 
 def list_absence_dates(request: StaffRequest) -> list[date]:
@@ -27,7 +24,7 @@ def is_absence_between(company_id: UUID, first_date: date, last_date: date) -> C
     return and_(
         StaffRequest.company_id == company_id,
         StaffRequest.type.in_([RequestType.LEAVE, RequestType.VISIT]),
-        StaffRequest.status == APPROVED,
+        StaffRequest.status == RequestStatus.APPROVED,
         StaffRequest.start_date <= last_date,
         first_date <= ABSENCE_LAST_DATE,
         # A visit without report days is no absence.

@@ -107,11 +107,11 @@ ABSENCE_LAST_DATE = func.coalesce(
     StaffRequest.start_date + (StaffRequest.report_days - literal_column("1", Integer)),
 ).label("last_date")
 Index(
-    "ix_requests_approved_absence_dates",
+    "ix_requests_absence_dates",
     StaffRequest.company_id,
+    StaffRequest.status,
     ABSENCE_LAST_DATE,
     StaffRequest.start_date,
-    postgresql_where=text("status = 'approved'"),
 )
 
 

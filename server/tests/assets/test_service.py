@@ -41,6 +41,13 @@ async def test_search_covers_the_item_the_serial_and_the_holder(manager, asset, 
     assert await list_item_names(manager, search=search) == ["Radio"]
 
 
+@pytest.mark.parametrize("text", ["%", "_", "\\", "'", "\\'", "%(id)s", "%s", "$1", ":id", "/"])
+async def test_search_takes_special_characters_literally(manager, asset, text):
+    await post_asset(manager, manager, item="Laptop", serial=f"L{text}7")
+
+    assert await list_item_names(manager, search=text) == ["Laptop"]
+
+
 @pytest.mark.parametrize(("search", "expected"), [("berg", ["Radio"]), ("demir", [])])
 async def test_search_follows_the_holders_new_name(manager, employee, asset, search, expected):
     await post_asset(manager, manager, item="Laptop")
