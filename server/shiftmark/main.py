@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from shiftmark.api import api_router
 from shiftmark.auth.dependencies import UTC_OFFSET_HEADER
 from shiftmark.body_limit import BodyLimitMiddleware
+from shiftmark.cache_control import NoStoreMiddleware
 from shiftmark.config import Settings
 from shiftmark.database import create_database_engine, create_session_factory
 from shiftmark.error_handlers import add_error_handlers
@@ -44,6 +45,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.include_router(api_router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

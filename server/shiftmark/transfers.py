@@ -18,7 +18,7 @@ from shiftmark.auth.sessions import authenticate_token
 from shiftmark.errors import InvalidTokenError
 from shiftmark.subprocess_runner import SubprocessRunner
 
-DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
+DOWNLOAD_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 
 def create_temporary_path() -> Iterator[Path]:
