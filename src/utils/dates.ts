@@ -84,6 +84,11 @@ export function formatRelativeDate(date: string): string {
   }
 }
 
+/** "Fri 22 Jan 16:00", for text that is stored and read on later days. */
+export function formatAbsoluteDateTime(instant: string): string {
+  return `${formatDate(getDatePart(instant))} ${formatTime(instant)}`;
+}
+
 /** "Today 16:00" */
 export function formatDateTime(instant: string): string {
   return `${formatRelativeDate(getDatePart(instant))} ${formatTime(instant)}`;

@@ -14,7 +14,7 @@ import type {
 } from '@/services/generated/api';
 import { createPunch } from '@/services/operations/punches';
 import { usePreferencesStore } from '@/stores/preferencesStore';
-import { formatDate, formatTime, getDatePart, getNow, toCompanyInstant } from '@/utils/dates';
+import { formatAbsoluteDateTime, getNow, toCompanyInstant } from '@/utils/dates';
 import { isBeaconOfPoint, validateProof, type Proof } from '@/validators/punchProof';
 
 export interface PunchFailure {
@@ -87,7 +87,7 @@ export function usePunchFlow(shift: ShiftDetail, kind: PunchKind): PunchFlow {
       { id, shiftId: shift.id, kind, proof, capturedAt },
       {
         title: t(`clock.titles.${kind}`),
-        detail: `${shift.pointName} · ${formatDate(getDatePart(capturedAt))} ${formatTime(capturedAt)}`,
+        detail: `${shift.pointName} · ${formatAbsoluteDateTime(capturedAt)}`,
       },
     );
     const storedPunch = outcome.isSent

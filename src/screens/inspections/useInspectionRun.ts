@@ -9,7 +9,7 @@ import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
 import { syncInspection, type FinishedInspection } from '@/services/operations/inspections';
 import type { EntryLabel } from '@/services/outbox/types';
-import { formatDate, formatTime, getDatePart, getNow } from '@/utils/dates';
+import { formatAbsoluteDateTime, getNow } from '@/utils/dates';
 import {
   addPendingItem,
   finishDraft,
@@ -33,7 +33,7 @@ interface InspectionRun {
 
 function buildEntryLabel({ title, planId, completedAt }: FinishedInspection): EntryLabel {
   const kind = t(planId ? 'inspections.result.title' : 'inspections.quick.label');
-  const time = `${formatDate(getDatePart(completedAt))} ${formatTime(completedAt)}`;
+  const time = formatAbsoluteDateTime(completedAt);
   return { title, detail: `${kind} · ${time}` };
 }
 

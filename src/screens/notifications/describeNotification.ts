@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import { notifications } from '@/i18n/en/notifications';
 import type { NotificationSummary } from '@/services/generated/api';
-import { formatDate, formatTime, getDatePart } from '@/utils/dates';
+import { formatAbsoluteDateTime } from '@/utils/dates';
 import { formatDateSpan } from '@/utils/leaveDates';
 
 /** Looks `value` up in a table of texts. A newer server can send a value that it lacks. */
@@ -16,8 +16,7 @@ export function describeNotification({ kind, at, params }: NotificationSummary):
 } {
   const values = {
     ...params,
-    // Absolute, because the entry is read on later days too.
-    at: at && `${formatDate(getDatePart(at))} ${formatTime(at)}`,
+    at: at && formatAbsoluteDateTime(at),
     dates: params.startDate && formatDateSpan(String(params.startDate), String(params.endDate)),
     request: getLabel('requestTypes', params.requestType),
     punch: getLabel('punchKinds', params.punchKind),

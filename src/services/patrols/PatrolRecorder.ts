@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 
 import type { LocationFix } from '@/device';
 import { t } from '@/i18n';
-import { formatDate, formatTime, getDatePart, getNow, toCompanyInstant } from '@/utils/dates';
+import { formatAbsoluteDateTime, getNow, toCompanyInstant } from '@/utils/dates';
 import { computeDigest } from '@/utils/digest';
 import { createTaskQueue } from '@/utils/taskQueue';
 
@@ -42,7 +42,7 @@ function buildLabel({ route, startedAt, scans }: LocalRun): EntryLabel {
   return {
     title: route.name,
     detail: t('patrols.entryDetail', {
-      start: `${formatDate(getDatePart(startedAt))} ${formatTime(startedAt)}`,
+      start: formatAbsoluteDateTime(startedAt),
       scanned: scans.length,
       total: route.checkpoints.length,
     }),
