@@ -43,7 +43,7 @@ export function Chips<Value extends string>(props: ChipsProps<Value>): ReactElem
           ? props.value.includes(option.value)
           : props.value === option.value;
         const color = isSelected ? 'onAccent' : 'default';
-        const icon = props.isMultiple && isSelected ? 'checkmark' : option.icon;
+        const icon = option.icon ?? (props.isMultiple && isSelected ? 'checkmark' : undefined);
         return (
           <Touchable
             key={option.value}

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl + spacing.md,
   },
   texts: { width: '100%', maxWidth: 320, gap: spacing.xs + 2 },
-  button: { paddingHorizontal: spacing.xxl },
+  button: { paddingHorizontal: spacing.xl, marginHorizontal: -spacing.lg },
 });

@@ -83,7 +83,13 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Ends the header with a gap, unless `header` renders nothing. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={<View>{query.data ? empty : <QueryFallback query={query} />}</View>}
       ListFooterComponent={
         <View>
@@ -110,7 +116,7 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
   sectionLabel: { paddingTop: spacing.xs },
   sectionEnd: { paddingBottom: spacing.md },
   row: { borderLeftWidth: 1, borderRightWidth: 1 },

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm + 2,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -12,6 +12,8 @@ export interface ReferenceFieldProps<Values extends FieldValues, Output> extends
   Values,
   Output
 > {
+  /** Names what an empty value means. */
+  placeholder?: string;
   /** Adds a button that sets the value to null. */
   isClearable?: boolean;
   isDisabled?: boolean;
