@@ -7,6 +7,7 @@ import type { DateTimePickerProps, MapViewProps, PdfViewProps } from './views';
 
 export * from './errors';
 export type * from './files';
+export { getLineStyle } from './native/map/lineStyle';
 export type * from './sensors';
 export type * from './system';
 export type * from './views';

@@ -7,8 +7,8 @@ import { Banner } from '@/components/Banner';
 import { Chips } from '@/components/Chips';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
-import { Row } from '@/components/Row';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useSubmitHandler } from '@/hooks/useFormSubmission';
 import { t } from '@/i18n';
@@ -59,7 +59,7 @@ export function PatrolReportScreen({
           onChange={(preset) => form.reset(periods[preset])}
         />
       </Field>
-      <Row>
+      <FieldRow>
         {(['fromDate', 'toDate'] as const).map((name) => (
           <DateField
             key={name}
@@ -69,7 +69,7 @@ export function PatrolReportScreen({
             maximumDate={today}
           />
         ))}
-      </Row>
+      </FieldRow>
     </FormScreen>
   );
 }

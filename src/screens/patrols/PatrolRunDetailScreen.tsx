@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { ListCard } from '@/components/ListCard';
@@ -8,18 +7,17 @@ import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { usePatrolRun } from '@/hooks/usePatrols';
 import { t } from '@/i18n';
 import type { PatrolRunDetail } from '@/services/generated/api';
 import { findNextIndex } from '@/services/patrols/localRun';
-import { spacing } from '@/theme';
 import { formatDateTime, formatTime } from '@/utils/dates';
 
 import { CheckpointResults } from './CheckpointResults';
 import { describeRunTimes } from './describePatrol';
 import { PatrolMap } from './PatrolMap';
 import { RunStatusPill } from './RunStatusPill';
+import { TrackLegend } from './TrackLegend';
 
 function describeTimes({ status, startedAt, endedAt, syncedAt }: PatrolRunDetail): string {
   if (endedAt) return describeRunTimes(startedAt, endedAt);
@@ -38,11 +36,7 @@ function RunContent({ run }: { run: PatrolRunDetail }): ReactElement {
         track={track}
         nextIndex={isEnded ? undefined : findNextIndex(checkpoints)}
       />
-      {track.length > 1 && (
-        <Text variant="caption" color="secondary" align="center" style={styles.legend}>
-          {t('patrols.runs.legend')}
-        </Text>
-      )}
+      {track.length > 1 && <TrackLegend />}
       <ListCard>
         <ListRow
           leading={<Avatar name={run.employeeName} />}
@@ -74,5 +68,3 @@ export function PatrolRunDetailScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ legend: { marginTop: -spacing.sm } });

@@ -3,9 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
 import { pageStyles } from '@/components/pageStyles';
 import { QueryContent } from '@/components/QueryContent';
 import { Section } from '@/components/Section';
@@ -15,7 +13,6 @@ import { useActiveRun } from '@/hooks/useActivePatrol';
 import { useDuePatrols, usePatrolRoutes } from '@/hooks/usePatrols';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
-import type { PatrolRouteCheck } from '@/services/generated/api';
 import {
   createPatrolRoute,
   deletePatrolRoute,
@@ -23,20 +20,7 @@ import {
 } from '@/services/operations/patrols';
 
 import { ActiveRunRow, DuePatrolRow } from './CurrentPatrolRows';
-import { describeDays } from './describePatrol';
-
-function RouteRow({ route }: { route: PatrolRouteCheck }): ReactElement {
-  const navigation = useNavigation();
-  const size = t('patrols.checkpoints.count', { count: route.checkpoints.length });
-  return (
-    <ListRow
-      leading={<IconSquare icon="map-outline" />}
-      title={route.name}
-      subtitle={route.schedule ? `${size} · ${describeDays(route.schedule)}` : size}
-      onPress={() => navigation.navigate('PatrolRoute', { routeId: route.id })}
-    />
-  );
-}
+import { RouteRow } from './RouteRow';
 
 function NoRoutes(): ReactElement {
   const navigation = useNavigation();

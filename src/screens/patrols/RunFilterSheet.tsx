@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateField } from '@/components/form/DateField';
 import { EmployeeField } from '@/components/form/EmployeeField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { SelectField } from '@/components/form/SelectField';
 import { Row } from '@/components/Row';
 import { usePatrolRoutes, type PatrolRunFilters } from '@/hooks/usePatrols';
@@ -104,10 +105,11 @@ export function RunFilterSheet({
           control={control}
           name="guard"
           label={t('patrols.filters.guard')}
+          placeholder={t('patrols.filters.allGuards')}
           isClearable
         />
       )}
-      <Row>
+      <FieldRow>
         {(['fromDate', 'toDate'] as const).map((name) => (
           <DateField
             key={name}
@@ -118,7 +120,7 @@ export function RunFilterSheet({
             isClearable
           />
         ))}
-      </Row>
+      </FieldRow>
     </BottomSheet>
   );
 }

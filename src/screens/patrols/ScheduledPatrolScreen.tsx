@@ -1,26 +1,28 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { ListCard } from '@/components/ListCard';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
-import { useScheduledPatrol } from '@/hooks/usePatrols';
+import { usePatrolRoutes, useScheduledPatrol } from '@/hooks/usePatrols';
 import { t } from '@/i18n';
 import type { ScheduledPatrolDetail } from '@/services/generated/api';
+import { listCheckpointResults } from '@/services/patrols/localRun';
 import { formatLongDate, formatTimeRange, getDatePart } from '@/utils/dates';
 
+import { PatrolMap } from './PatrolMap';
+import { RouteRow } from './RouteRow';
 import { RunRow } from './RunRow';
 
 const STATUS_TONES = { pending: 'info', started: 'success', missed: 'danger' } as const;
 
 function PatrolContent({ patrol }: { patrol: ScheduledPatrolDetail }): ReactElement {
-  const navigation = useNavigation();
   const { status, startsAt, endsAt, runs, routeId } = patrol;
+  const route = usePatrolRoutes().data?.routes.find(({ id }) => id === routeId);
   return (
     <>
       <Banner
@@ -47,12 +49,14 @@ function PatrolContent({ patrol }: { patrol: ScheduledPatrolDetail }): ReactElem
           </ListCard>
         </Section>
       )}
-      <Button
-        variant="tinted"
-        icon="map-outline"
-        label={t('patrols.scheduled.openRoute')}
-        onPress={() => navigation.navigate('PatrolRoute', { routeId })}
-      />
+      {route && (
+        <Section label={t('patrols.filters.route')}>
+          <PatrolMap checkpoints={listCheckpointResults({ route })} />
+          <ListCard>
+            <RouteRow route={route} />
+          </ListCard>
+        </Section>
+      )}
     </>
   );
 }

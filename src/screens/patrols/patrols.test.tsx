@@ -68,6 +68,17 @@ test('an unknown tag gets a message and an error haptic', async () => {
   expect(device.playedFeedback).toEqual(['error']);
 });
 
+test('with NFC switched off, a link to Settings replaces continuous scan', async () => {
+  const { device } = await renderWithRoute();
+  device.setAvailability('nfcReader', 'disabled');
+
+  await startDuePatrol();
+
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Scan tag' })).toBeDisabled();
+  expect(screen.queryByRole('switch', { name: 'Continuous scan' })).toBeNull();
+});
+
 test("a checkpoint that can't be scanned is sent with its reason", async () => {
   const { server } = await renderWithRoute();
   await startDuePatrol();

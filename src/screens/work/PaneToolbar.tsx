@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { pageStyles } from '@/components/pageStyles';
 import { spacing } from '@/theme';
@@ -11,11 +11,13 @@ interface PaneToolbarProps {
   trailing?: ReactNode;
 }
 
-/** The first row of a pane's list header. */
+/** The first row of a pane's list header. Chips that do not fit beside the buttons scroll. */
 export function PaneToolbar({ children, trailing }: PaneToolbarProps): ReactElement {
   return (
     <View style={styles.toolbar}>
-      <View style={pageStyles.fill}>{children}</View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={pageStyles.fill}>
+        {children}
+      </ScrollView>
       {trailing}
     </View>
   );

@@ -39,7 +39,7 @@ function StartTimesField({ control }: { control: RouteControl }): ReactElement {
         <Chips
           isMultiple
           label={t('patrols.form.startTimes')}
-          options={times.map((time) => ({ value: time, label: time }))}
+          options={times.map((time) => ({ value: time, label: time, icon: 'close' }))}
           value={times}
           onChange={field.onChange}
         />

@@ -28,14 +28,19 @@ export function CheckpointList({
   const [maxHeight, setMaxHeight] = useState<number>();
   const minHeight = Math.min(MIN_HEIGHT, maxHeight ?? MIN_HEIGHT);
   const [isLoaded, setIsLoaded] = useState(false);
+  // A banner in the footer shrinks the card, which can hide the next checkpoint.
+  const [cardHeight, setCardHeight] = useState(0);
 
   useEffect(() => {
     if (!isLoaded || nextIndex < 0) return;
     void listRef.current?.scrollToIndex({ index: nextIndex, viewPosition: 0.5, animated: true });
-  }, [isLoaded, nextIndex]);
+  }, [isLoaded, nextIndex, cardHeight]);
 
   return (
-    <View style={[useCardStyle(), styles.card, { minHeight, maxHeight }]}>
+    <View
+      style={[useCardStyle(), styles.card, { minHeight, maxHeight }]}
+      onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+    >
       <FlashList
         ref={listRef}
         data={checkpoints}

@@ -50,17 +50,13 @@ export function RunInProgress({ run }: { run: LocalRun }): ReactElement {
   const { scanned, skipped, open } = countCheckpoints(checkpoints);
   const total = checkpoints.length;
   const progress = t('patrols.progress', { scanned, total });
+  const finishButton = <FinishButton openCount={open} />;
   return (
     <Screen
       isScrollable={false}
       hasOfflineBanner={false}
       header={<RunHeader run={run} />}
-      footer={
-        <>
-          {scanned < total && <ScanControls />}
-          <FinishButton openCount={open} />
-        </>
-      }
+      footer={scanned < total ? <ScanControls finishButton={finishButton} /> : finishButton}
     >
       <View style={styles.content}>
         <PatrolMap checkpoints={checkpoints} nextIndex={nextIndex} style={styles.map} />

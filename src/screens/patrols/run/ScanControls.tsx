@@ -3,14 +3,20 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { SwitchRow } from '@/components/form/SwitchRow';
+import { Row } from '@/components/Row';
 import { useDevice } from '@/device';
 import { useSensorAvailability } from '@/hooks/useSensorAvailability';
 import { t } from '@/i18n';
 
 import { useTagScanner } from './useTagScanner';
 
+interface ScanControlsProps {
+  /** Shares its row with the scan button. */
+  finishButton: ReactElement;
+}
+
 /** Unmounting it stops the reader. */
-export function ScanControls(): ReactElement {
+export function ScanControls({ finishButton }: ScanControlsProps): ReactElement {
   const { nfcReader } = useDevice();
   const availability = useSensorAvailability(nfcReader);
   const { mode, failure, start, stop } = useTagScanner();
@@ -30,13 +36,6 @@ export function ScanControls(): ReactElement {
           action={hasSettings ? settingsAction : undefined}
         />
       )}
-      <SwitchRow
-        label={t('patrols.run.continuous')}
-        hint={t(mode === 'continuous' ? 'patrols.run.continuousOn' : 'patrols.run.continuousOff')}
-        value={mode === 'continuous'}
-        isDisabled={!isAvailable || mode === 'single'}
-        onChange={(isOn) => (isOn ? start('continuous') : stop())}
-      />
       {mode === 'single' && (
         <Banner
           tone="accent"
@@ -45,14 +44,26 @@ export function ScanControls(): ReactElement {
           action={{ label: t('common.cancel'), onPress: stop }}
         />
       )}
-      {mode === null && (
-        <Button
-          icon="radio-outline"
-          label={t('patrols.run.scan')}
-          isDisabled={!isAvailable}
-          onPress={() => start('single')}
+      {isAvailable && mode !== 'single' && (
+        <SwitchRow
+          label={t('patrols.run.continuous')}
+          hint={t(mode === 'continuous' ? 'patrols.run.continuousOn' : 'patrols.run.continuousOff')}
+          value={mode === 'continuous'}
+          onChange={(isOn) => (isOn ? start('continuous') : stop())}
         />
       )}
+      <Row>
+        {finishButton}
+        {mode !== 'continuous' && (
+          <Button
+            icon="radio-outline"
+            label={t('patrols.run.scan')}
+            isBusy={mode === 'single'}
+            isDisabled={!isAvailable}
+            onPress={() => start('single')}
+          />
+        )}
+      </Row>
     </>
   );
 }
