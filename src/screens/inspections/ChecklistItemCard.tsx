@@ -1,13 +1,13 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Field } from '@/components/form/Field';
+import { Field, type FieldHandle } from '@/components/form/Field';
 import { Input } from '@/components/form/Input';
 import { PhotoPicker } from '@/components/form/PhotoPicker';
-import { IconButton } from '@/components/IconButton';
 import { pageStyles } from '@/components/pageStyles';
 import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { hasDetails, type DraftItem } from '@/utils/inspectionDraft';
@@ -24,6 +24,7 @@ interface ChecklistItemCardProps {
   onChange(itemId: string, changes: Partial<DraftItem>): void;
   /** Only free items can be removed. */
   onRemove?(item: DraftItem): void;
+  ref?: Ref<FieldHandle>;
 }
 
 /** Memoized, so that typing a note renders one card of a long checklist. */
@@ -33,39 +34,23 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   showsErrors,
   onChange,
   onRemove,
+  ref,
 }: ChecklistItemCardProps): ReactElement {
   const { id, label, result } = item;
   const [isExpanded, setIsExpanded] = useState(false);
   const showsDetails = isExpanded || result === 'fail' || hasDetails(item);
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
-        <ItemNumber index={index} />
-        <Text variant="rowTitle" style={pageStyles.fill}>
-          {label}
-        </Text>
-        <View style={styles.controls}>
-          {!showsDetails && (
-            <IconButton
-              variant="plain"
-              color="accent"
-              icon="create-outline"
-              label={t('inspections.run.addDetailsTo', { label })}
-              onPress={() => setIsExpanded(true)}
-            />
-          )}
-          {onRemove && (
-            <IconButton
-              variant="plain"
-              color="secondary"
-              icon="trash-outline"
-              label={t('inspections.run.remove', { label })}
-              onPress={() => onRemove(item)}
-            />
-          )}
+      <Field
+        ref={ref}
+        error={showsErrors && !result ? t('inspections.run.chooseResult') : undefined}
+      >
+        <View style={styles.heading}>
+          <ItemNumber index={index} />
+          <Text variant="rowTitle" style={pageStyles.fill}>
+            {label}
+          </Text>
         </View>
-      </View>
-      <Field error={showsErrors && !result ? t('inspections.run.chooseResult') : undefined}>
         <ResultPicker
           label={t('inspections.run.resultOf', { label })}
           value={result}
@@ -88,13 +73,40 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
           <PhotoPicker value={item.photo} onChange={(photo) => onChange(id, { photo })} />
         </>
       )}
+      {(!showsDetails || onRemove) && (
+        <View style={styles.links}>
+          {!showsDetails && (
+            <TextLink
+              icon="add"
+              label={t('inspections.run.addDetails')}
+              accessibilityLabel={t('inspections.run.addDetailsTo', { label })}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+          {onRemove && (
+            <TextLink
+              color="secondary"
+              label={t('inspections.run.removeConfirm')}
+              accessibilityLabel={t('inspections.run.remove', { label })}
+              onPress={() => onRemove(item)}
+              style={styles.removeLink}
+            />
+          )}
+        </View>
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // The touch targets overlap the card's padding, so they add no height to the heading.
-  controls: { flexDirection: 'row', margin: -spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  // The links are as tall as their touch targets; the card's gap and padding absorb the excess.
+  links: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -spacing.sm - 2 },
+  removeLink: { marginLeft: 'auto', paddingHorizontal: spacing.xs },
 });

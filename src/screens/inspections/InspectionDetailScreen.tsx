@@ -1,6 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { Avatar } from '@/components/Avatar';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -51,17 +54,24 @@ export function InspectionDetailScreen({
       header={
         <ScreenHeader
           title={inspection?.title ?? t('inspections.result.title')}
-          subtitle={
-            inspection && `${inspection.employeeName} · ${formatDateTime(inspection.completedAt)}`
-          }
-          trailing={
-            inspection?.planId === null && (
-              <StatusPill icon="flash" label={t('inspections.quick.label')} tone="orange" />
-            )
-          }
+          subtitle={inspection && formatDateTime(inspection.completedAt)}
         />
       }
     >
+      {inspection && (
+        <ListCard>
+          <ListRow
+            leading={<Avatar name={inspection.employeeName} />}
+            title={inspection.employeeName}
+            subtitle={t('inspections.result.inspector')}
+            trailing={
+              inspection.planId === null && (
+                <StatusPill icon="flash" label={t('inspections.quick.label')} tone="orange" />
+              )
+            }
+          />
+        </ListCard>
+      )}
       {entry ? (
         <UnsentInspection entry={entry} />
       ) : (

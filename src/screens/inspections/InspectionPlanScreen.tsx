@@ -55,7 +55,7 @@ export function InspectionPlanScreen({
         <ScreenHeader
           title={query.data?.name ?? t('inspections.plan.title')}
           subtitle={query.data && t('inspections.plan.title')}
-          trailing={isManager && editButton}
+          trailing={isManager && query.data && editButton}
         />
       }
       footer={query.data && <StartButton plan={query.data} />}

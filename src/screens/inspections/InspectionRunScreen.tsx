@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
-import { Field } from '@/components/form/Field';
+import { Field, type FieldHandle } from '@/components/form/Field';
 import { Input } from '@/components/form/Input';
 import { FormScreen } from '@/components/FormScreen';
 import { IconButton } from '@/components/IconButton';
@@ -23,13 +23,22 @@ const MAX_LABEL_LENGTH = nameField.maxLength ?? undefined;
 function Checklist({ draft }: { draft: InspectionDraft }): ReactElement {
   const run = useInspectionRun(draft);
   const isQuick = draft.planId === null;
+  const errorMessage = run.showsErrors ? describeMissingInput(draft) : null;
+  const firstUnansweredItem = draft.items.find(({ result }) => !result);
+  const firstUnansweredRef = useRef<FieldHandle>(null);
+
+  function submitChecklist(): void {
+    firstUnansweredRef.current?.focus();
+    void run.finishRun();
+  }
+
   return (
     <FormScreen
       submitLabel={t('inspections.run.finish')}
-      onSubmit={run.finishRun}
+      onSubmit={submitChecklist}
       isSubmitting={run.isFinishing}
-      errorMessage={run.showsErrors ? describeMissingInput(draft) : null}
-      footer={draft.items.length > 0 && <RunProgress draft={draft} />}
+      errorMessage={errorMessage}
+      footer={draft.items.length > 0 && !errorMessage && <RunProgress draft={draft} />}
       header={
         <ScreenHeader
           title={isQuick ? t('inspections.quick.title') : draft.title}
@@ -58,6 +67,7 @@ function Checklist({ draft }: { draft: InspectionDraft }): ReactElement {
       {draft.items.map((item, index) => (
         <ChecklistItemCard
           key={item.id}
+          ref={item === firstUnansweredItem ? firstUnansweredRef : undefined}
           item={item}
           index={index}
           showsErrors={run.showsErrors}

@@ -26,7 +26,7 @@ export function InspectionsPane(): ReactElement {
     />
   );
   const toolbar = (
-    <PaneToolbar trailing={isManager && addButton}>
+    <PaneToolbar trailing={isManager && view === 'plans' && addButton}>
       <Chips<PaneView>
         label={t('inspections.viewsLabel')}
         options={VIEWS.map((value) => ({ value, label: t(`inspections.views.${value}`) }))}

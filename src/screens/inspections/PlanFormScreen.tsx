@@ -49,6 +49,7 @@ function PlanForm({ plan }: { plan?: InspectionPlanDetail }): ReactElement {
         control={control}
         name="assignee"
         label={t('inspections.plan.assignee')}
+        placeholder={t('inspections.plan.everyone')}
         hint={t('inspections.plan.assigneeHint')}
         isClearable
       />

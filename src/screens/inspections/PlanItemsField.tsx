@@ -7,7 +7,10 @@ import { Field } from '@/components/form/Field';
 import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { t } from '@/i18n';
+import { spacing } from '@/theme';
 import { MAX_ITEM_COUNT, type PlanFields, type PlanValues } from '@/validators/inspectionPlan';
 
 export function PlanItemsField({
@@ -17,6 +20,8 @@ export function PlanItemsField({
 }): ReactElement {
   const { fields, insert, remove, swap } = useFieldArray({ control, name: 'items' });
   const isFull = fields.length >= MAX_ITEM_COUNT;
+  // On a narrow line, buttons inside the box would hide most of its text.
+  const hasControlsAbove = useIsNarrow();
 
   function insertItem(index: number): void {
     if (!isFull) insert(index, { label: '' });
@@ -55,6 +60,12 @@ export function PlanItemsField({
           name={`items.${index}.label`}
           render={({ field, fieldState }) => (
             <Field error={fieldState.error?.message}>
+              {hasControlsAbove && (
+                <View style={styles.heading}>
+                  <Text variant="label">{t('inspections.plan.item', { number: index + 1 })}</Text>
+                  {renderControls(index)}
+                </View>
+              )}
               <Input
                 ref={field.ref}
                 aria-label={t('inspections.plan.item', { number: index + 1 })}
@@ -66,7 +77,7 @@ export function PlanItemsField({
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
                 onSubmitEditing={() => insertItem(index + 1)}
-                trailing={renderControls(index)}
+                trailing={!hasControlsAbove && renderControls(index)}
               />
             </Field>
           )}
@@ -84,4 +95,13 @@ export function PlanItemsField({
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  // The buttons are as tall as their touch targets; the gaps around them absorb the excess.
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.xs - 2,
+  },
+  controls: { flexDirection: 'row' },
+});

@@ -1,5 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { PagedList } from '@/components/PagedList';
@@ -9,6 +11,7 @@ import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { InspectionSummary } from '@/services/generated/api';
 import { syncInspection } from '@/services/operations/inspections';
+import { spacing } from '@/theme';
 import { formatMonth, getDatePart } from '@/utils/dates';
 
 import { ResultRow } from './ResultRow';
@@ -38,11 +41,13 @@ export function ResultList({ toolbar }: { toolbar: ReactNode }): ReactElement {
         <>
           {toolbar}
           {isManager && (
-            <SwitchRow
-              label={t('inspections.result.failuresFirst')}
-              value={failuresFirst}
-              onChange={setFailuresFirst}
-            />
+            <Card style={styles.order}>
+              <SwitchRow
+                label={t('inspections.result.failuresFirst')}
+                value={failuresFirst}
+                onChange={setFailuresFirst}
+              />
+            </Card>
           )}
           <UnsentEntries operations={[syncInspection]} />
         </>
@@ -58,3 +63,5 @@ export function ResultList({ toolbar }: { toolbar: ReactNode }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ order: { paddingVertical: spacing.xs } });

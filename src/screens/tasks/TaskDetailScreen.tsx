@@ -45,7 +45,12 @@ export function TaskDetailScreen({ route }: StaticScreenProps<{ taskId: string }
   return (
     <Screen
       onRefresh={query.refetch}
-      header={<ScreenHeader title={t('tasks.detailTitle')} trailing={isManager && editButton} />}
+      header={
+        <ScreenHeader
+          title={t('tasks.detailTitle')}
+          trailing={isManager && query.data && editButton}
+        />
+      }
       footer={query.data && !isUnavailable && <TaskStatusButton task={query.data} />}
     >
       <QueryContent query={query}>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
+import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { PositionMap } from '@/components/PositionMap';
 import { Section } from '@/components/Section';
 import { StatusPill } from '@/components/StatusPill';
@@ -18,6 +20,7 @@ import { PHASE_STYLES } from './phaseStyles';
 export function TaskFacts({ task }: { task: TaskDetail }): ReactElement {
   const { lat, lng, locationName, completedAt } = task;
   const { icon, tone, status } = PHASE_STYLES[getTaskPhase(task, useNow())];
+  const hasPosition = lat !== null && lng !== null;
   return (
     <>
       <Card>
@@ -28,15 +31,34 @@ export function TaskFacts({ task }: { task: TaskDetail }): ReactElement {
         {task.description ? <Text color="secondary">{task.description}</Text> : null}
       </Card>
       <ListCard>
-        <DetailRow label={t('tasks.due')} value={formatDateTime(task.dueAt)} />
-        {completedAt && <DetailRow label={t('tasks.doneAt')} value={formatDateTime(completedAt)} />}
-        {locationName && <DetailRow label={t('tasks.place')} value={locationName} />}
-        <DetailRow label={t('tasks.fields.assignee')} value={task.assigneeName} />
-        <DetailRow label={t('tasks.author')} value={task.authorName} />
+        <ListRow
+          leading={<IconSquare icon="calendar-outline" tone={completedAt ? 'neutral' : tone} />}
+          title={formatDateTime(task.dueAt)}
+          subtitle={t('tasks.due')}
+        />
+        {completedAt && (
+          <ListRow
+            leading={<IconSquare icon={icon} tone={tone} />}
+            title={formatDateTime(completedAt)}
+            subtitle={t('tasks.doneAt')}
+          />
+        )}
+        <ListRow
+          leading={<Avatar name={task.assigneeName} />}
+          title={task.assigneeName}
+          subtitle={t('tasks.assignedBy', { name: task.authorName })}
+        />
       </ListCard>
-      {lat !== null && lng !== null && (
+      {(hasPosition || locationName) && (
         <Section label={t('tasks.location')}>
-          <PositionMap label={locationName ?? task.title} position={{ lat, lng }} />
+          {locationName && (
+            <ListCard>
+              <ListRow leading={<IconSquare icon="location-outline" />} title={locationName} />
+            </ListCard>
+          )}
+          {hasPosition && (
+            <PositionMap label={locationName ?? task.title} position={{ lat, lng }} />
+          )}
         </Section>
       )}
     </>

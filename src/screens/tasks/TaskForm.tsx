@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { EmployeeField } from '@/components/form/EmployeeField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { LocationField } from '@/components/form/LocationField';
 import { TextField } from '@/components/form/TextField';
 import { TimeField } from '@/components/form/TimeField';
 import { FormScreen } from '@/components/FormScreen';
-import { Row } from '@/components/Row';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
@@ -60,10 +60,10 @@ export function TaskForm({ taskId, inspectionItemId, defaultValues }: TaskFormPr
         multiline
       />
       <EmployeeField control={control} name="assignee" label={t('tasks.fields.assignee')} />
-      <Row>
+      <FieldRow>
         <DateField control={control} name="dueDate" label={t('tasks.fields.dueDate')} />
         <TimeField control={control} name="dueTime" label={t('tasks.fields.dueTime')} />
-      </Row>
+      </FieldRow>
       <TextField
         control={control}
         name="locationName"

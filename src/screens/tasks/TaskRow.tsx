@@ -13,8 +13,14 @@ import { getTaskPhase } from '@/utils/taskState';
 
 import { PHASE_STYLES } from './phaseStyles';
 
+interface TaskRowProps {
+  task: TaskDetail;
+  /** False in a list whose filter or section labels name the status. */
+  showsStatus?: boolean;
+}
+
 /** Names the place of one's own task, and the assignee of someone else's. */
-export function TaskRow({ task }: { task: TaskDetail }): ReactElement {
+export function TaskRow({ task, showsStatus = true }: TaskRowProps): ReactElement {
   const navigation = useNavigation();
   const isOwn = useAccount().employeeId === task.assigneeId;
   const { icon, tone, status } = PHASE_STYLES[getTaskPhase(task, useNow())];
@@ -25,6 +31,7 @@ export function TaskRow({ task }: { task: TaskDetail }): ReactElement {
       title={task.title}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
+        showsStatus &&
         status !== 'open' && <StatusPill label={t(`tasks.statuses.${status}`)} tone={tone} />
       }
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}

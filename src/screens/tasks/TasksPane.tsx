@@ -65,7 +65,7 @@ export function TasksPane(): ReactElement {
     <>
       <PagedList
         query={query}
-        renderItem={(task) => <TaskRow task={task} />}
+        renderItem={(task) => <TaskRow task={task} showsStatus={false} />}
         getSectionLabel={getSectionLabel}
         empty={<NoTasks status={status} onAdd={isManager ? addTask : undefined} />}
         header={

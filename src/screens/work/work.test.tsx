@@ -6,7 +6,11 @@ import { buildAccount } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { buildEmployee } from '../../../dev/testing/setupFactories';
 import { pressButton, pressControl } from '../../../dev/testing/userActions';
-import { buildInspectionPlan, buildTask } from '../../../dev/testing/workFactories';
+import {
+  buildInspection,
+  buildInspectionPlan,
+  buildTask,
+} from '../../../dev/testing/workFactories';
 
 /** Starts the app with one open task and one plan. */
 async function renderWork(account = buildAccount()) {
@@ -15,6 +19,7 @@ async function renderWork(account = buildAccount()) {
   server.setResponse('get', '/employees/{id}', buildEmployee());
   const plans = { items: [buildInspectionPlan()], nextCursor: null, version: 1 };
   server.setResponse('get', '/inspection-plans', plans);
+  server.setResponse('post', '/sync/inspections', buildInspection());
   const tasks = { openTasks: { items: [task], nextCursor: null }, inspectionPlansVersion: 1 };
   return { ...(await renderApp({ account, server, home: { tasks } })), task };
 }
@@ -136,4 +141,27 @@ test('a deletion that finishes after its screen was left closes no other screen'
   await act(() => jest.advanceTimersByTimeAsync(500));
 
   expect(screen.getByRole('button', { name: 'Start inspection' })).toBeOnTheScreen();
+});
+
+test('a result names its inspector', async () => {
+  const { server } = await renderWork(buildAccount({ role: 'manager' }));
+  server.addRecords('/inspections', [buildInspection({ employeeName: 'Jonas Silva' })]);
+  await openInspections();
+  await pressControl('radio', 'Results');
+
+  await pressButton(/Loading dock/);
+
+  expect(screen.getByText('Jonas Silva')).toBeOnTheScreen();
+});
+
+test('a task that failed to load cannot be edited', async () => {
+  const { server } = await renderWork(buildAccount({ role: 'manager' }));
+  server.addRecords('/tasks', [buildTask({ title: 'Replace barrier lamp' })]);
+  server.setRefusal('get', '/tasks/{id}', { status: 404, code: 'not_found' });
+  await pressControl('tab', 'Work');
+
+  await pressButton(/Replace barrier lamp/);
+
+  expect(screen.getByText("This didn't load")).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit task' })).toBeNull();
 });
