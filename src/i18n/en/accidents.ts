@@ -27,7 +27,7 @@ export const accidents = {
   time: 'Time',
   when: 'When',
   location: 'Location',
-  locationPlaceholder: 'Such as Warehouse B, loading dock',
+  locationPlaceholder: 'Where did it happen?',
   description: 'What happened',
   severity: 'Severity',
   witnesses: 'Witnesses',

@@ -1,6 +1,6 @@
 export const announcements = {
   title: 'Announcements',
-  subtitle: 'Notices and rules for everyone',
+  subtitle: 'Notices for all staff',
   new: 'New announcement',
   newPrefix: 'New:',
   newPill: 'New',

@@ -26,7 +26,7 @@ export const points = {
   },
   position: 'Position',
   radius: 'Radius in metres',
-  radiusHint: 'GPS drifts near buildings. 100 m suits most sites.',
+  radiusHint: 'Most sites need 100 m, as GPS drifts near buildings.',
   gpsSummary: 'Within %{radiusM} m of %{lat}, %{lng}',
   tagId: 'Tag ID',
   beaconUuid: 'Beacon UUID',

@@ -8,10 +8,10 @@ import { Banner } from '@/components/Banner';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateField } from '@/components/form/DateField';
 import { EmployeeField } from '@/components/form/EmployeeField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
 import { TimeField } from '@/components/form/TimeField';
 import { FormScreen } from '@/components/FormScreen';
-import { Row } from '@/components/Row';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -71,7 +71,7 @@ export function AccidentFormScreen({ route }: StaticScreenProps<AccidentFormPara
     >
       <Banner tone="warning" icon="call-outline" message={t('accidents.emergency')} />
       <EmployeeField control={control} name="employee" label={t('accidents.injured')} />
-      <Row>
+      <FieldRow>
         <DateField
           control={control}
           name="date"
@@ -79,7 +79,7 @@ export function AccidentFormScreen({ route }: StaticScreenProps<AccidentFormPara
           maximumDate={getToday()}
         />
         <TimeField control={control} name="time" label={t('accidents.time')} />
-      </Row>
+      </FieldRow>
       <TextField
         control={control}
         name="location"

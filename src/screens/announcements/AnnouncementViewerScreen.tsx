@@ -43,7 +43,7 @@ export function AnnouncementViewerScreen({
       </Screen>
     );
   }
-  const subtitle = `${announcement.authorName} · ${formatDateTime(announcement.uploadedAt)}`;
+  const subtitle = `${formatDateTime(announcement.uploadedAt)} · ${announcement.authorName}`;
   return (
     <Screen
       isScrollable={false}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ErrorState';
 import { pageStyles } from '@/components/pageStyles';
@@ -48,11 +48,19 @@ export function PdfDocument({ announcement }: { announcement: AnnouncementSummar
   const [hasFailed, setHasFailed] = useState(false);
 
   if (file.data === undefined) {
-    return file.isError ? <DownloadFailure onRetry={file.refetch} /> : <PageSkeleton />;
+    return (
+      <ScrollView>
+        {file.isError ? <DownloadFailure onRetry={file.refetch} /> : <PageSkeleton />}
+      </ScrollView>
+    );
   }
   if (hasFailed) {
     const message = t('announcements.viewer.displayFailed');
-    return <ErrorState message={message} onRetry={() => setHasFailed(false)} />;
+    return (
+      <ScrollView>
+        <ErrorState message={message} onRetry={() => setHasFailed(false)} />
+      </ScrollView>
+    );
   }
   return (
     <View style={pageStyles.fill}>

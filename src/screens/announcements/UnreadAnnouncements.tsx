@@ -23,13 +23,12 @@ const MAX_PREFETCH_BYTES = 2 * BYTES_PER_MB;
 
 function UnreadBanner({ announcement }: { announcement: AnnouncementSummary }): ReactElement {
   const { navigate } = useNavigation();
-  const { colors } = useTheme();
   // Downloaded ahead, so that it also opens where there is no signal.
   usePdfFile(announcement, { isEnabled: announcement.sizeBytes <= MAX_PREFETCH_BYTES });
   return (
     <Touchable
       onPress={() => navigate('AnnouncementViewer', { announcementId: announcement.id })}
-      style={[styles.banner, { backgroundColor: colors.tones.accent.fill }]}
+      style={styles.banner}
     >
       <Icon name="megaphone-outline" size={18} color="accent" />
       <Text variant="detail" color="accent" numberOfLines={2} style={pageStyles.fill}>
@@ -45,11 +44,12 @@ function UnreadBanner({ announcement }: { announcement: AnnouncementSummary }): 
 
 export function UnreadAnnouncements(): ReactElement | null {
   const { navigate } = useNavigation();
+  const { colors } = useTheme();
   const { isRead } = useReadState();
   const unread = useHome().data?.announcements.unread.filter((item) => !isRead(item)) ?? [];
   if (unread.length === 0) return null;
   return (
-    <View style={styles.banners}>
+    <View style={[styles.banners, { backgroundColor: colors.tones.accent.fill }]}>
       {unread.slice(0, MAX_BANNER_COUNT).map((announcement) => (
         <UnreadBanner key={announcement.id} announcement={announcement} />
       ))}
@@ -66,7 +66,7 @@ export function UnreadAnnouncements(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: spacing.sm },
+  banners: { borderRadius: radii.field },
   banner: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -74,6 +74,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm + 2,
     paddingHorizontal: ROW_INSET,
     paddingVertical: spacing.md,
-    borderRadius: radii.field,
   },
 });

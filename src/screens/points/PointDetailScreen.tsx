@@ -24,11 +24,13 @@ export function PointDetailScreen({ route }: StaticScreenProps<{ pointId: string
           title={query.data?.name ?? t('points.detailTitle')}
           subtitle={query.data && t('points.detailTitle')}
           trailing={
-            <IconButton
-              icon="create-outline"
-              label={t('points.edit')}
-              onPress={() => navigation.navigate('PointForm', { pointId })}
-            />
+            query.data && (
+              <IconButton
+                icon="create-outline"
+                label={t('points.edit')}
+                onPress={() => navigation.navigate('PointForm', { pointId })}
+              />
+            )
           }
         />
       }

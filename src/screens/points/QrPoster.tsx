@@ -10,9 +10,9 @@ const WIDTH = 256;
 const CODE_SIZE = 184;
 /** The quiet zone: over four modules wide, even for the smallest code of 21 modules. */
 const MARGIN = (WIDTH - CODE_SIZE) / 2;
-const MAX_LINE_COUNT = 3;
-/** SVG text does not wrap. This matches up to 20 characters, ending at a space where there is one. */
-const LINE_PATTERN = /\S.{0,19}(?=\s|$)|\S{20}/gu;
+const MAX_LINE_COUNT = 5;
+/** SVG text does not wrap. This matches up to 20 characters, ending at a space or hyphen if it can. */
+const LINE_PATTERN = /\S.{0,19}(?=\s|$)|\S{1,19}-|\S{20}/gu;
 
 interface QrPosterProps {
   name: string;

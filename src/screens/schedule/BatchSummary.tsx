@@ -8,7 +8,7 @@ import { Row } from '@/components/Row';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
-import type { ShiftBatchPreview } from '@/services/generated/api';
+import type { ShiftBatchPreview, ShiftConflict } from '@/services/generated/api';
 import { formatDate } from '@/utils/dates';
 
 interface BatchSummaryProps {
@@ -17,9 +17,18 @@ interface BatchSummaryProps {
   isChange: boolean;
 }
 
+/** One line for each conflict of the person. */
+function describeConflicts(conflicts: ShiftConflict[], name: string): string {
+  return conflicts
+    .filter(({ employeeName }) => employeeName === name)
+    .map(({ date, reason }) => `${formatDate(date)} · ${t(`schedule.preview.reasons.${reason}`)}`)
+    .join('\n');
+}
+
 function Conflicts({ preview, isChange }: BatchSummaryProps): ReactElement {
   const { conflicts, conflictCount } = preview;
   const unlistedCount = conflictCount - conflicts.length;
+  const names = [...new Set(conflicts.map(({ employeeName }) => employeeName))];
   return (
     <>
       <Banner
@@ -29,12 +38,12 @@ function Conflicts({ preview, isChange }: BatchSummaryProps): ReactElement {
         })}
       />
       <ListCard>
-        {conflicts.map(({ employeeName, date, reason }, index) => (
+        {names.map((name) => (
           <ListRow
-            key={index}
-            leading={<Avatar name={employeeName} />}
-            title={employeeName}
-            subtitle={`${formatDate(date)} · ${t(`schedule.preview.reasons.${reason}`)}`}
+            key={name}
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={describeConflicts(conflicts, name)}
           />
         ))}
       </ListCard>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
 import { WeekdaysField } from '@/components/form/WeekdaysField';
@@ -48,7 +49,7 @@ export function PatternFields({ control }: PatternFieldsProps): ReactElement {
       {pattern === 'once' ? (
         <DateField control={control} name="date" label={t('schedule.date')} />
       ) : (
-        <Row>
+        <FieldRow>
           <DateField control={control} name="date" label={t('schedule.repeat.firstDate')} />
           <DateField
             control={control}
@@ -56,7 +57,7 @@ export function PatternFields({ control }: PatternFieldsProps): ReactElement {
             label={t('schedule.repeat.lastDate')}
             minimumDate={date}
           />
-        </Row>
+        </FieldRow>
       )}
     </>
   );

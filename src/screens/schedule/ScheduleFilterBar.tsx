@@ -95,7 +95,7 @@ export function ScheduleFilterBar({ filters, onChange }: ScheduleFilterBarProps)
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacing.sm },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   filter: {
     flexGrow: 1,
     flexShrink: 1,

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UnsentEntries } from '@/components/UnsentEntries';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useScheduleWeek } from '@/hooks/useSchedule';
 import { t } from '@/i18n';
 import {
@@ -13,7 +14,7 @@ import {
   deleteShift,
   updateShift,
 } from '@/services/operations/shifts';
-import { addDaysToDate, formatLongDate, getToday } from '@/utils/dates';
+import { addDaysToDate, formatDate, formatLongDate, getToday } from '@/utils/dates';
 import { DAYS_PER_WEEK, getWeekStart } from '@/utils/weeks';
 
 import { DayAbsenceList } from './DayAbsenceList';
@@ -27,6 +28,7 @@ type ScheduleParams = { date?: string } | undefined;
 
 export function ScheduleScreen({ route }: StaticScreenProps<ScheduleParams>): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [date, setDate] = useState(route.params?.date ?? getToday);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [view, setView] = useState<DayView>('shifts');
@@ -68,7 +70,7 @@ export function ScheduleScreen({ route }: StaticScreenProps<ScheduleParams>): Re
       header={
         <ScreenHeader
           title={t('schedule.title')}
-          subtitle={formatLongDate(date)}
+          subtitle={isNarrow ? formatDate(date) : formatLongDate(date)}
           trailing={headerButtons}
         />
       }

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useDevice } from '@/device';
 import { t } from '@/i18n';
 import type { ScheduleDay } from '@/services/generated/api';
@@ -25,10 +26,11 @@ interface WeekStripProps {
 export function WeekStrip({ date, days, onChange }: WeekStripProps): ReactElement {
   const { DateTimePicker } = useDevice();
   const [isPicking, setIsPicking] = useState(false);
+  const isNarrow = useIsNarrow();
   const label = t('schedule.chooseDay');
   const value = formatWeek(date);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.edgeToEdge]}>
       <View style={styles.row}>
         <IconButton
           variant="plain"
@@ -82,6 +84,13 @@ export function WeekStrip({ date, days, onChange }: WeekStripProps): ReactElemen
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xs, gap: 0 },
+  // Seven touch targets need the whole width of a small phone.
+  edgeToEdge: {
+    marginHorizontal: -spacing.page,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   row: { flexDirection: 'row' },
   week: {
     flex: 1,
