@@ -41,6 +41,9 @@ test('managing announcements', async ({ openApp }) => {
     page.getByText('Amara Diallo').or(page.getByText('Daniel Okafor')).last(),
   ).toBeVisible();
   await captureAtText(page, /have read it/, 'announcements-readers');
+  await page.getByRole('radio', { name: 'Not yet' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+  await captureScreen(page, 'announcements-readers-unread');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await controlDevice(page, 'setAirplaneMode', true);

@@ -8,8 +8,16 @@ import {
   startPatrol,
   turnOnContinuousScan,
 } from '../patrolSteps';
-import { pressButton } from '../setupSteps';
-import { captureAtText, controlDevice, createEmployee, expect, signIn, test } from '../support';
+import { pickDateOrTime, pressButton } from '../setupSteps';
+import {
+  captureAtText,
+  controlDevice,
+  createEmployee,
+  expect,
+  getData,
+  signIn,
+  test,
+} from '../support';
 
 const FURTHER_CHECKPOINTS = [
   { name: 'East stairwell', nfcTagId: '04D4D4D4', lat: 52.529, lng: 13.371 },
@@ -24,6 +32,9 @@ test("a guard's run", async ({ company, openApp }) => {
   await openRoute(page);
   await pressButton(page, 'Start patrol');
   await captureAtText(page, 'Synced', 'patrols-run-started');
+  await pressButton(page, 'Scan tag');
+  await captureAtText(page, /^Hold your phone/, 'patrols-run-scanning');
+  await pressButton(page, 'Cancel');
   await controlDevice(page, 'setAirplaneMode', true);
   await turnOnContinuousScan(page);
   await scanCheckpoints(page);
@@ -45,6 +56,15 @@ test("a guard's run", async ({ company, openApp }) => {
   await captureAtText(page, 'Patrol incomplete', 'patrols-run-summary');
 });
 
+test('a route that is deleted while it is open', async ({ company, openApp }) => {
+  const params = { path: { id: (await createRoute(company)).id } };
+  const page = await openApp(await createEmployee(company));
+  await openPatrols(page);
+  await openRoute(page);
+  await getData(company.manager.api.DELETE('/patrol-routes/{id}', { params }));
+  await captureAtText(page, 'This route was deleted', 'patrols-route-deleted');
+});
+
 test('a complete run', async ({ company, openApp }) => {
   await createRoute(company);
   const page = await openApp(await createEmployee(company));
@@ -60,6 +80,13 @@ test("a manager's first route", async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openPatrols(page, 'History');
   await captureAtText(page, 'No patrols yet', 'patrols-history-empty');
+  await pressButton(page, 'Filter patrols');
+  await pickDateOrTime(page, 'From', '2025-12-24');
+  await captureAtText(page, '24 Dec 2025', 'patrols-filters-date');
+  await pressButton(page, 'Show patrols');
+  await captureAtText(page, 'No patrols match', 'patrols-history-no-match');
+  await page.getByRole('radio', { name: 'Missed' }).click();
+  await captureAtText(page, 'No missed patrols', 'patrols-missed-empty');
   await page.getByRole('radio', { name: 'Routes' }).click();
   await captureAtText(page, 'No patrol routes yet', 'patrols-routes-empty');
   await pressButton(page, 'Add route');
@@ -104,7 +131,7 @@ test("the demo manager's patrols", async ({ openApp }) => {
     .getByRole('button', { name: /Incomplete$/ })
     .first()
     .click();
-  await captureAtText(page, /^Dotted/, 'patrols-detail-incomplete');
+  await captureAtText(page, 'Walked track', 'patrols-detail-incomplete');
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Missed' }).click();
   await captureAtText(page, /^\d\d:00 – \d\d:00$/, 'patrols-missed');

@@ -50,6 +50,9 @@ test('week view', async ({ company, openApp }) => {
   await captureAtText(page, /Unpaid leave/, 'schedule-away');
   await selectSegment(page, 'To cover');
   await captureAtText(page, 'Maya Demir', 'schedule-cover');
+  await openPicker(page, 'Department');
+  await captureAtText(page, 'No departments yet', 'schedule-filter-sheet');
+  await pressButton(page, 'Close');
   await pickOption(page, 'Verification point', 'North Gate');
   await captureAtText(page, 'Nothing to cover', 'schedule-filtered');
   await pressButton(page, 'Copy a week');
@@ -72,6 +75,10 @@ test('shift batches', async ({ company, openApp }) => {
   await pressButton(page, 'Done');
   await pickOption(page, 'Verification point', 'Lobby');
   await pickDateOrTime(page, 'End', '06:00');
+  await pickDateOrTime(page, 'From', getDate(company, 90));
+  await pressButton(page, 'Preview');
+  await captureAtText(page, 'on or after the first', 'shift-batch-until-error');
+  await pickDateOrTime(page, 'From', getDate(company, 7));
   await pickDateOrTime(page, 'Until', getDate(company, 35));
   await selectSegment(page, 'Rotation');
   await captureAtText(page, 'Days on', 'shift-batch-rotation');

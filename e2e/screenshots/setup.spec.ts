@@ -44,6 +44,9 @@ test('departments and titles', async ({ company, openApp }) => {
   await captureAtText(page, 'No departments yet', 'organization-empty');
   await createStaff(company);
   await captureAtText(page, '4 people', 'organization');
+  await page.getByRole('radio', { name: 'Titles' }).click();
+  await captureAtText(page, 'Security Officer', 'organization-titles');
+  await page.getByRole('radio', { name: 'Departments' }).click();
 
   await pressButton(page, /^Operations/);
   await captureAtText(page, 'Edit department', 'organization-edit');
@@ -127,6 +130,12 @@ test('verification points', async ({ company, openApp }) => {
   await captureAtText(page, 'Delete point', 'point-detail-end');
   await pressButton(page, 'Make a new code');
   await captureAtText(page, 'Replace this QR code?', 'point-regenerate');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+
+  await createPoint(company, { name: LONG_NAME, methods: ['qr'] });
+  await pressButton(page, /Maria Alexandra/);
+  await captureAtText(page, 'Share or print', 'point-detail-long-name');
 });
 
 test('schedule', async ({ company, openApp }) => {

@@ -59,7 +59,7 @@ test("an employee's tasks and checklist", async ({ openApp }) => {
   await attachPhoto(page);
   await captureAfterToast(page, EXITS_ITEM, 'run');
   await pressButton(page, 'Finish inspection');
-  await captureAfterToast(page, 'Choose Pass, Fail or N/A.', 'run-incomplete');
+  await captureAfterToast(page, 'still need an answer', 'run-incomplete');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureAfterToast(page, 'In progress', 'plans-employee');
@@ -78,6 +78,13 @@ test("a manager's tasks, plans and results", async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
   await openWorkSegment(page, 'Tasks');
   await captureAfterToast(page, 'Replace barrier lamp', 'tasks-manager');
+  await page.getByRole('radio', { name: 'Done' }).click();
+  await pressButton(page, 'Filter by assignee');
+  await page.getByRole('searchbox').fill('Maya');
+  await page.getByRole('dialog').getByRole('button', { name: 'Maya Demir' }).click();
+  await captureAfterToast(page, 'Show everyone', 'tasks-filtered');
+  await pressButton(page, 'Show everyone');
+  await page.getByRole('radio', { name: 'Open' }).click();
   await pressRow(page, 'Replace barrier lamp');
   await captureAfterToast(page, 'Assigned by', 'task-overdue');
   await pressButton(page, 'Edit task');
@@ -99,6 +106,26 @@ test("a manager's tasks, plans and results", async ({ openApp }) => {
   await pressButton(page, 'Open photo');
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'work-result-photo');
+});
+
+test("a manager's first task and plan", async ({ company, openApp }) => {
+  const page = await openApp(company.manager);
+  await openWorkSegment(page, 'Tasks');
+  await pressButton(page, 'Add task');
+  await pressButton(page, 'Save');
+  await captureAfterToast(page, 'Fill this in.', 'task-form-errors');
+  await controlDevice(page, 'setAvailability', 'location', 'denied');
+  await pressButton(page, 'Use my location');
+  await captureAfterToast(page, 'Allow it in Settings', 'task-form-denied');
+  await pressButton(page, 'Back');
+
+  await openWorkSegment(page, 'Inspections');
+  await pressButton(page, 'Add plan');
+  await pressButton(page, 'Save');
+  await captureAfterToast(page, 'Fill this in.', 'plan-form-errors');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Results' }).click();
+  await captureAfterToast(page, 'No inspections yet', 'results-empty');
 });
 
 test('empty lists, Quick Start and pending records', async ({ company, openApp }) => {
