@@ -1,6 +1,7 @@
 """The API process: `uvicorn shiftmark.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -26,6 +27,8 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.live_hub = LiveHub()
     listener = asyncio.create_task(app.state.live_hub.listen_for_changes(settings.database_url))
     app.state.subprocess_runner = SubprocessRunner()
+    # Modules and models live as long as the process. Scanning them pauses every request.
+    gc.freeze()
     yield
     app.state.subprocess_runner.stop_process()
     listener.cancel()
