@@ -10,6 +10,13 @@ FILL_HOLDER_NAMES = """
 UPDATE assets SET folded_holder_name = employees.folded_name
 FROM employees WHERE employees.id = assets.employee_id
 """
+# With the default of 100 samples, a rare word that is in one of them passes for 1% of the rows,
+# and PostgreSQL reads the assets in order instead of using the trigram index.
+RAISE_STATISTICS_TARGETS = """
+ALTER TABLE assets
+    ALTER COLUMN folded_text SET STATISTICS 1000,
+    ALTER COLUMN folded_holder_name SET STATISTICS 1000
+"""
 
 
 def upgrade() -> None:
@@ -17,6 +24,7 @@ def upgrade() -> None:
     op.add_column("assets", sa.Column("folded_holder_name", sa.Text()))
     op.execute(FILL_HOLDER_NAMES)
     op.alter_column("assets", "folded_holder_name", nullable=False)
+    op.execute(RAISE_STATISTICS_TARGETS)
     op.create_index(
         "ix_assets_search",
         "assets",

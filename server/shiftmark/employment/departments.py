@@ -4,13 +4,27 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    and_,
+    case,
+    func,
+    literal_column,
+    select,
+)
 
 from shiftmark.employees.models import Employee
 from shiftmark.employment.models import EmploymentEntry, EmploymentEntryKind, EntryStatus
 from shiftmark.employment.queries import HISTORY_ORDER
 
-MOVE_KINDS = (EmploymentEntryKind.TRANSFER, EmploymentEntryKind.REHIRE)
+# Inlined, because the plan of a prepared statement would read every hire to find the few moves.
+MOVE_KINDS = [
+    literal_column(f"'{kind}'", Text)
+    for kind in (EmploymentEntryKind.TRANSFER, EmploymentEntryKind.REHIRE)
+]
 
 
 def join_department_on_date(

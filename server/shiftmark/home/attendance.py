@@ -64,7 +64,7 @@ async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) 
             func.count().label("total"),
             func.count().filter(is_active).label("on_shift"),
             func.count().filter(is_not_in).label("not_in"),
-            func.count().filter(is_pending, ~is_not_in).label("later"),
+            func.count().filter(Shift.planned_start > now, is_pending).label("later"),
         ).where(is_today)
     )
     # The latest punch comes first, so a manager sees a clock-in as it happens.
