@@ -11,7 +11,7 @@ export const shiftReviews = {
     correctionRequested: 'A correction was requested.',
     autoClosed: 'There was no clock-out, so the shift was closed automatically.',
     late: 'The clock-in was %{duration} late.',
-    recordedOffline: "It was recorded offline, by the phone's clock.",
+    recordedOffline: "At least one time was recorded offline, by the phone's clock.",
   },
   awaitingReview: 'Waiting for review',
   approve: 'Approve',
