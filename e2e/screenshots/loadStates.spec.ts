@@ -2,7 +2,8 @@ import type { Page, Route } from '@playwright/test';
 
 import { openAnnouncements } from '../announcementSteps';
 import { openPatrols, openRoute } from '../patrolSteps';
-import { pressButton } from '../setupSteps';
+import { openStaffTab, pressButton } from '../setupSteps';
+import { openFlaggedShifts } from '../shiftReviewSteps';
 import { captureAtText, captureScreen, controlDevice, expect, signIn, test } from '../support';
 import { getStack } from '../support/stack';
 import { openWorkSegment } from '../workSteps';
@@ -96,4 +97,35 @@ test('schedule and settings', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Open profile');
   await captureLoadStates(page, 'company', () => pressRow(page, 'Company settings'));
+});
+
+test('requests and leave', async ({ openApp }) => {
+  const page = await openApp(await signIn('daniel@example.com'));
+  await page.getByRole('tab', { name: 'Approvals' }).click();
+  await page.getByText('Step 2 of 2').first().waitFor();
+  await captureLoadStates(page, 'request', () => pressRow(page, /Lena Fischer.*Annual leave/));
+  await pressButton(page, 'Back');
+  await captureLoadStates(page, 'shift-reviews', () => openFlaggedShifts(page));
+  await captureLoadStates(page, 'own-requests', () => pressButton(page, 'My requests'));
+  await captureLoadStates(page, 'holidays', () => pressButton(page, 'Holidays'));
+});
+
+test('staff and assets', async ({ openApp }) => {
+  const page = await openApp(await signIn('daniel@example.com'));
+  await openStaffTab(page);
+  await page.getByRole('button', { name: 'Ana Popescu' }).waitFor();
+  await captureLoadStates(page, 'assets', () => pressRow(page, 'Assets handed out'));
+  await pressButton(page, 'Back');
+  await captureLoadStates(page, 'employee', () => pressRow(page, 'Ana Popescu'));
+  await pressRow(page, 'Adjustments and other years');
+  await captureLoadStates(page, 'leave-balance', () => pressButton(page, 'Previous year'));
+});
+
+test('timesheets', async ({ openApp }) => {
+  const page = await openApp(await signIn('daniel@example.com'));
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('button', { name: /^Leave days, / }).waitFor();
+  await captureLoadStates(page, 'report', () => pressButton(page, 'Previous month'));
+  await captureLoadStates(page, 'timesheets', () => pressButton(page, /^Timesheets Each/));
+  await captureLoadStates(page, 'timesheet', () => pressRow(page, 'Ana Popescu'));
 });
