@@ -4,6 +4,7 @@ import { t } from '@/i18n';
 import type { Attachment } from '@/services/files';
 import type { InspectionPlanDetail, InspectionResult } from '@/services/generated/api';
 import type { FinishedInspection } from '@/services/operations/inspections';
+import { toSingleLine } from '@/validators/fields';
 import { MAX_ITEM_COUNT } from '@/validators/inspectionPlan';
 
 export interface DraftItem {
@@ -24,11 +25,6 @@ export interface InspectionDraft {
   items: DraftItem[];
   /** The label of a free item while it is being typed. */
   pendingLabel: string;
-}
-
-/** The server refuses control characters in a name, and pasted text can contain them. */
-function toSingleLine(text: string): string {
-  return text.replace(/\p{Cc}+/gu, ' ').trim();
 }
 
 function createItem(label: string): DraftItem {

@@ -6,13 +6,18 @@ import { t } from '@/i18n';
 const MAX_NAME_LENGTH = 200;
 const MAX_FREE_TEXT_LENGTH = 5000;
 
-function buildTextField(max: number): z.ZodString {
-  return z.string().trim().max(max, t('forms.tooLong', { max }));
+/** The server refuses control characters in a name, and pasted text can contain them. */
+export function toSingleLine(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ').trim();
 }
 
-export const optionalNameField = buildTextField(MAX_NAME_LENGTH);
+function limitLength(field: z.ZodString, max: number): z.ZodString {
+  return field.max(max, t('forms.tooLong', { max }));
+}
+
+export const optionalNameField = limitLength(z.string().overwrite(toSingleLine), MAX_NAME_LENGTH);
 export const nameField = optionalNameField.min(1, t('forms.required'));
-export const optionalFreeTextField = buildTextField(MAX_FREE_TEXT_LENGTH);
+export const optionalFreeTextField = limitLength(z.string().trim(), MAX_FREE_TEXT_LENGTH);
 export const freeTextField = optionalFreeTextField.min(1, t('forms.required'));
 
 /** A picked id, date or time, which is the empty string until chosen. */

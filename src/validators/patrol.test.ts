@@ -1,4 +1,4 @@
-import { buildCheckpointSchema, routeSchema, toRouteValues } from './patrol';
+import { buildCheckpointSchema, routeSchema, skipSchema, toRouteValues } from './patrol';
 
 const GATE = { name: 'Main gate', lat: 52.5, lng: 13.4, nfcTagId: '04A1B2C3' };
 const ROUTE = { ...toRouteValues(), name: 'Night perimeter', checkpoints: [GATE] };
@@ -21,4 +21,8 @@ test('a schedule needs a start time', () => {
   const { error } = routeSchema.safeParse({ ...ROUTE, isScheduled: true });
 
   expect(error.issues.map(({ path }) => path)).toEqual([['startTimes']]);
+});
+
+test('a pasted skip reason loses the control characters that would get its run refused', () => {
+  expect(skipSchema.parse({ reason: 'Gate\tlocked\r\n' })).toEqual({ reason: 'Gate locked' });
 });
