@@ -5,6 +5,8 @@ import { createLocalRefusal } from './errors';
 import type { FileKind, UploadedFile } from './generated/api';
 import type { SendContext, SubmitOutcome } from './outbox/types';
 
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 /** A file on the phone, with the id under which the server will store it. */
 export interface Attachment extends LocalFile {
   id: string;

@@ -16,7 +16,7 @@ import type { AnnouncementDetail, AnnouncementReader } from '@/services/generate
 import { useTheme } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
 
-import { useAnnouncement, useAnnouncementReaders } from './useAnnouncements';
+import { useAnnouncementDetail, useAnnouncementReaders } from './useAnnouncements';
 
 const SEGMENTS = ['read', 'unread'] as const;
 type Segment = (typeof SEGMENTS)[number];
@@ -61,7 +61,7 @@ export function AnnouncementReadersScreen({
 }: StaticScreenProps<{ announcementId: string }>): ReactElement {
   const { announcementId } = route.params;
   const [segment, setSegment] = useState<Segment>('read');
-  const detail = useAnnouncement(announcementId);
+  const detail = useAnnouncementDetail(announcementId);
   const readers = useAnnouncementReaders(announcementId, segment === 'read');
   const title = t('announcements.readers.title');
   return (

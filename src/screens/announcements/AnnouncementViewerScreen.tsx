@@ -12,7 +12,7 @@ import { formatDateTime } from '@/utils/dates';
 
 import { ManagerActions } from './ManagerActions';
 import { PageSkeleton, PdfDocument } from './PdfDocument';
-import { useAnnouncement, useCachedAnnouncement } from './useAnnouncements';
+import { useAnnouncementDetail, useCachedAnnouncement } from './useAnnouncements';
 
 export function AnnouncementViewerScreen({
   route,
@@ -20,7 +20,7 @@ export function AnnouncementViewerScreen({
   const { announcementId } = route.params;
   const isManager = useIsManager();
   const cached = useCachedAnnouncement(announcementId);
-  const query = useAnnouncement(announcementId, { isEnabled: !cached });
+  const query = useAnnouncementDetail(announcementId, { isEnabled: !cached });
   const announcement = cached ?? query.data;
   const isRemoved = query.error instanceof ApiError && query.error.code === 'not_found';
 

@@ -18,7 +18,7 @@ export function useAnnouncements(): PagedQuery<PageAnnouncementSummary> {
   });
 }
 
-export function useAnnouncement(
+export function useAnnouncementDetail(
   id: string,
   { isEnabled = true } = {},
 ): UseQueryResult<AnnouncementDetail> {

@@ -6,9 +6,9 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { t } from '@/i18n';
-import { joinDetails } from '@/screens/requests/requestLabels';
 import type { AbsenceImpact, AffectedShift } from '@/services/generated/api';
 import { formatRelativeDate, formatTimeRange, getDatePart } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDateSpan } from '@/utils/leaveDates';
 
 interface ImpactBannerProps {

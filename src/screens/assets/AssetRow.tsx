@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import type { AssetSummary } from '@/services/generated/api';
 import { formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 
 export const ASSET_ICON = { icon: 'cube-outline', tone: 'orange' } as const;
 
@@ -31,7 +32,7 @@ export function AssetRow({ asset, showsHolder = false, ...rowProps }: AssetRowPr
       subtitleColor="default"
     >
       <Text variant="detail" color="secondary">
-        {[asset.serial, dateText].filter(Boolean).join(' · ')}
+        {joinDetails(asset.serial, dateText)}
       </Text>
       {isOverdue && (
         <Text variant="label" color="danger">

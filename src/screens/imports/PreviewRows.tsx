@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import type { ImportBadRow, ImportExistingPerson, ImportNewPerson } from '@/services/generated/api';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { describeProblem, describeTerms, formatCount } from './importTexts';
 
@@ -20,7 +21,7 @@ export type PreviewGroup = 'new' | 'existing' | 'bad';
 type PreviewRow = ImportNewPerson | ImportExistingPerson | ImportBadRow;
 
 function NewPersonRow({ person }: { person: ImportNewPerson }): ReactElement {
-  const job = [person.title, person.department].filter(Boolean).join(' · ');
+  const job = joinDetails(person.title, person.department);
   return (
     <ListRow
       leading={<Avatar name={person.fullName} />}
@@ -53,7 +54,7 @@ function BadRow({ row }: { row: ImportBadRow }): ReactElement {
   return (
     <ListRow
       leading={<IconSquare icon="alert-circle-outline" tone="danger" />}
-      title={[t('imports.preview.row', { rowNumber }), fullName].filter(Boolean).join(' · ')}
+      title={joinDetails(t('imports.preview.row', { rowNumber }), fullName)}
     >
       {problems.map((problem) => (
         <Text key={problem.column} variant="detail" color="danger">

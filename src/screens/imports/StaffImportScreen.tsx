@@ -11,6 +11,7 @@ import { SignalStatus } from '@/components/SignalStatus';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportPreview } from './ImportPreview';
@@ -104,7 +105,7 @@ export function StaffImportScreen(): ReactElement {
   const staffImport = useStaffImport();
   const { step, chooseFile } = staffImport;
   const preview = step.name === 'preview' ? step.preview : null;
-  const source = [step.file?.name, preview?.sheetName].filter(Boolean).join(' · ');
+  const source = joinDetails(step.file?.name, preview?.sheetName);
   const isWaiting = step.name === 'checking' || step.name === 'importing';
   return (
     <Screen

@@ -4,8 +4,7 @@ import { showErrorToast } from '@/components/showToast';
 import { useDevice } from '@/device';
 import { useOnlineMutation } from '@/hooks/useOnlineMutation';
 import { t } from '@/i18n';
-
-import { XLSX_MIME_TYPE } from './useStaffImport';
+import { XLSX_MIME_TYPE } from '@/services/files';
 
 export function useShareTemplate(): { shareTemplate(): void; isBusy: boolean } {
   const { fileStore } = useDevice();

@@ -2,13 +2,13 @@ import { useDevice, type LocalFile } from '@/device';
 import { useOnlineMutation } from '@/hooks/useOnlineMutation';
 import { usePickDocument } from '@/hooks/usePickDocument';
 import { ApiError, createLocalRefusal } from '@/services/errors';
+import { XLSX_MIME_TYPE } from '@/services/files';
 import type { DateOrder, StaffImportPreview, StaffImportResult } from '@/services/generated/api';
 import { BYTES_PER_MB } from '@/utils/fileSizes';
 
 import { describeImportError } from './importTexts';
 
 export const IMPORT_LIMIT_MB = 5;
-export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 /** Phones and mail apps label a CSV file in any of these ways. */
 const MIME_TYPES = [
   XLSX_MIME_TYPE,

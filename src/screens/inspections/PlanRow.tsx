@@ -7,6 +7,7 @@ import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { InspectionPlanDetail } from '@/services/generated/api';
 import { formatRelativeDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { PlanStatusPill } from './PlanStatusPill';
 
@@ -22,7 +23,7 @@ export function PlanRow({ plan }: { plan: InspectionPlanDetail }): ReactElement 
     <ListRow
       leading={<IconSquare icon="clipboard-outline" />}
       title={plan.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       trailing={dueDate && <PlanStatusPill plan={plan} dueDate={dueDate} />}
       onPress={() => navigation.navigate('InspectionPlan', { planId: plan.id })}
     />

@@ -8,6 +8,7 @@ import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { InspectionSummary } from '@/services/generated/api';
 import { formatDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 
 export function ResultRow({ inspection }: { inspection: InspectionSummary }): ReactElement {
   const navigation = useNavigation();
@@ -26,7 +27,7 @@ export function ResultRow({ inspection }: { inspection: InspectionSummary }): Re
     <ListRow
       leading={<IconSquare icon={quick ? 'flash-outline' : 'clipboard-outline'} tone={tone} />}
       title={inspection.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       trailing={<StatusPill label={outcome} tone={tone} />}
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: id })}
     />

@@ -14,8 +14,8 @@ import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useLeaveBalance } from '@/hooks/useLeave';
 import { useOutbox } from '@/hooks/useOutbox';
 import { t } from '@/i18n';
-import { joinDetails } from '@/screens/requests/requestLabels';
 import { createLeaveAdjustment } from '@/services/operations/leave';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDayChange } from '@/utils/leaveDates';
 import { ADJUSTMENT_DIRECTIONS, adjustmentSchema, getDayChange } from '@/validators/leave';
 

@@ -15,9 +15,9 @@ import { useEmployee } from '@/hooks/useEmployees';
 import { useLeaveAdjustments, useLeaveBalance } from '@/hooks/useLeave';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
-import { joinDetails } from '@/screens/requests/requestLabels';
 import { createLeaveAdjustment } from '@/services/operations/leave';
 import { formatRelativeDate, getDatePart } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDayChange, getYear } from '@/utils/leaveDates';
 
 import { BalanceSkeleton, BalanceTiles, getBalanceLabel } from './BalanceTiles';

@@ -10,6 +10,7 @@ import type {
 } from '@/services/generated/api';
 import type { Tone } from '@/theme';
 import { formatDate, formatDuration } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDateSpan, formatDays } from '@/utils/leaveDates';
 
 export const REQUEST_TYPES: RequestType[] = [
@@ -34,10 +35,6 @@ export const STATUS_TONES: Record<RequestStatus, Tone> = {
   rejected: 'danger',
   cancelled: 'neutral',
 };
-
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function formatMoney(amount: string, currency: string): string {
   return new Intl.NumberFormat('en', { style: 'currency', currency }).format(Number(amount));

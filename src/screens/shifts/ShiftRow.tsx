@@ -15,6 +15,7 @@ import {
   getDatePart,
   getNow,
 } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { getShiftPhase, type ShiftPhase } from '@/utils/shiftState';
 
 const PHASE_TONES: Record<ShiftPhase, Tone> = {
@@ -58,9 +59,7 @@ export function ShiftRow({ shift, variant, showsPoint = true }: ShiftRowProps): 
         )
       }
       title={variant === 'staff' ? shift.employeeName : formatRelativeDate(shift.date)}
-      subtitle={[showsPoint && shift.pointName, times, shift.late && t('shifts.late')]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(showsPoint && shift.pointName, times, shift.late && t('shifts.late'))}
       trailing={
         isPlanned ? undefined : (
           <StatusPill label={t(`shifts.phases.${phase}`)} tone={PHASE_TONES[phase]} />

@@ -1,3 +1,5 @@
+import { joinDetails } from '@/utils/joinDetails';
+
 interface Job {
   titleName: string | null;
   departmentName: string | null;
@@ -5,5 +7,5 @@ interface Job {
 
 /** "Security Officer · Operations". Empty when the employee has neither. */
 export function describeJob({ titleName, departmentName }: Job): string {
-  return [titleName, departmentName].filter(Boolean).join(' · ');
+  return joinDetails(titleName, departmentName);
 }

@@ -9,6 +9,7 @@ import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { TaskDetail } from '@/services/generated/api';
 import { formatDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { getTaskPhase } from '@/utils/taskState';
 
 import { PHASE_STYLES } from './phaseStyles';
@@ -29,7 +30,7 @@ export function TaskRow({ task, showsStatus = true }: TaskRowProps): ReactElemen
     <ListRow
       leading={<IconSquare icon={icon} tone={tone} />}
       title={task.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       trailing={
         showsStatus &&
         status !== 'open' && <StatusPill label={t(`tasks.statuses.${status}`)} tone={tone} />

@@ -7,6 +7,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { t } from '@/i18n';
 import type { TimesheetShift } from '@/services/generated/api';
 import { formatDuration, formatTime, formatTimeRange } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { DAY_STATE_STYLES } from './dayStates';
 
@@ -40,7 +41,7 @@ export function DayShiftRow({ shift }: { shift: TimesheetShift }): ReactElement 
     <ListRow
       leading={<IconSquare {...DAY_STATE_STYLES[getShiftState(shift)]} />}
       title={describeTimes(shift)}
-      subtitle={[shift.pointName, describeOutcome(shift), lateness].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(shift.pointName, describeOutcome(shift), lateness)}
       trailing={shift.needsReview && <StatusPill tone="orange" label={t('timesheets.toReview')} />}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />

@@ -5,6 +5,7 @@ import { useOnlineMutation } from '@/hooks/useOnlineMutation';
 import { t } from '@/i18n';
 import type { Api } from '@/services/api';
 import { describeError } from '@/services/errors';
+import { XLSX_MIME_TYPE } from '@/services/files';
 import type { PayrollTable } from '@/services/generated/api';
 
 /** The workbook, or one of its tables as CSV. */
@@ -14,8 +15,6 @@ interface PayrollSelection {
   month: string;
   file: PayrollFile;
 }
-
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 function requestFile(api: Api, { month, file }: PayrollSelection): Promise<{ data?: ArrayBuffer }> {
   const parseAs = 'arrayBuffer';

@@ -16,8 +16,9 @@ import type {
 } from '@/services/generated/api';
 import type { Tone } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 
-import { formatHolders, joinDetails } from '../requestLabels';
+import { formatHolders } from '../requestLabels';
 import { CancellationSheet } from './CancellationSheet';
 import { useWithdrawal } from './useWithdrawal';
 

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { t } from '@/i18n';
 import type { RequestDetail } from '@/services/generated/api';
 import { formatDate, formatDuration } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDateSpan } from '@/utils/leaveDates';
 
 import type { Figure } from '../FigureRow';
 import { PersonCard } from '../PersonCard';
-import { formatMoney, joinDetails } from '../requestLabels';
+import { formatMoney } from '../requestLabels';
 
 function listBalanceFigures({ balances, status }: RequestDetail): Figure[] {
   const label = t(status === 'pending' ? 'requests.detail.leftAfter' : 'requests.detail.left');

@@ -7,9 +7,9 @@ import { TextField } from '@/components/form/TextField';
 import { FormScreen } from '@/components/FormScreen';
 import { useRequestContext } from '@/hooks/useRequests';
 import { t } from '@/i18n';
+import { joinDetails } from '@/utils/joinDetails';
 import { advanceSchema } from '@/validators/request';
 
-import { joinDetails } from '../requestLabels';
 import { RequestFormHeader } from './RequestFormHeader';
 import {
   getRefusedPayload,

@@ -12,10 +12,11 @@ import { submitWithCopy } from '@/services/files';
 import { createRequest, type RequestDraft } from '@/services/operations/requests';
 import type { OutboxEntry } from '@/services/outbox/types';
 import { formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDateSpan } from '@/utils/leaveDates';
 import type { Reference } from '@/validators/references';
 
-import { getRequestName, joinDetails } from '../requestLabels';
+import { getRequestName } from '../requestLabels';
 
 export interface RequestFormProps {
   employee: Reference;
