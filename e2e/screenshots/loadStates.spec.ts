@@ -107,7 +107,9 @@ test('requests and leave', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await captureLoadStates(page, 'shift-reviews', () => openFlaggedShifts(page));
   await captureLoadStates(page, 'own-requests', () => pressButton(page, 'My requests'));
-  await captureLoadStates(page, 'holidays', () => pressButton(page, 'Holidays'));
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await captureLoadStates(page, 'holidays', () => pressButton(page, /^Holidays/));
 });
 
 test('staff and assets', async ({ openApp }) => {

@@ -186,14 +186,16 @@ test('a rejection returns to the list', async ({ company, openApp }) => {
   await captureAtText(page, 'Nothing to approve', 'requests-approvals-after-rejection');
 });
 
-test('holidays', async ({ company, openApp }) => {
+test("a manager's own leave, and holidays", async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await openTab(page, 'Approvals');
   await pressButton(page, 'My requests');
   await openRequestForm(page, /Leave/);
   await captureAtText(page, /Goes to/, 'requests-form-leave-manager');
   await goBack(page);
-  await pressButton(page, 'Holidays');
+  await goBack(page);
+  await openTab(page, 'Home');
+  await pressButton(page, /^Holidays/);
   await captureAtText(page, 'Good Friday', 'requests-holidays');
   await pressButton(page, /Good Friday/);
   await captureAtText(page, 'Edit holiday', 'requests-holiday-sheet');

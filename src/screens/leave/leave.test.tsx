@@ -6,7 +6,7 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { buildEmployee } from '../../../dev/testing/setupFactories';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/userActions';
 
-async function renderAdjustmentForm(): Promise<void> {
+async function renderEmployee(): Promise<InMemoryServer> {
   const server = new InMemoryServer();
   const employee = buildEmployee();
   server.addRecords('/employees', [employee]);
@@ -21,11 +21,12 @@ async function renderAdjustmentForm(): Promise<void> {
   await renderApp({ account: buildAccount({ role: 'manager' }), server });
   await pressControl('tab', 'Staff');
   await pressButton(/Lena Fischer/);
-  await pressButton('Adjust');
+  return server;
 }
 
 test('a deduction shows the balance that it will leave', async () => {
-  await renderAdjustmentForm();
+  await renderEmployee();
+  await pressButton('Adjust');
   await pressControl('radio', 'Deduct days');
 
   await fillField('Days', '1,5');
@@ -34,9 +35,21 @@ test('a deduction shows the balance that it will leave', async () => {
 });
 
 test('an invalid number of days leaves the previewed balance unchanged', async () => {
-  await renderAdjustmentForm();
+  await renderEmployee();
+  await pressButton('Adjust');
 
   await fillField('Days', '1.3');
 
   expect(screen.getByLabelText('After saving, 11 days')).toBeOnTheScreen();
+});
+
+test('a balance that fails to load offers Retry above its adjustments', async () => {
+  const server = await renderEmployee();
+  await pressButton('Adjustments and other years');
+  server.setRefusal('get', '/leave-balance', { status: 404, code: 'not_found' });
+
+  await pressButton('Previous year');
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByText('No adjustments in 2026')).toBeOnTheScreen();
 });

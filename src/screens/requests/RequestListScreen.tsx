@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
@@ -18,7 +17,6 @@ import { RequestTypeSheet } from './RequestTypeSheet';
 type Segment = 'mine' | 'awaiting_me';
 
 export function RequestListScreen(): ReactElement {
-  const navigation = useNavigation();
   const isManager = useIsManager();
   const holdsStep = useHome().data?.requests.holdsStep ?? false;
   const { requestCount } = useApprovalCounts();
@@ -35,21 +33,12 @@ export function RequestListScreen(): ReactElement {
           title={t('requests.title')}
           subtitle={isManager ? t('requests.mineAndStaff') : null}
           trailing={
-            <>
-              {isManager && (
-                <IconButton
-                  icon="sunny-outline"
-                  label={t('leave.holidays.title')}
-                  onPress={() => navigation.navigate('Holidays')}
-                />
-              )}
-              <IconButton
-                variant="primary"
-                icon="add"
-                label={t('requests.new')}
-                onPress={() => typeSheet.open()}
-              />
-            </>
+            <IconButton
+              variant="primary"
+              icon="add"
+              label={t('requests.new')}
+              onPress={() => typeSheet.open()}
+            />
           }
         />
       }

@@ -6,11 +6,11 @@ import { Card } from '@/components/Card';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateField } from '@/components/form/DateField';
 import { EmployeeField } from '@/components/form/EmployeeField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { FormScreen } from '@/components/FormScreen';
-import { Row } from '@/components/Row';
 import { useRequestContext } from '@/hooks/useRequests';
 import { useIsManager } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -83,7 +83,7 @@ export function LeaveForm({ employee, refusedEntry }: RequestFormProps): ReactEl
         label={t('requests.form.type')}
         options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }))}
       />
-      <Row>
+      <FieldRow>
         <DateField
           control={control}
           name="startDate"
@@ -97,7 +97,7 @@ export function LeaveForm({ employee, refusedEntry }: RequestFormProps): ReactEl
           minimumDate={startDate}
           onChange={changeEndDate}
         />
-      </Row>
+      </FieldRow>
       <Card>
         <SwitchField
           control={control}
