@@ -54,7 +54,11 @@ export async function waitForPunch(page: Page, message: string | RegExp): Promis
 }
 
 /** For a point whose only method is QR. */
-export async function scanAfterPress(page: Page, button: string, qrCode: string): Promise<void> {
+export async function scanAfterPress(
+  page: Page,
+  button: string | RegExp,
+  qrCode: string,
+): Promise<void> {
   await controlDevice(page, 'presentQrValue', qrCode);
   await pressButton(page, button);
 }

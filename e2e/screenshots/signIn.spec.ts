@@ -130,6 +130,7 @@ test("employee's welcome and profile", async ({ company, openApp }) => {
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await captureAtText(page, employee.email, 'profile-employee');
+  await captureAtText(page, 'Sign out', 'profile-settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await captureAtText(page, 'Sign out?', 'profile-sign-out');
 });

@@ -31,7 +31,9 @@ function enlargeDocument({
 }): () => void {
   const reverts: (() => void)[] = [];
 
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea, select')];
+  // Icons are hidden text, which a phone does not scale.
+  const selector = '[dir]:not([aria-hidden]), [dir] > span, input, textarea, select';
+  const elements = [...document.querySelectorAll<HTMLElement>(selector)];
   const sizes = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight };

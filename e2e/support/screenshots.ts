@@ -39,6 +39,15 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
+/** Runs in the browser. Returns a function that restores the current scroll offsets. */
+function saveScrollOffsets(): () => void {
+  const offsets = [...document.querySelectorAll('div')].map((element) => ({
+    element,
+    top: element.scrollTop,
+  }));
+  return () => offsets.forEach(({ element, top }) => (element.scrollTop = top));
+}
+
 /** Saves screenshots/<name>-<suffix>.png for each display, and checks both color schemes. */
 export async function captureScreen(
   page: Page,
@@ -46,15 +55,23 @@ export async function captureScreen(
   { anchor, isClockPaused = false }: CaptureOptions = {},
 ): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  const restoreHandle = await page.evaluateHandle(saveScrollOffsets);
   for (const { suffix, viewport, colorScheme, hasLargeContent } of DISPLAYS) {
     const fileName = `${name}-${suffix}.png`;
     const saveScreenshot = async (): Promise<void> => {
+      await restoreHandle.evaluate((restoreScrollOffsets) => restoreScrollOffsets());
       await anchor?.evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
       await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
     };
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await (hasLargeContent ? runWithLargeContent(page, saveScreenshot) : saveScreenshot());
+    if (hasLargeContent) {
+      // The app first has to render its layout for the new width.
+      await takeStableScreenshot(page);
+      await runWithLargeContent(page, saveScreenshot);
+    } else {
+      await saveScreenshot();
+    }
     // axe-core waits on timers.
     if (viewport !== SMALL_VIEWPORT && !isClockPaused) await checkAccessibility(page, fileName);
   }

@@ -93,6 +93,10 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
+        // A split screen or a foldable changes the width of the pages.
+        onContentSizeChange={() =>
+          pagerRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false })
+        }
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
         }

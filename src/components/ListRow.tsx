@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextLink, type Action } from './TextLink';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ListRowProps {
   title: string;
@@ -49,13 +50,25 @@ export function ListRow({
   hasChevron = Boolean(onPress && !trailing && !action && !controls && isSelected === undefined),
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  // On a narrow line a trailing column would squeeze the texts, so it joins the title's line.
+  const isNarrow = useIsNarrow();
+  const hasInlineAction = isNarrow && !onPress;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={isDisabled ? 'secondary' : titleColor} numberOfLines={3}>
-          {title}
-        </Text>
+        <View style={isNarrow && styles.titleLine}>
+          <Text
+            variant="rowTitle"
+            color={isDisabled ? 'secondary' : titleColor}
+            numberOfLines={3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {isNarrow && trailing}
+          {hasInlineAction && action && <TextLink {...action} style={styles.inlineAction} />}
+        </View>
         {subtitle ? (
           <Text variant="detail" color={subtitleColor}>
             {subtitle}
@@ -63,7 +76,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {!isNarrow && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
       {hasChevron && !isDisabled && <Icon name="chevron-forward" size={18} color="secondary" />}
     </>
@@ -83,7 +96,7 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action && <TextLink {...action} style={styles.action} />}
+      {!hasInlineAction && action && <TextLink {...action} style={styles.action} />}
       {controls ? <View style={styles.controls}>{controls}</View> : null}
     </View>
   );
@@ -101,6 +114,17 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - 1,
   },
   texts: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  title: { maxWidth: '100%' },
+  // The margins absorb the excess height of the link's touch target.
+  inlineAction: { marginVertical: -spacing.md, justifyContent: 'flex-start' },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
   action: { maxWidth: '40%', paddingRight: ROW_INSET },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

@@ -3,12 +3,13 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, type TextVariant } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 /** The subtitle is one small line, so its touch target extends over the title. */
 const SUBTITLE_HIT_SLOP = { top: spacing.xxl };
@@ -33,6 +34,11 @@ function useGoBack(): (() => void) | undefined {
   const state = navigation?.getState();
   const isPushed = state?.type === 'stack' && state.routes[0]?.key !== route?.key;
   return isPushed ? navigation?.goBack : undefined;
+}
+
+function getTitleVariant(isHome: boolean, isNarrow: boolean): TextVariant {
+  if (isHome) return isNarrow ? 'screenTitle' : 'homeTitle';
+  return isNarrow ? 'compactTitle' : 'screenTitle';
 }
 
 function Subtitle({
@@ -69,6 +75,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack();
   const handleBack = onBack ?? goBack;
+  const isNarrow = useIsNarrow();
   const isHome = variant === 'home';
   return (
     <View style={styles.header}>
@@ -78,8 +85,8 @@ export function ScreenHeader({
       <View style={[styles.texts, isHome && styles.reversed]}>
         <Text
           role="heading"
-          variant={isHome ? 'homeTitle' : 'screenTitle'}
-          numberOfLines={2}
+          variant={getTitleVariant(isHome, isNarrow)}
+          numberOfLines={isHome ? 1 : 2}
           maxFontSizeMultiplier={1.3}
         >
           {title}

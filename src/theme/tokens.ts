@@ -31,6 +31,7 @@ export const textStyles = {
   figure: { fontFamily: extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   compactFigure: { fontFamily: extraBold, fontSize: 19, lineHeight: 26, letterSpacing: -0.4 },
   screenTitle: { fontFamily: extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  compactTitle: { fontFamily: extraBold, fontSize: 19, lineHeight: 24, letterSpacing: -0.3 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },

@@ -10,7 +10,7 @@ export const welcome = {
       message: "Record your breaks as you take them, and always know how long you've worked.",
     },
     offline: {
-      title: 'No signal? No problem',
+      title: 'No signal? No\u00a0problem',
       message: "Clock-ins are saved on your phone and sent once you're back online.",
     },
   },

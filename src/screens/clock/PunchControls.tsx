@@ -6,6 +6,7 @@ import { Button, type ButtonVariant } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { Row } from '@/components/Row';
 import { showToast } from '@/components/showToast';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { t } from '@/i18n';
 import type { PunchKind, ShiftDetail } from '@/services/generated/api';
 import { spacing } from '@/theme';
@@ -61,6 +62,7 @@ export function PunchControls({ shift, now }: { shift: ShiftDetail; now: string 
   const buttons = canClockIn(shift, now)
     ? CLOCK_IN_BUTTONS
     : ACTIVE_BUTTONS[getShiftPhase(shift, now)];
+  const isNarrow = useIsNarrow();
 
   async function openSheet(kind: PunchKind): Promise<void> {
     if (kind === 'out' && !(await confirmEnding(shift))) return;
@@ -75,7 +77,7 @@ export function PunchControls({ shift, now }: { shift: ShiftDetail; now: string 
             <Button
               key={kind}
               label={t(`clock.actions.${kind}`)}
-              icon={PUNCH_ICONS[kind]}
+              icon={isNarrow && buttons.length > 1 ? undefined : PUNCH_ICONS[kind]}
               variant={variant}
               onPress={() => openSheet(kind)}
               style={styles.button}
@@ -95,5 +97,5 @@ export function PunchControls({ shift, now }: { shift: ShiftDetail; now: string 
   );
 }
 
-// Two buttons with their icons fit one line on a 320-wide phone.
+// Two labels fit side by side on a 320-wide phone with large text.
 const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.xs } });

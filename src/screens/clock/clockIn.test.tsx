@@ -144,3 +144,14 @@ test('an offline clock-in still shows the active shift after a restart', async (
 
   expect(screen.getByText('On shift')).toBeOnTheScreen();
 });
+
+test('Home shows the offline state and a waiting punch in one banner', async () => {
+  const { device } = await renderHome();
+  await act(async () => device.setAirplaneMode(true));
+  device.presentQrValue(QR_CODE);
+
+  await pressButton('Start shift');
+
+  const banner = await screen.findByRole('button', { name: /1 record is waiting to be sent/ });
+  expect(banner).toContainElement(screen.getByText("You're offline. Updates are paused."));
+});

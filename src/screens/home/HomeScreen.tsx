@@ -2,29 +2,42 @@ import type { ReactElement } from 'react';
 
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryContent } from '@/components/QueryContent';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useHome } from '@/hooks/useHome';
 import { usePreloadProfile } from '@/hooks/usePreloadProfile';
-import { PendingRecordsBanner } from '@/screens/outbox/PendingRecordsBanner';
+import { useIsManager } from '@/hooks/useServices';
+import { PendingRecordsBanner, useHasPendingRecords } from '@/screens/outbox/PendingRecordsBanner';
 
 import { EmployeeHome } from './EmployeeHome';
 import { HomeHeader } from './HomeHeader';
 import { ManagerHome } from './ManagerHome';
 
-export function HomeScreen(): ReactElement {
-  const query = useHome();
-  usePreloadProfile();
-  const skeleton = (
+function HomeSkeleton(): ReactElement {
+  const isManager = useIsManager();
+  const tileHeight = isManager ? 112 : 74;
+  return (
     <>
-      <Skeleton height={180} radius="shiftCard" />
-      <ListSkeleton rowCount={3} />
+      {!isManager && <Skeleton height={180} radius="shiftCard" />}
+      <Row>
+        <Skeleton height={tileHeight} radius="card" />
+        <Skeleton height={tileHeight} radius="card" />
+        <Skeleton height={tileHeight} radius="card" />
+      </Row>
+      <ListSkeleton rowCount={isManager ? 6 : 3} />
     </>
   );
+}
+
+export function HomeScreen(): ReactElement {
+  const query = useHome();
+  const hasPendingRecords = useHasPendingRecords();
+  usePreloadProfile();
   return (
-    <Screen header={<HomeHeader />} onRefresh={query.refetch}>
+    <Screen header={<HomeHeader />} hasOfflineBanner={!hasPendingRecords} onRefresh={query.refetch}>
       <PendingRecordsBanner />
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={<HomeSkeleton />}>
         {(home) => (home.manager ? <ManagerHome overview={home.manager} /> : <EmployeeHome />)}
       </QueryContent>
     </Screen>

@@ -119,11 +119,12 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginBottom: spacing.xs,
   },
-  point: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  point: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pointName: { flexShrink: 1 },
 });
