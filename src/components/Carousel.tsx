@@ -5,7 +5,6 @@ import { t } from '@/i18n';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
-import { startDoubleTapGuard } from './overlay/DoubleTapGuard';
 import { pageStyles } from './pageStyles';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -76,13 +75,17 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
     pagerRef.current?.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: !isMotionReduced });
   }
 
-  function finishCarousel(): void {
-    startDoubleTapGuard();
-    onFinish();
-  }
-
   return (
-    <Screen isScrollable={false} hasOfflineBanner={false}>
+    <Screen
+      isScrollable={false}
+      hasOfflineBanner={false}
+      footer={
+        <Button
+          label={isLastPage ? finishLabel : t('components.next')}
+          onPress={isLastPage ? onFinish : showNextPage}
+        />
+      }
+    >
       <View style={styles.topBar}>
         {!isLastPage && <TextLink label={t('components.skip')} onPress={onFinish} />}
       </View>
@@ -112,13 +115,7 @@ export function Carousel({ pages, finishLabel, onFinish }: CarouselProps): React
           </View>
         ))}
       </ScrollView>
-      <View style={styles.controls}>
-        <PageDots pageIndex={pageIndex} total={pages.length} />
-        <Button
-          label={isLastPage ? finishLabel : t('components.next')}
-          onPress={isLastPage ? finishCarousel : showNextPage}
-        />
-      </View>
+      <PageDots pageIndex={pageIndex} total={pages.length} />
     </Screen>
   );
 }
@@ -135,12 +132,12 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.lg },
   message: { maxWidth: 320 },
-  controls: {
-    gap: spacing.xl,
-    paddingHorizontal: spacing.page,
+  dots: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
   currentDot: { width: spacing.xxl },
 });

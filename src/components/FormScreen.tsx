@@ -1,9 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { Banner } from './Banner';
 import { Button, type ButtonVariant } from './Button';
 import { Footer } from './Footer';
+import { FieldScrollContent } from './form/FieldScrollContent';
 import { CARET_CLEARANCE, pageStyles } from './pageStyles';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomInset } from './useBottomInset';
@@ -32,16 +37,18 @@ export function FormScreen({
   ...frameProps
 }: FormScreenProps): ReactElement {
   const bottomInset = useBottomInset();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={pageStyles.fill}
-        contentContainerStyle={pageStyles.content}
+        contentContainerStyle={pageStyles.grow}
       >
-        {children}
+        <FieldScrollContent scrollViewRef={scrollViewRef}>{children}</FieldScrollContent>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: bottomInset }}

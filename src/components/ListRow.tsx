@@ -50,9 +50,10 @@ export function ListRow({
   hasChevron = Boolean(onPress && !trailing && !action && !controls && isSelected === undefined),
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  // On a narrow line a trailing column would squeeze the texts, so it joins the title's line.
+  // On a narrow line a trailing column would squeeze the texts, so a pill joins the title's line
+  // and a link goes under the texts.
   const isNarrow = useIsNarrow();
-  const hasInlineAction = isNarrow && !onPress;
+  const isActionBelow = isNarrow && !onPress;
   const content = (
     <>
       {leading}
@@ -67,7 +68,6 @@ export function ListRow({
             {title}
           </Text>
           {isNarrow && trailing}
-          {hasInlineAction && action && <TextLink {...action} style={styles.inlineAction} />}
         </View>
         {subtitle ? (
           <Text variant="detail" color={subtitleColor}>
@@ -75,6 +75,7 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {isActionBelow && action && <TextLink {...action} style={styles.actionBelow} />}
       </View>
       {!isNarrow && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
@@ -96,7 +97,7 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {!hasInlineAction && action && <TextLink {...action} style={styles.action} />}
+      {!isActionBelow && action && <TextLink {...action} style={styles.action} />}
       {controls ? <View style={styles.controls}>{controls}</View> : null}
     </View>
   );
@@ -116,7 +117,8 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 1 },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // A pill that does not fit goes above the title, which stays next to its subtitle.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
@@ -124,7 +126,7 @@ const styles = StyleSheet.create({
   },
   title: { maxWidth: '100%' },
   // The margins absorb the excess height of the link's touch target.
-  inlineAction: { marginVertical: -spacing.md, justifyContent: 'flex-start' },
+  actionBelow: { marginVertical: -spacing.sm, justifyContent: 'flex-start' },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
   action: { maxWidth: '40%', paddingRight: ROW_INSET },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { FormScreen } from '../FormScreen';
 import { ChipsField } from './ChipsField';
 import { SearchableSelectField } from './SearchableSelectField';
 import { SelectField } from './SelectField';
@@ -30,6 +31,15 @@ function SheetForm({ KindField, kind }: { KindField: BoundField; kind: string })
   );
 }
 
+function ScreenForm() {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { kind: '' } });
+  return (
+    <FormScreen submitLabel="Save" onSubmit={form.handleSubmit(jest.fn())}>
+      <SelectField control={form.control} name="kind" label="Kind" options={OPTIONS} />
+    </FormScreen>
+  );
+}
+
 async function submitForm(): Promise<void> {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await act(() => jest.runAllTimersAsync());
@@ -46,7 +56,7 @@ beforeEach(() => {
 });
 
 test.each([SelectField, SearchableSelectField, ChipsField])(
-  'a failed submit scrolls to an invalid %p',
+  'a failed submit scrolls a sheet to an invalid %p',
   async (KindField) => {
     render(<SheetForm KindField={KindField} kind="" />);
 
@@ -55,6 +65,14 @@ test.each([SelectField, SearchableSelectField, ChipsField])(
     expect(scrollTo).toHaveBeenLastCalledWith({ y: FIELD_TOP - 16 });
   },
 );
+
+test('a failed submit scrolls a form screen to an invalid field', async () => {
+  render(<ScreenForm />);
+
+  await submitForm();
+
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: FIELD_TOP - 16 });
+});
 
 test('a valid submit does not scroll', async () => {
   render(<SheetForm KindField={SelectField} kind="day" />);

@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   card: {
+    alignSelf: 'stretch',
     marginHorizontal: spacing.page,
     flexDirection: 'row',
     alignItems: 'center',

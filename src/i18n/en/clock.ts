@@ -10,6 +10,7 @@ export const clock = {
   methods: {
     gps: {
       name: 'GPS',
+      sensor: 'your location',
       title: 'Use my location',
       hint: 'Within %{radiusM} m of the point',
       progress: 'Finding your location…',
@@ -17,6 +18,7 @@ export const clock = {
     },
     qr: {
       name: 'QR code',
+      sensor: 'the camera',
       title: 'Scan QR code',
       hint: 'Posted at the point',
       progress: 'Point your camera at the code',
@@ -24,6 +26,7 @@ export const clock = {
     },
     nfc: {
       name: 'NFC tag',
+      sensor: 'NFC',
       title: 'Tap NFC tag',
       hint: 'Hold your phone to the tag',
       progress: 'Hold your phone to the tag',
@@ -31,6 +34,7 @@ export const clock = {
     },
     bluetooth: {
       name: 'Bluetooth',
+      sensor: 'Bluetooth',
       title: 'Bluetooth beacon',
       hint: 'Stand near the beacon',
       progress: 'Looking for the beacon…',
@@ -43,7 +47,7 @@ export const clock = {
     unsupported: 'Not available on this phone',
   },
   failures: {
-    denied: 'Shiftmark needs access for this. Allow it in Settings.',
+    denied: 'Shiftmark needs access to %{sensor}. Allow it in Settings.',
     disabled: 'This is switched off on your phone. Turn it on in Settings.',
     unsupported: "This phone can't use that method.",
     failed: "That didn't work. Try again.",

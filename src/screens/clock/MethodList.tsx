@@ -23,7 +23,7 @@ interface MethodListProps {
 function describeFailure({ method, error }: PunchFailure, point: PointCheck): string {
   if (!(error instanceof DeviceError) || error.reason === 'cancelled') return describeError(error);
   if (error.reason === 'timeout') return t(`clock.timeouts.${method}`, { pointName: point.name });
-  return t(`clock.failures.${error.reason}`);
+  return t(`clock.failures.${error.reason}`, { sensor: t(`clock.methods.${method}.sensor`) });
 }
 
 function getAdvice({ error }: PunchFailure, { methods, radiusM }: PointCheck): string | undefined {

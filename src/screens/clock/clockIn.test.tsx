@@ -155,3 +155,12 @@ test('Home shows the offline state and a waiting punch in one banner', async () 
   const banner = await screen.findByRole('button', { name: /1 record is waiting to be sent/ });
   expect(banner).toContainElement(screen.getByText("You're offline. Updates are paused."));
 });
+
+test('a denied permission is named in the sheet', async () => {
+  const { device } = await renderHome();
+  device.setAvailability('qrScanner', 'denied');
+
+  await pressButton('Start shift');
+
+  expect(await screen.findByText(/needs access to the camera/)).toBeOnTheScreen();
+});

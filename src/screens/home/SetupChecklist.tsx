@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
@@ -10,6 +11,7 @@ import { Section } from '@/components/Section';
 import { StatusPill } from '@/components/StatusPill';
 import { t } from '@/i18n';
 import type { SetupProgress } from '@/services/generated/api';
+import { spacing } from '@/theme';
 
 interface SetupStep {
   key: keyof SetupProgress;
@@ -44,11 +46,13 @@ export function SetupChecklist({ setup }: { setup: SetupProgress }): ReactElemen
     <Section label={t('home.setup.title')}>
       <ListCard>
         <ListRow title={progressLabel}>
-          <ProgressBar
-            label={progressLabel}
-            segments={[{ value: doneCount }]}
-            total={steps.length}
-          />
+          <View style={styles.progress}>
+            <ProgressBar
+              label={progressLabel}
+              segments={[{ value: doneCount }]}
+              total={steps.length}
+            />
+          </View>
         </ListRow>
         {steps.map(({ key, icon, openScreen }) => (
           <ListRow
@@ -71,3 +75,5 @@ export function SetupChecklist({ setup }: { setup: SetupProgress }): ReactElemen
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ progress: { marginTop: spacing.sm, marginBottom: spacing.xs } });

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import { useAccount } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -56,6 +57,7 @@ export function ShiftCard({ shift, onPress }: ShiftCardProps): ReactElement {
   const now = useNow();
   const phase = getShiftPhase(shift, now);
   const isOwn = useAccount().employeeId === shift.employeeId;
+  const rangeVariant = useIsNarrow() ? 'homeTitle' : 'shiftRange';
 
   const summary = (
     <>
@@ -73,7 +75,7 @@ export function ShiftCard({ shift, onPress }: ShiftCardProps): ReactElement {
         </View>
       </View>
       <Text
-        variant={shift.clockInAt ? 'timer' : 'shiftRange'}
+        variant={shift.clockInAt ? 'timer' : rangeVariant}
         color="onBrand"
         numberOfLines={1}
         adjustsFontSizeToFit

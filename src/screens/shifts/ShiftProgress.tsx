@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, type ProgressSegment } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { t } from '@/i18n';
 import type { ShiftDetail } from '@/services/generated/api';
 import { brandColors, spacing } from '@/theme';
@@ -37,6 +38,7 @@ function buildSegments({ shift, clockInAt, now }: ShiftProgressProps): ProgressS
 export function ShiftProgress(props: ShiftProgressProps): ReactElement {
   const { shift, clockInAt, now } = props;
   const breakMinutes = countBreakMinutes(shift, now);
+  const captionVariant = useIsNarrow() ? 'caption' : 'detail';
   const captions = [
     t('shifts.inAt', { time: formatTime(clockInAt) }),
     breakMinutes > 0 ? t('shifts.breakTotal', { duration: formatDuration(breakMinutes) }) : '',
@@ -57,7 +59,7 @@ export function ShiftProgress(props: ShiftProgressProps): ReactElement {
       />
       <View style={styles.captions}>
         {captions.map((caption, index) => (
-          <Text key={index} variant="detail" color="onBrand" isTabular>
+          <Text key={index} variant={captionVariant} color="onBrand" isTabular>
             {caption}
           </Text>
         ))}
