@@ -77,7 +77,7 @@ test('a punch that the server refuses later', async ({ company, openApp }) => {
   await captureAtText(page, '1 record was not accepted', 'home-refused');
 
   await pressButton(page, /1 record was not accepted/);
-  await captureAtText(page, 'Other records', 'pending-refused');
+  await captureAtText(page, 'Clock-ins and other records', 'pending-refused');
   await pressButton(page, 'Discard');
   await captureAtText(page, 'Discard this record?', 'pending-discard');
 });

@@ -15,7 +15,7 @@ export function collectNames(page: Page): void {
     if (response.headers()['content-type'] !== 'application/json') return;
     // A navigation discards the bodies of earlier responses.
     const body = await response.text().catch(() => '');
-    for (const [, name] of body.matchAll(NAME_PATTERN)) names.add(name!);
+    for (const [, name] of body.matchAll(NAME_PATTERN)) if (name) names.add(name);
   });
 }
 

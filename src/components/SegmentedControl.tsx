@@ -26,8 +26,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  // Equal shares of a narrow line would break the longest label.
-  const isCompact = useIsNarrow() && options.length > 2;
+  // More segments of equal width would break the longest label.
+  const maxEqualSegmentCount = useIsNarrow() ? 2 : 3;
+  const isCompact = options.length > maxEqualSegmentCount;
   const selectedStyle = {
     backgroundColor: colors.raisedSurface,
     boxShadow: `0 1px 4px ${colors.shadow}`,

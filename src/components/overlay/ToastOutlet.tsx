@@ -27,7 +27,8 @@ function ToastCard({ tone, message }: ToastOptions): ReactElement {
       style={[
         styles.card,
         {
-          backgroundColor: colors.tones[tone].text,
+          // A blue toast would look like a second main button.
+          backgroundColor: tone === 'info' ? colors.text : colors.tones[tone].text,
           boxShadow: `0 8px 28px -10px ${colors.backdrop}`,
         },
       ]}

@@ -3,9 +3,9 @@ export const outbox = {
   subtitle: 'Saved on this phone until they are sent',
   willSend: 'Will send when online',
   offlineForm: "You're offline. Will send when online.",
-  failedToast: '%{title} was not accepted. %{reason}',
+  failedToast: '“%{title}” was not accepted. %{reason}',
   states: { local: 'Local', syncing: 'Syncing', synced: 'Synced', failed: 'Failed' },
-  sections: { runs: 'Patrols and inspections', others: 'Other records' },
+  sections: { runs: 'Patrols and inspections', others: 'Clock-ins and other records' },
   totals: { waiting: 'Waiting', failed: 'Not accepted', synced: 'Sent' },
   view: 'View',
   seeAll: 'See all %{count} in Pending records',
@@ -17,5 +17,5 @@ export const outbox = {
   emptyTitle: 'Everything is sent',
   emptyMessage: 'What you record without a connection waits here.',
   discardTitle: 'Discard this record?',
-  discardMessage: "%{title} is only on this phone. You can't get it back.",
+  discardMessage: "“%{title}” is only on this phone. You can't get it back.",
 };
