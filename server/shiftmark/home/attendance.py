@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.actor import Actor
 from shiftmark.clock import get_local_date
 from shiftmark.home.schemas import Attendance, ShiftCounts
-from shiftmark.shifts.models import Shift, ShiftStatus
+from shiftmark.shifts.models import LATEST_PUNCH_FIRST, Shift, ShiftStatus
 from shiftmark.shifts.queries import SHIFT_DETAILS, SHIFT_ORDER, SHIFT_SUMMARIES, load_shift_details
 from shiftmark.shifts.schemas import ShiftDetail, ShiftSummary
 
@@ -36,14 +36,20 @@ async def list_own_shifts(
 
 async def _list_first_shifts(
     session: AsyncSession,
-    condition: ColumnElement[bool],
-    *,
+    *conditions: ColumnElement[bool],
     order_by: Sequence[SQLColumnExpression[Any]],
     limit: int,
 ) -> list[ShiftSummary]:
-    """Selects the ids first, so that names are joined to `limit` shifts, not to the whole day's."""
-    shift_ids = select(Shift.id).where(condition).order_by(*order_by).limit(limit).correlate(None)
-    rows = await session.execute(SHIFT_SUMMARIES.where(Shift.id.in_(shift_ids)).order_by(*order_by))
+    """Returns the first shifts that meet any of `conditions`.
+
+    Each condition selects its first ids from its own index, and names are joined only to those.
+    """
+    first_ids = [
+        select(Shift.id).where(condition).order_by(*order_by).limit(limit).correlate(None)
+        for condition in conditions
+    ]
+    statement = SHIFT_SUMMARIES.where(Shift.id.in_(union_all(*first_ids)))
+    rows = await session.execute(statement.order_by(*order_by).limit(limit))
     return [ShiftSummary.model_validate(row) for row in rows]
 
 
@@ -54,9 +60,9 @@ async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) 
         (Shift.status == ShiftStatus.PLANNED) & (Shift.planned_end > now) & ~Shift.needs_cover
     )
     is_not_in = is_pending & (Shift.planned_start <= now)
-    is_near_today = (Shift.company_id == actor.company_id) & Shift.date.between(
-        today - timedelta(days=1), today + timedelta(days=1)
-    )
+    is_in_company = Shift.company_id == actor.company_id
+    adjacent_dates = (today - timedelta(days=1), today + timedelta(days=1))
+    is_near_today = is_in_company & Shift.date.between(*adjacent_dates)
     is_today = is_near_today & or_(Shift.date == today, is_active, is_not_in)
 
     counts = await session.execute(
@@ -67,8 +73,6 @@ async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) 
             func.count().filter(Shift.planned_start > now, is_pending).label("later"),
         ).where(is_today)
     )
-    # The latest punch comes first, so a manager sees a clock-in as it happens.
-    last_punch_at = func.greatest(Shift.clock_in_at, Shift.break_started_at, Shift.clock_out_at)
     return Attendance(
         counts=ShiftCounts.model_validate(counts.one()),
         not_in_shifts=await _list_first_shifts(
@@ -76,8 +80,10 @@ async def get_attendance(session: AsyncSession, *, actor: Actor, now: datetime) 
         ),
         shifts=await _list_first_shifts(
             session,
-            is_today & ~is_not_in,
-            order_by=[last_punch_at.desc().nulls_last(), *SHIFT_ORDER],
+            is_in_company & (Shift.date == today) & ~is_not_in,
+            is_in_company & Shift.date.in_(adjacent_dates) & is_active,
+            # A manager sees a clock-in as it happens.
+            order_by=[LATEST_PUNCH_FIRST, *SHIFT_ORDER],
             limit=TODAY_LIMIT,
         ),
     )

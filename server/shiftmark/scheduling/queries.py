@@ -8,13 +8,13 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Select,
-    SQLColumnExpression,
     any_,
     func,
     literal,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
 
 from shiftmark.auth.actor import Actor
 from shiftmark.employees.models import Employee, EmployeeStatus
@@ -38,14 +38,19 @@ from shiftmark.shifts.queries import SHIFT_SUMMARIES
 from shiftmark.shifts.schemas import ShiftSummary
 
 
+def _select_member_ids(actor: Actor, department_id: UUID) -> Select[UUID]:
+    return (
+        select(Employee.id)
+        .where(Employee.company_id == actor.company_id, Employee.department_id == department_id)
+        .correlate(None)
+    )
+
+
 def _is_member(
-    actor: Actor, employee_id: SQLColumnExpression[UUID], department_id: UUID
+    actor: Actor, employee_id: QueryableAttribute[UUID], department_id: UUID
 ) -> ColumnElement[bool]:
     """IS TRUE makes it a lookup in a hash table. A bare IN is a join with an index scan per row."""
-    members = select(Employee.id).where(
-        Employee.company_id == actor.company_id, Employee.department_id == department_id
-    )
-    return employee_id.in_(members.correlate(None)).is_(True)
+    return employee_id.in_(_select_member_ids(actor, department_id)).is_(True)
 
 
 def _build_filter_conditions(actor: Actor, filters: ScheduleFilters) -> list[ColumnElement[bool]]:
@@ -83,12 +88,9 @@ def _select_counts_by_date(dates: list[date]) -> Select[date, int]:
 def _select_department_shift_counts(
     actor: Actor, department_id: UUID, dates: list[date]
 ) -> Select[date, int]:
-    """Scoped by the employee's company, it reads only the shifts' index by employee."""
-    return (
-        _select_counts_by_date(dates)
-        .join(Employee, Shift.employee_id == Employee.id)
-        .where(Employee.company_id == actor.company_id, Employee.department_id == department_id)
-    )
+    """Scoped by the members' company, it reads only the index by employee."""
+    member_ids = func.array(_select_member_ids(actor, department_id).scalar_subquery())
+    return _select_counts_by_date(dates).where(Shift.employee_id == any_(member_ids))
 
 
 def _select_point_shift_counts(

@@ -89,3 +89,12 @@ class Shift(AuthoredRecord):
     break_started_at: Mapped[dt.datetime | None]
     # The total of the closed breaks.
     break_seconds: Mapped[int] = mapped_column(default=0)
+
+
+LATEST_PUNCH_FIRST = (
+    func.greatest(Shift.clock_in_at, Shift.break_started_at, Shift.clock_out_at).desc().nulls_last()
+)
+Index(
+    "ix_shifts_latest_punch",
+    *(Shift.company_id, Shift.date, LATEST_PUNCH_FIRST, Shift.planned_start, Shift.id),
+)

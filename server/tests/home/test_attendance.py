@@ -41,6 +41,22 @@ async def test_absent_staff_are_listed_apart_and_the_latest_punch_is_first(compa
     assert [shift["id"] for shift in attendance["shifts"]] == [latest["id"], earlier["id"]]
 
 
+async def test_night_shift_from_yesterday_is_listed_among_todays(company, manager, employee, clock):
+    night_shift = await create_shift(manager, employee, startTime="22:00", endTime="06:00")
+    early_worker = await company.create_employee()
+    early_shift = await create_shift(manager, early_worker, date="2027-03-02", startTime="05:00")
+    later_shift = await create_shift(manager, manager, date="2027-03-02")
+    clock.move_to(parse_local(f"{TODAY} 22:00"))
+    await post_punch(employee, night_shift, "in")
+    clock.move_to(parse_local("2027-03-02 05:00"))
+    await post_punch(early_worker, early_shift, "in")
+
+    attendance = (await manager.get_record("/home"))["manager"]["attendance"]
+
+    expected_ids = [early_shift["id"], night_shift["id"], later_shift["id"]]
+    assert [shift["id"] for shift in attendance["shifts"]] == expected_ids
+
+
 async def test_own_shifts_start_from_yesterday(manager, employee):
     for date in ["2027-03-02", "2027-02-28", "2027-02-27"]:
         await create_shift(manager, employee, date=date)
