@@ -12,12 +12,12 @@ COLUMN_WIDTH = 24
 HELP_AND_EXAMPLES = {
     ImportColumn.FULL_NAME: ("Required.", "Alex Morgan"),
     ImportColumn.EMAIL: ("Required. They sign in with this address.", "alex@example.com"),
-    ImportColumn.DEPARTMENT: ("A new department is created for you.", "Operations"),
-    ImportColumn.TITLE: ("A new title is created for you.", "Security Officer"),
+    ImportColumn.DEPARTMENT: ("Optional. A new department is created for you.", "Operations"),
+    ImportColumn.TITLE: ("Optional. A new title is created for you.", "Security Officer"),
     ImportColumn.HIRE_DATE: ("Required.", "25 Feb 2024"),
     ImportColumn.ANNUAL_LEAVE_DAYS: ("Required. Whole or half days a year.", "26"),
     ImportColumn.ROLE: ("Employee or manager. Empty means employee.", "employee"),
-    ImportColumn.USED_LEAVE_DAYS: ("Days of annual leave taken so far this year.", "2.5"),
+    ImportColumn.USED_LEAVE_DAYS: ("Optional. Days of annual leave taken so far this year.", "2.5"),
 }
 
 
@@ -47,4 +47,7 @@ def build_staff_template() -> bytes:
                 staff_sheet.data_validation(1, index, MAX_ROW_COUNT, index, role_list)
             help_sheet.write_row(index + 1, 0, [heading, *HELP_AND_EXAMPLES[column]])
         help_sheet.autofit()
+        for sheet in (staff_sheet, help_sheet):
+            sheet.set_landscape()
+            sheet.fit_to_pages(1, 0)
     return output.getvalue()

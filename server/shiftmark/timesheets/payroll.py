@@ -51,7 +51,7 @@ def _build_advance_column(currency: str) -> Column:
     total = select(sum_values(ADVANCES.c.amount)).where(
         ADVANCES.c.employee_id == Employee.id, ADVANCES.c.currency == currency
     )
-    return Column(f"Advances {currency}", total.scalar_subquery(), CellFormat.DECIMAL)
+    return Column(f"Advances {currency}", total.scalar_subquery(), CellFormat.AMOUNT)
 
 
 PERSON_COLUMNS = [
@@ -135,7 +135,7 @@ async def export_xlsx(
     tables = [
         await _build_table(session, table, actor=actor, dates=dates) for table in PayrollTable
     ]
-    await write_xlsx(tables, output_path)
+    await write_xlsx(tables, output_path, title=f"Payroll, {dates.first_date:%B %Y}")
 
 
 async def export_csv(

@@ -8,6 +8,7 @@ from decimal import Decimal
 from enum import Enum
 from functools import lru_cache, partial
 from itertools import chain
+from math import ceil
 from pathlib import Path
 from typing import Any
 
@@ -19,22 +20,30 @@ from rustpy_xlsxwriter import FastExcel, Format
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 CSV_DECIMAL_PLACES = 4
 CSV_CACHE_SIZE = 4096
+HEADING_COLOR = "#eef2ff"
+# In points: three lines, and below them the filter buttons.
+HEADING_HEIGHT = 60
+# In characters. A wider page would be scaled to less than half its size.
+MAX_PAGE_WIDTH = 280
 
 Rows = Sequence[Sequence[Any]]
 
 
 class CellFormat(Enum):
-    """Excel's number format, and the column's width in characters."""
+    """Excel's number format, the alignment, and the column's width in characters."""
 
-    TEXT = ("@", 28)
-    SHORT_TEXT = ("@", 14)
-    NUMBER = ("General", 12)
-    DECIMAL = ("#,##0.00", 12)
-    DATE = ("yyyy-mm-dd", 12)
-    DATE_TIME = ("yyyy-mm-dd hh:mm", 17)
+    TEXT = ("@", "left", 32)
+    SHORT_TEXT = ("@", "left", 20)
+    NUMBER = ("General", "right", 11)
+    DECIMAL = ("#,##0.00", "right", 11)
+    # A number that does not fit its column shows as ####.
+    AMOUNT = ("#,##0.00", "right", 18)
+    DATE = ("yyyy-mm-dd", "center", 12)
+    DATE_TIME = ("yyyy-mm-dd hh:mm", "center", 18)
 
-    def __init__(self, number_format: str, width: float) -> None:
+    def __init__(self, number_format: str, alignment: str, width: float) -> None:
         self.number_format = number_format
+        self.alignment = alignment
         self.width = width
 
 
@@ -61,28 +70,54 @@ def _read_records(table: Table) -> Iterator[dict[str, Any]]:
         yield dict(zip(headings, row, strict=True))
 
 
-def _write_workbook(tables: Sequence[Table], output_path: Path) -> None:
+def _build_page_setup(*, title: str, sheet_width: float) -> dict[str, object]:
+    """Every printed page has the headings, the names and the title."""
+    return {
+        "landscape": True,
+        "margins": {"left": 0.4, "right": 0.4},
+        "fit_to_pages": (ceil(sheet_width / MAX_PAGE_WIDTH), 0),
+        "repeat_rows": 0,
+        "repeat_columns": 0,
+        "print_gridlines": True,
+        # &L and &R start the left and right parts. &A is the sheet's name.
+        "header": f"&L{title}&R&A",
+        "footer": "&RPage &P of &N",
+    }
+
+
+def _write_workbook(tables: Sequence[Table], output_path: Path, title: str) -> None:
+    heading_format = (
+        Format()
+        .set_bold()
+        .set_text_wrap()
+        .set_align("center")
+        .set_align("top")
+        .set_background_color(HEADING_COLOR)
+        .set_border_bottom("thin")
+    )
     workbook = FastExcel(output_path, output_format="xlsx").freeze(row=1, col=1)
     for table in tables:
         cell_formats = table.formats_by_heading.values()
+        widths = [cell_format.width for cell_format in cell_formats]
         workbook.sheet(
             table.name,
             _read_records(table),
-            column_formats=[Format().set_num_format(item.number_format) for item in cell_formats],
-            column_widths=[item.width for item in cell_formats],
-            header_format=Format()
-            .set_bold()
-            .set_text_wrap()
-            .set_align("top")
-            .set_border_bottom("thin"),
+            column_formats=[
+                Format().set_num_format(cell_format.number_format).set_align(cell_format.alignment)
+                for cell_format in cell_formats
+            ],
+            column_widths=widths,
+            header_format=heading_format,
+            row_heights={0: HEADING_HEIGHT},
             autofilter=True,
+            page_setup=_build_page_setup(title=title, sheet_width=sum(widths)),
         )
     workbook.save()
 
 
-async def write_xlsx(tables: Sequence[Table], output_path: Path) -> None:
+async def write_xlsx(tables: Sequence[Table], output_path: Path, *, title: str) -> None:
     """A string is always written as text, never as a formula or a link."""
-    await to_thread.run_sync(_write_workbook, tables, output_path)
+    await to_thread.run_sync(_write_workbook, tables, output_path, title)
 
 
 def has_decimal_comma(country: str) -> bool:

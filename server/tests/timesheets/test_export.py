@@ -78,6 +78,22 @@ async def test_formulas_stay_text_in_xlsx(company, manager):
     assert {cell.data_type for cell in names} == {"s"}
 
 
+async def test_printed_pages_repeat_the_headings_and_names_under_the_month(manager):
+    sheet = (await download_workbook(manager))["Summary"]
+
+    assert (sheet.print_title_rows, sheet.print_title_cols, sheet.oddHeader.left.text) == (
+        "$1:$1",
+        "$A:$A",
+        "Payroll, April 2027",
+    )
+
+
+async def test_month_without_shifts_still_has_headings(manager):
+    [headings] = (await download_workbook(manager))["Shifts"].values
+
+    assert headings[:4] == ("Employee", "E-mail", "Department", "Date")
+
+
 async def test_formulas_stay_text_in_csv(company, manager):
     for formula in FORMULAS:
         await company.create_employee(fullName=formula)
