@@ -20,14 +20,28 @@ from pydantic import (
     StringConstraints,
     TypeAdapter,
     WithJsonSchema,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
+
+MAX_FIELD_COUNT = 50
 
 
 class RequestModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, extra="forbid", str_strip_whitespace=True, allow_inf_nan=False
     )
+
+    @model_validator(mode="before")
+    @classmethod
+    def validate_field_count(cls, data: object) -> object:
+        """Pydantic builds an error of over a kilobyte for each unknown field.
+
+        Long lists set `fail_fast` for the same reason.
+        """
+        if isinstance(data, dict) and len(data) > MAX_FIELD_COUNT:
+            raise ValueError(f"field_count={len(data)} exceeds limit={MAX_FIELD_COUNT}")
+        return data
 
 
 class ResponseModel(BaseModel):

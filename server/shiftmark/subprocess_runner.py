@@ -24,7 +24,7 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 IDLE_TIMEOUT_SECONDS = 60.0
 # Below the 180 seconds after which the app abandons a transfer.
 CALL_TIMEOUT_SECONDS = 120.0
-MEMORY_LIMIT_BYTES = 384 * 1024 * 1024
+MEMORY_LIMIT_BYTES = 512 * 1024 * 1024
 
 ParamsT = ParamSpec("ParamsT")
 ResultT = TypeVar("ResultT")

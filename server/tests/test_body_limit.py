@@ -35,3 +35,10 @@ async def test_large_body_is_refused_before_it_is_buffered(client, headers, expe
 
     assert get_refusal(response) == (413, "body_too_large")
     assert read_mb == expected_read_mb
+
+
+async def test_small_body_with_too_many_values_is_refused_before_it_is_parsed(client):
+    response = await client.post("/auth/code", json={"email": [{}] * 50_001})
+
+    assert get_refusal(response) == (422, "validation_failed")
+    assert response.json()["params"]["detail"] == "The body exceeds limit_values=100000"

@@ -1,8 +1,11 @@
 import json
 
 import pytest
+from pydantic import ValidationError
 
-from tests.factories.company import get_invalid_field, get_json
+from shiftmark.patrols.schemas import PatrolRunSync
+from tests.factories.company import generate_id, get_invalid_field, get_json
+from tests.factories.patrols import build_run
 from tests.factories.records import build_create_body, post_record
 from tests.factories.shifts import post_punch
 
@@ -99,3 +102,15 @@ async def test_text_is_stored_trimmed_and_otherwise_as_typed(manager):
     name = "O'Brien; <b>%s</b> {x} 警備"
 
     assert (await manager.create_record("/departments", name=f" {name} "))["name"] == name
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [dict.fromkeys(map(str, range(1000))), {"track": [None] * 1000}],
+    ids=["unknown fields", "invalid items"],
+)
+def test_many_faults_in_a_body_build_one_error(fields):
+    with pytest.raises(ValidationError) as refusal:
+        PatrolRunSync.model_validate(build_run({"id": generate_id(), "version": 1}, **fields))
+
+    assert refusal.value.error_count() == 1

@@ -12,6 +12,7 @@ from shiftmark.text import fold_text
 
 MAX_TITLE_ROW_COUNT = 30
 MAX_COLUMN_COUNT = 500
+MAX_HEADING_LENGTH = 200
 
 # The template uses the first heading. If a sheet has several of a column's, the earliest wins.
 HEADINGS = {
@@ -54,7 +55,11 @@ class Header:
 
     def list_ignored_headings(self) -> list[str]:
         used_indexes = {index for indexes in self.indexes_by_column.values() for index in indexes}
-        return [cell for index, cell in enumerate(self.cells) if cell and index not in used_indexes]
+        return [
+            cell[:MAX_HEADING_LENGTH]
+            for index, cell in enumerate(self.cells[:MAX_COLUMN_COUNT])
+            if cell and index not in used_indexes
+        ]
 
     def read_values(self, row: TableRow) -> dict[ImportColumn, str]:
         """Omits the columns that are empty in this row."""

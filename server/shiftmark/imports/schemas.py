@@ -32,7 +32,7 @@ class ImportProblemCause(StrEnum):
 
 
 # A file has up to 10,000 rows, and a model would take ten times the memory of a slotted class.
-@dataclass(slots=True, config=ResponseModel.model_config)
+@dataclass(frozen=True, slots=True, config=ResponseModel.model_config)
 class ImportProblem:
     cause: ImportProblemCause
     column: ImportColumn | None = None
@@ -42,14 +42,14 @@ class ImportProblem:
     )
 
 
-@dataclass(slots=True, config=ResponseModel.model_config)
+@dataclass(frozen=True, slots=True, config=ResponseModel.model_config)
 class ImportBadRow:
     row_number: int
     full_name: str
     problems: list[ImportProblem]
 
 
-@dataclass(slots=True, config=ResponseModel.model_config)
+@dataclass(frozen=True, slots=True, config=ResponseModel.model_config)
 class ImportNewPerson:
     row_number: int
     full_name: str
@@ -62,7 +62,7 @@ class ImportNewPerson:
     used_leave_days: DayCount
 
 
-@dataclass(slots=True, config=ResponseModel.model_config)
+@dataclass(frozen=True, slots=True, config=ResponseModel.model_config)
 class ImportExistingPerson:
     """A row whose e-mail address the company already has. The name is the stored one."""
 

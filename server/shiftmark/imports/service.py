@@ -12,6 +12,7 @@ from shiftmark.clock import get_local_date
 from shiftmark.database import AuthoredRecord
 from shiftmark.employees.models import Employee
 from shiftmark.employment.hiring import queue_invitations, record_hires
+from shiftmark.imports.errors import UnreadableImportError
 from shiftmark.imports.parsing import StaffSheet, parse_staff_file
 from shiftmark.imports.schemas import (
     DateOrder,
@@ -25,7 +26,7 @@ from shiftmark.live.schemas import Collection
 from shiftmark.live.service import publish_change
 from shiftmark.organization.models import Department, OrganizationUnit, Title
 from shiftmark.records import lock_key
-from shiftmark.subprocess_runner import SubprocessRunner
+from shiftmark.subprocess_runner import SubprocessAbortedError, SubprocessRunner
 from shiftmark.text import fold_text
 from shiftmark.transfers import release_connection
 
@@ -66,7 +67,13 @@ async def _parse_sheet(
 ) -> StaffSheet:
     await release_connection(session)
     today = get_local_date(now, actor.time_zone)
-    return await runner.run_function(parse_staff_file, content, date_order=date_order, today=today)
+    try:
+        return await runner.run_function(
+            parse_staff_file, content, date_order=date_order, today=today
+        )
+    # A small workbook can repeat one long string in each of its cells.
+    except SubprocessAbortedError as error:
+        raise UnreadableImportError from error
 
 
 async def _plan_units(

@@ -129,7 +129,7 @@ def _read_workbook(content: bytes) -> Iterator[Table]:
         for sheet in workbook.sheets_metadata:
             if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible:
                 cells = workbook.get_sheet_by_name(sheet.name, load_merged_cells=False)
-                yield Table(sheet.name, _number_rows(cells.to_python(skip_empty_area=False)))
+                yield Table(sheet.name, _number_rows(cells.iter_rows()))
     # ZipFile raises RuntimeError for an encrypted member or an unknown compression method.
     except (BadZipFile, CalamineError, EOFError, RuntimeError, zlib.error) as error:
         raise UnreadableImportError from error

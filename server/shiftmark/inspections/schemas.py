@@ -68,7 +68,9 @@ class InspectionSync(RequestModel):
     title: Name
     started_at: CapturedInstant
     completed_at: CapturedInstant
-    items: Annotated[list[InspectionAnswer], Field(min_length=1, max_length=MAX_ITEM_COUNT)]
+    items: Annotated[
+        list[InspectionAnswer], Field(min_length=1, max_length=MAX_ITEM_COUNT, fail_fast=True)
+    ]
 
 
 class InspectionQuery(PageQuery):

@@ -45,7 +45,8 @@ class PatrolCheckpointFields(RequestModel):
 
 
 Checkpoints = Annotated[
-    list[PatrolCheckpointFields], Field(min_length=1, max_length=MAX_CHECKPOINT_COUNT)
+    list[PatrolCheckpointFields],
+    Field(min_length=1, max_length=MAX_CHECKPOINT_COUNT, fail_fast=True),
 ]
 
 
@@ -128,9 +129,11 @@ class PatrolRunSync(RequestModel):
     route_version: Annotated[int, Field(ge=1, le=1_000_000)]
     started_at: CapturedInstant
     ended_at: CapturedInstant | None = None
-    scans: Annotated[list[PatrolScan], Field(max_length=MAX_CHECKPOINT_COUNT)]
-    skips: Annotated[list[PatrolSkip], Field(max_length=MAX_CHECKPOINT_COUNT)]
-    track: Annotated[list[PatrolTrackPoint], Field(max_length=MAX_TRACK_POINT_COUNT)]
+    scans: Annotated[list[PatrolScan], Field(max_length=MAX_CHECKPOINT_COUNT, fail_fast=True)]
+    skips: Annotated[list[PatrolSkip], Field(max_length=MAX_CHECKPOINT_COUNT, fail_fast=True)]
+    track: Annotated[
+        list[PatrolTrackPoint], Field(max_length=MAX_TRACK_POINT_COUNT, fail_fast=True)
+    ]
 
 
 class CheckpointVisit(BaseModel):

@@ -73,7 +73,9 @@ class RepeatPlan(RequestModel):
     """For the active employees that match `employee_ids` and `department_id`; null matches all."""
 
     action: Literal["repeat"]
-    employee_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_BATCH_SIZE)] | None
+    employee_ids: (
+        Annotated[list[UUID], Field(min_length=1, max_length=MAX_BATCH_SIZE, fail_fast=True)] | None
+    )
     department_id: UUID | None
     point_id: UUID
     first_date: LocalDate

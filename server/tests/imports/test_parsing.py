@@ -133,6 +133,22 @@ def test_salutation_beside_a_job_title_is_reported_as_ignored():
     assert parse_file(content).ignored_headings == ["Title"]
 
 
+def test_ignored_headings_are_limited_in_number_and_length():
+    content = build_xlsx([[*HEADER, *["x" * 300] * 600], build_row()])
+
+    assert parse_file(content).ignored_headings == ["x" * 200] * (500 - len(HEADER))
+
+
+def test_empty_sheet_before_the_staff_sheet_is_skipped():
+    assert list_people(build_xlsx([], TABLE)) == list_people(build_csv(TABLE))
+
+
+def test_table_may_start_in_any_column():
+    content = build_xlsx([[None, None, *row] for row in TABLE])
+
+    assert list_people(content) == list_people(build_csv(TABLE))
+
+
 def build_sparse_workbook():
     workbook = Workbook()
     workbook.active["A1"] = workbook.active["Z100000"] = "Name"
