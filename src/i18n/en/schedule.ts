@@ -72,6 +72,7 @@ export const schedule = {
     firstDate: 'From',
     lastDate: 'Until',
     lastDateRequired: 'Choose a day on or after the first.',
+    sameDay: '%{duration} per shift',
     overnight: 'Usually %{duration}, ends the next day',
   },
   series: {
@@ -91,7 +92,6 @@ export const schedule = {
     source: 'Copy the week of',
     target: 'To the week of',
     sameWeek: 'Choose a different week.',
-    filterHint: 'Leave empty to copy all.',
   },
   preview: {
     open: 'Preview',

@@ -33,6 +33,10 @@ function buildRouteLines(checkpoints: readonly PatrolCheckpointResult[]): MapLin
   return lines;
 }
 
+export function usePatrolMapHeight(): number {
+  return Math.min(useWindowDimensions().height * WINDOW_HEIGHT_SHARE, MAX_HEIGHT);
+}
+
 export function PatrolMap({
   checkpoints,
   nextIndex,
@@ -40,7 +44,7 @@ export function PatrolMap({
   style,
 }: PatrolMapProps): ReactElement {
   const { MapView } = useDevice();
-  const height = Math.min(useWindowDimensions().height * WINDOW_HEIGHT_SHARE, MAX_HEIGHT);
+  const height = usePatrolMapHeight();
   const markers = checkpoints.map((checkpoint, index): MapMarker => ({
     id: String(index),
     lat: checkpoint.lat,

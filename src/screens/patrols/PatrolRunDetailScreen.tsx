@@ -7,6 +7,8 @@ import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { usePatrolRun } from '@/hooks/usePatrols';
 import { t } from '@/i18n';
 import type { PatrolRunDetail } from '@/services/generated/api';
@@ -15,7 +17,7 @@ import { formatDateTime, formatTime } from '@/utils/dates';
 
 import { CheckpointResults } from './CheckpointResults';
 import { describeRunTimes } from './describePatrol';
-import { PatrolMap } from './PatrolMap';
+import { PatrolMap, usePatrolMapHeight } from './PatrolMap';
 import { RunStatusPill } from './RunStatusPill';
 import { TrackLegend } from './TrackLegend';
 
@@ -24,6 +26,17 @@ function describeTimes({ status, startedAt, endedAt, syncedAt }: PatrolRunDetail
   return status === 'in_progress'
     ? t('patrols.runs.lastUpdate', { time: formatTime(syncedAt) })
     : t('patrols.runs.neverFinished');
+}
+
+function RunSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={usePatrolMapHeight()} radius="card" />
+      <Skeleton height={64} radius="card" />
+      <Skeleton height={76} radius="card" />
+      <Skeleton height={180} radius="card" />
+    </SkeletonGroup>
+  );
 }
 
 function RunContent({ run }: { run: PatrolRunDetail }): ReactElement {
@@ -64,7 +77,9 @@ export function PatrolRunDetailScreen({
         />
       }
     >
-      <QueryContent query={query}>{(run) => <RunContent run={run} />}</QueryContent>
+      <QueryContent query={query} skeleton={<RunSkeleton />}>
+        {(run) => <RunContent run={run} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -17,7 +17,6 @@ export function CopyWeekScreen({ route }: StaticScreenProps<CopyWeekValues>): Re
   const form = useForm({ resolver: zodResolver(copyWeekSchema), defaultValues: route.params });
   const { control } = form;
   const [sourceDate, targetDate] = useWatch({ control, name: ['sourceDate', 'targetDate'] });
-  const filterProps = { control, isClearable: true, hint: t('schedule.copy.filterHint') };
   return (
     <BatchFormScreen
       form={form}
@@ -38,12 +37,20 @@ export function CopyWeekScreen({ route }: StaticScreenProps<CopyWeekValues>): Re
         hint={formatWeek(targetDate)}
       />
       <UnitField
-        {...filterProps}
+        control={control}
         kind="department"
         name="department"
         label={t('schedule.department')}
+        placeholder={t('schedule.allDepartments')}
+        isClearable
       />
-      <PointField {...filterProps} name="point" label={t('schedule.point')} />
+      <PointField
+        control={control}
+        name="point"
+        label={t('schedule.point')}
+        placeholder={t('schedule.allPoints')}
+        isClearable
+      />
     </BatchFormScreen>
   );
 }

@@ -29,7 +29,9 @@ interface RepeatFormProps {
 
 function describeLength(startTime: string, endTime: string): string {
   const duration = formatDuration(countPlannedMinutes(startTime, endTime));
-  return endsNextDay(startTime, endTime) ? t('schedule.repeat.overnight', { duration }) : duration;
+  return t(`schedule.repeat.${endsNextDay(startTime, endTime) ? 'overnight' : 'sameDay'}`, {
+    duration,
+  });
 }
 
 export function RepeatForm({ form, modeSwitch }: RepeatFormProps): ReactElement {
