@@ -62,7 +62,8 @@ export function ListRow({
           <Text
             variant="rowTitle"
             color={isDisabled ? 'secondary' : titleColor}
-            numberOfLines={3}
+            // A row that opens nothing is the only place to read its whole title.
+            numberOfLines={onPress ? 3 : undefined}
             style={styles.title}
           >
             {title}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
@@ -83,6 +84,18 @@ test('an inspection with an unanswered item is not sent', async () => {
 
   expect(screen.getByText('Item 1 still needs an answer.')).toBeOnTheScreen();
   expect(server.getBodies('post', '/sync/inspections')).toEqual([]);
+});
+
+test('finishing too early scrolls to the unanswered item', async () => {
+  await renderWork();
+  await startPlan();
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 900, 358, 76));
+
+  await pressButton('Finish inspection');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 884 });
 });
 
 test("an inspection finished offline counts as the plan's last one", async () => {
