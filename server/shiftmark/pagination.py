@@ -10,8 +10,9 @@ from sqlalchemy import Integer, Select, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
+from shiftmark.database import disable_generic_plans
 from shiftmark.errors import ValidationFailedError
-from shiftmark.schemas import RequestModel, ResponseModel, StorableText
+from shiftmark.schemas import RequestModel, ResponseModel, SearchText, StorableText
 
 MAX_PAGE_SIZE = 200
 # A cursor comes from the client, so its values have to fit PostgreSQL's types.
@@ -28,6 +29,10 @@ class PageQuery(RequestModel):
 
     cursor: Annotated[str, Field(max_length=8000)] | None = None
     limit: int = Field(default=50, ge=1, le=MAX_PAGE_SIZE)
+
+
+class SearchQuery(PageQuery):
+    search: SearchText = ""
 
 
 class Page(ResponseModel, Generic[ItemT]):
@@ -67,6 +72,9 @@ async def fetch_page(
     if query.cursor:
         key, last_key = tuple_(*order_by), _decode_cursor(query.cursor, order_by)
         statement = statement.where(key < last_key if descending else key > last_key)
+    if isinstance(query, SearchQuery) and query.search:
+        # No one plan suits both rare and common words.
+        await disable_generic_plans(session)
     ordering = [column.desc() if descending else column.asc() for column in order_by]
     # With a bound LIMIT, PostgreSQL plans a prepared statement again for each execution.
     row_limit = literal_column(str(query.limit + 1), Integer)

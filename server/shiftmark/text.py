@@ -1,9 +1,5 @@
-import re
-
 from anyascii import anyascii
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, literal, or_
-
-LIKE_METACHARACTER = re.compile(r"[\\%_]")
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, or_
 
 
 def fold_text(text: str) -> str:
@@ -17,15 +13,11 @@ def build_search_index(name: str, *column_names: str) -> Index:
     return Index(name, *column_names, postgresql_using="gin", postgresql_ops=operator_classes)
 
 
-def _build_pattern(word: str) -> ColumnElement[str]:
-    """SQLAlchemy quotes and inlines it, because no one plan suits both rare and common words."""
-    escaped_word = LIKE_METACHARACTER.sub(r"\\\g<0>", word)
-    return literal(f"%{escaped_word}%", literal_execute=True)
-
-
 def build_search_conditions(
     search: str, *folded_columns: SQLColumnExpression[str]
 ) -> list[ColumnElement[bool]]:
     """Each word of `search` has to occur in one of `folded_columns`, in any order."""
-    patterns = [_build_pattern(word) for word in fold_text(search).split()]
-    return [or_(*(column.like(pattern) for column in folded_columns)) for pattern in patterns]
+    return [
+        or_(*(column.contains(word, autoescape=True) for column in folded_columns))
+        for word in fold_text(search).split()
+    ]

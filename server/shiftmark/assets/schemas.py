@@ -2,8 +2,8 @@ from datetime import date
 from uuid import UUID
 
 from shiftmark.employees.models import EmployeeStatus
-from shiftmark.pagination import PageQuery
-from shiftmark.schemas import UNSET, LocalDate, Name, RequestModel, ResponseModel, SearchText
+from shiftmark.pagination import SearchQuery
+from shiftmark.schemas import UNSET, LocalDate, Name, RequestModel, ResponseModel
 
 
 class AssetCreate(RequestModel):
@@ -22,8 +22,7 @@ class AssetPatch(RequestModel):
     returned_at: LocalDate | None = None
 
 
-class AssetQuery(PageQuery):
-    search: SearchText = ""
+class AssetQuery(SearchQuery):
     employee_id: UUID | None = None
     is_returned: bool | None = None
 

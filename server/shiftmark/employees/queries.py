@@ -9,14 +9,13 @@ from shiftmark.employees.errors import EmployeeNotActiveError
 from shiftmark.employees.models import Employee, EmployeeStatus
 from shiftmark.employees.schemas import (
     Colleague,
-    ColleagueQuery,
     EmployeeDetail,
     EmployeeQuery,
     EmployeeSummary,
 )
 from shiftmark.errors import ForbiddenError, NotFoundError
 from shiftmark.organization.models import Department, Title
-from shiftmark.pagination import Page, fetch_page
+from shiftmark.pagination import Page, SearchQuery, fetch_page
 from shiftmark.records import get_record
 from shiftmark.text import build_search_conditions
 
@@ -55,7 +54,7 @@ async def list_employees(
 
 
 async def list_colleagues(
-    session: AsyncSession, *, actor: Actor, query: ColleagueQuery
+    session: AsyncSession, *, actor: Actor, query: SearchQuery
 ) -> Page[Colleague]:
     statement = _select_employees(actor, query.search).where(
         Employee.status == EmployeeStatus.ACTIVE

@@ -10,14 +10,13 @@ from shiftmark.employees.schemas import (
     BankAccount,
     BankAccountUpdate,
     Colleague,
-    ColleagueQuery,
     EmployeeCreate,
     EmployeeDetail,
     EmployeePatch,
     EmployeeQuery,
     EmployeeSummary,
 )
-from shiftmark.pagination import Page
+from shiftmark.pagination import Page, SearchQuery
 from shiftmark.schemas import PathId
 
 router = APIRouter(tags=["employees"])
@@ -74,7 +73,7 @@ async def update_bank_account(
 
 @router.get("/colleagues")
 async def list_colleagues(
-    query: Annotated[ColleagueQuery, Query()], actor: CurrentActor, session: Session
+    query: Annotated[SearchQuery, Query()], actor: CurrentActor, session: Session
 ) -> Page[Colleague]:
     """Active staff, for pickers."""
     return await queries.list_colleagues(session, actor=actor, query=query)

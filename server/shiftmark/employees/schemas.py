@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from shiftmark.employees.models import DEFAULT_WORKING_DAYS, EmployeeStatus, Role
-from shiftmark.pagination import PageQuery
+from shiftmark.pagination import SearchQuery
 from shiftmark.schemas import (
     UNSET,
     DayCount,
@@ -15,7 +15,6 @@ from shiftmark.schemas import (
     Name,
     RequestModel,
     ResponseModel,
-    SearchText,
 )
 
 AnnualLeaveDays = Annotated[
@@ -57,11 +56,7 @@ class EmployeePatch(RequestModel):
     works_on_holidays: bool = UNSET
 
 
-class ColleagueQuery(PageQuery):
-    search: SearchText = ""
-
-
-class EmployeeQuery(ColleagueQuery):
+class EmployeeQuery(SearchQuery):
     department_id: UUID | None = None
     status: EmployeeStatus | None = None
 

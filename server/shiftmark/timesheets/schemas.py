@@ -7,10 +7,10 @@ from uuid import UUID
 from pydantic import StringConstraints
 
 from shiftmark.leave.models import AbsenceKind, HalfDay
-from shiftmark.pagination import PageQuery
+from shiftmark.pagination import SearchQuery
 from shiftmark.reports.facts import DateRange
 from shiftmark.requests.models import OvertimeType
-from shiftmark.schemas import DayCount, RequestModel, ResponseModel, SearchText
+from shiftmark.schemas import DayCount, RequestModel, ResponseModel
 from shiftmark.shifts.schemas import ShiftSummary
 
 
@@ -24,8 +24,7 @@ class MonthQuery(RequestModel):
         return DateRange(first_date, first_date.replace(day=day_count))
 
 
-class TimesheetQuery(MonthQuery, PageQuery):
-    search: SearchText = ""
+class TimesheetQuery(MonthQuery, SearchQuery):
     department_id: UUID | None = None
 
 
