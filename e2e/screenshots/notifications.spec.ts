@@ -1,9 +1,13 @@
+import { planShift } from '../clockSteps';
+import { pressButton } from '../setupSteps';
 import {
+  captureAtText,
   captureScreen,
   createEmployee,
   createPoint,
   createShift,
   expect,
+  holdRequests,
   signIn,
   test,
 } from '../support';
@@ -21,6 +25,22 @@ test('notifications', async ({ company, openApp }) => {
   await expect(page.getByRole('alert')).toContainText('New shift');
   await expect(page.getByRole('button', { name: /New shift/ })).toHaveCount(2);
   await captureScreen(page, 'notifications');
+});
+
+test('an inbox that loads slowly, and a shift that has been deleted', async ({
+  company,
+  openApp,
+}) => {
+  const { employee, shift } = await planShift(company);
+  await company.manager.api.DELETE('/shifts/{id}', { params: { path: { id: shift.id } } });
+  const page = await openApp(employee);
+  const releaseRequests = await holdRequests(page, '**/notifications*');
+  await pressButton(page, /^Notifications/);
+  await captureScreen(page, 'notifications-loading');
+
+  releaseRequests();
+  await pressButton(page, /New shift/);
+  await captureAtText(page, 'This shift is no longer planned', 'shift-detail-deleted');
 });
 
 test("the demo company's inboxes", async ({ openApp }) => {

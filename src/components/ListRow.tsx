@@ -80,7 +80,11 @@ export function ListRow({
       </View>
       {!isNarrow && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
-      {hasChevron && !isDisabled && <Icon name="chevron-forward" size={18} color="secondary" />}
+      {hasChevron && !isDisabled && (
+        <View style={isNarrow && styles.narrowChevron}>
+          <Icon name="chevron-forward" size={18} color="secondary" />
+        </View>
+      )}
     </>
   );
   return (
@@ -128,6 +132,7 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%' },
   // The margins absorb the excess height of the link's touch target.
   actionBelow: { marginVertical: -spacing.sm, justifyContent: 'flex-start' },
+  narrowChevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
   action: { maxWidth: '40%', paddingRight: ROW_INSET },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
