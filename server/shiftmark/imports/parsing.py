@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from itertools import islice
 from typing import Annotated
 
@@ -31,6 +32,7 @@ MAX_QUOTED_LENGTH = 60
 DAY_COUNT_PATTERN = re.compile(r"(\d{0,3}[.,]\d\d?|\d{1,3})(?: ?days?)?", re.IGNORECASE)
 
 
+@lru_cache
 def _parse_day_count(text: str) -> Decimal:
     match = DAY_COUNT_PATTERN.fullmatch(text)
     if match is None:

@@ -2,6 +2,7 @@
 
 import csv
 import re
+import sys
 import unicodedata
 import zlib
 from collections.abc import Iterable, Iterator, Sequence
@@ -47,7 +48,9 @@ class Table:
 def _format_cell(value: object) -> str:
     text = f"{value:.15g}" if isinstance(value, float) else str(value)
     # A zero-width space is invisible in a spreadsheet, and `split` does not count it as space.
-    return " ".join(unicodedata.normalize("NFC", text).replace("\u200b", "").split())
+    words = unicodedata.normalize("NFC", text).replace("\u200b", "").split()
+    # Departments and titles repeat in thousands of rows.
+    return sys.intern(" ".join(words))
 
 
 def _number_rows(rows: Iterable[Sequence[object]]) -> Iterator[TableRow]:
