@@ -17,6 +17,8 @@ from pathlib import Path
 from subprocess import PIPE, Popen
 from typing import ParamSpec, TypeVar, cast
 
+from anyio import to_thread
+
 from shiftmark.errors import ApiError
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -60,7 +62,9 @@ class SubprocessRunner:
             try:
                 async with asyncio.timeout(CALL_TIMEOUT_SECONDS):
                     call = partial(function, *args, **kwargs)
-                    outcome = await asyncio.to_thread(_send_call, process, call)
+                    outcome = await to_thread.run_sync(
+                        _send_call, process, call, abandon_on_cancel=True
+                    )
             except (BrokenPipeError, EOFError, TimeoutError, pickle.UnpicklingError) as error:
                 self.stop_process()
                 raise SubprocessAbortedError(f"function={function.__name__}") from error

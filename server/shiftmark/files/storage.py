@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.errors import NotFoundError
 from shiftmark.files.models import StoredFile
 
-CHUNK_BYTES = 256 * 1024
+CHUNK_BYTES = 128 * 1024
 
 
 async def insert_file(session: AsyncSession, file: StoredFile, *, content_path: Path) -> None:

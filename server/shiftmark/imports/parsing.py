@@ -32,6 +32,7 @@ MAX_QUOTED_LENGTH = 60
 DAY_COUNT_PATTERN = re.compile(r"(\d{0,3}[.,]\d\d?|\d{1,3})(?: ?days?)?", re.IGNORECASE)
 
 
+# The caches in this module let thousands of rows share one object for a repeated value.
 @lru_cache
 def _parse_day_count(text: str) -> Decimal:
     match = DAY_COUNT_PATTERN.fullmatch(text)
@@ -65,6 +66,7 @@ class StaffSheet:
     bad_rows: list[ImportBadRow] = field(default_factory=list)
 
 
+@lru_cache
 def _build_field_problem(column: ImportColumn, text: str) -> ImportProblem:
     cause = ImportProblemCause.INVALID if text else ImportProblemCause.MISSING
     return ImportProblem(cause=cause, column=column, value=text[:MAX_QUOTED_LENGTH])
