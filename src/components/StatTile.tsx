@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
-  narrow: { gap: spacing.sm, paddingLeft: spacing.sm + 1, paddingRight: 0 },
+  narrow: { gap: spacing.sm, paddingLeft: spacing.sm + 2, paddingRight: 2 },
   texts: { flexShrink: 1 },
 });

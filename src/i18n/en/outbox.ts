@@ -1,6 +1,6 @@
 export const outbox = {
   title: 'Pending records',
-  subtitle: 'Saved on this phone until they are sent',
+  subtitle: 'Saved on this phone until sent',
   willSend: 'Will send when online',
   offlineForm: "You're offline. Will send when online.",
   failedToast: '“%{title}” was not accepted. %{reason}',

@@ -38,7 +38,6 @@ function IbanForm({ storedIban }: { storedIban: string | null }): ReactElement {
         label={t('profile.iban.label')}
         hint={t(storedIban ? 'profile.iban.removeHint' : 'profile.iban.hint')}
         placeholder={t('profile.iban.placeholder')}
-        icon="card-outline"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
