@@ -75,7 +75,7 @@ test("withdrawing a request, and a doctor's report", async ({ company, openApp }
   await openRequestForm(page, /Medical visit/);
   await pressButton(page, /Add.*photo/);
   await captureAtText(page, /Take.*photo/, 'requests-form-visit-photo-source');
-  await controlDevice(page, 'setAvailability', 'camera', 'denied');
+  await controlDevice(page, 'setAvailability', 'qrScanner', 'denied');
   await pressButton(page, /Take.*photo/);
   await captureAtText(page, /camera access/i, 'requests-form-visit-denied');
 });

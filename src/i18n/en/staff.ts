@@ -4,6 +4,7 @@ export const staff = {
   statuses: { active: 'Current', exited: 'Former', all: 'All' },
   assets: 'Assets handed out',
   import: 'Import a spreadsheet',
+  shortcuts: { import: 'Import', organization: 'Departments' },
   showMore: 'Show more',
   search: 'Search staff',
   searchByName: 'Search by name',

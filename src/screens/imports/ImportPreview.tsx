@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { StatTile } from '@/components/StatTile';
+import { UNIT_ICONS } from '@/components/UnitList';
 import { t } from '@/i18n';
 import type { StaffImportPreview } from '@/services/generated/api';
 
@@ -20,8 +21,8 @@ const GROUPS = [
 ] as const;
 
 const NOTES = [
-  { field: 'newDepartments', icon: 'business-outline', tone: 'pink' },
-  { field: 'newTitles', icon: 'ribbon-outline', tone: 'orange' },
+  { field: 'newDepartments', ...UNIT_ICONS.department },
+  { field: 'newTitles', ...UNIT_ICONS.title },
   { field: 'ignoredHeadings', icon: 'eye-off-outline', tone: 'neutral' },
 ] as const;
 

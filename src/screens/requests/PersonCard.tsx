@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { pageStyles } from '@/components/pageStyles';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { spacing } from '@/theme';
 
 import { FigureRow, type Figure } from './FigureRow';
@@ -17,12 +18,13 @@ interface PersonCardProps {
 
 /** Heads a record about one person with its key figures. */
 export function PersonCard({ name, detail, figures }: PersonCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View style={styles.person}>
         <Avatar name={name} size="medium" />
         <View style={pageStyles.fill}>
-          <Text variant="button">{name}</Text>
+          <Text variant={isNarrow ? 'rowTitle' : 'button'}>{name}</Text>
           {detail ? (
             <Text variant="detail" color="secondary" numberOfLines={2}>
               {detail}

@@ -32,7 +32,7 @@ function RequestTypeLine({ request }: { request: RequestSummary }): ReactElement
   return (
     <View style={styles.typeLine}>
       <Icon name={icon} size={14} color={tone} />
-      <Text variant="label" color={tone} style={pageStyles.fill}>
+      <Text variant="detail" style={pageStyles.fill}>
         {getRequestName(request)}
       </Text>
     </View>

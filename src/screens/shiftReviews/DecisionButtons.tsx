@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
@@ -51,6 +52,7 @@ export function DecisionButtons({ shiftId, request }: DecisionButtonsProps): Rea
           label={t('shiftReviews.approve')}
           isBusy={approval.isPending}
           onPress={() => void approveShift()}
+          style={styles.approval}
         />
       </Row>
       {declineSheet.subject && (
@@ -65,3 +67,8 @@ export function DecisionButtons({ shiftId, request }: DecisionButtonsProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Matches the height of the other button when that one's label wraps.
+  approval: { flexGrow: 1 },
+});

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { t } from '@/i18n';
 import type { EmployeeDetail } from '@/services/generated/api';
 
 export function EmployeeActions({ employee }: { employee: EmployeeDetail }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const employeeId = employee.id;
   if (employee.status === 'exited') {
     return (
@@ -25,14 +27,14 @@ export function EmployeeActions({ employee }: { employee: EmployeeDetail }): Rea
       <Button
         variant="secondary"
         size="small"
-        icon="swap-horizontal-outline"
+        icon={isNarrow ? undefined : 'swap-horizontal-outline'}
         label={t('employment.transfer.title')}
         onPress={() => navigation.navigate('PlacementForm', { employeeId, kind: 'transfer' })}
       />
       <Button
         variant="secondary"
         size="small"
-        icon="exit-outline"
+        icon={isNarrow ? undefined : 'exit-outline'}
         label={t('employment.exit.title')}
         onPress={() => navigation.navigate('ExitForm', { employeeId })}
       />

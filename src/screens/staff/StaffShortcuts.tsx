@@ -17,14 +17,15 @@ interface ShortcutProps {
   icon: IconName;
   tone: Tone;
   label: string;
+  accessibilityLabel: string;
   onPress(): void;
 }
 
-function Shortcut({ icon, tone, label, onPress }: ShortcutProps): ReactElement {
+function Shortcut({ icon, tone, label, accessibilityLabel, onPress }: ShortcutProps): ReactElement {
   return (
-    <Touchable onPress={onPress} style={styles.shortcut}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.shortcut}>
       <IconSquare icon={icon} tone={tone} size="small" />
-      <Text variant="tab" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>
@@ -38,17 +39,20 @@ export function StaffShortcuts(): ReactElement {
       <Shortcut
         icon="document-text-outline"
         tone="success"
-        label={t('staff.import')}
+        label={t('staff.shortcuts.import')}
+        accessibilityLabel={t('staff.import')}
         onPress={() => navigation.navigate('StaffImport')}
       />
       <Shortcut
         {...UNIT_ICONS.department}
-        label={t('organization.screenTitle')}
+        label={t('staff.shortcuts.organization')}
+        accessibilityLabel={t('organization.screenTitle')}
         onPress={() => navigation.navigate('Organization')}
       />
       <Shortcut
         {...ASSET_ICON}
-        label={t('staff.assets')}
+        label={t('assets.title')}
+        accessibilityLabel={t('staff.assets')}
         onPress={() => navigation.navigate('Assets')}
       />
     </Card>
@@ -58,7 +62,7 @@ export function StaffShortcuts(): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs + 2,
     paddingVertical: spacing.md,
