@@ -77,7 +77,7 @@ test("withdrawing a request, and a doctor's report", async ({ company, openApp }
   await captureAtText(page, /Take.*photo/, 'requests-form-visit-photo-source');
   await controlDevice(page, 'setAvailability', 'qrScanner', 'denied');
   await pressButton(page, /Take.*photo/);
-  await captureAtText(page, /camera access/i, 'requests-form-visit-denied');
+  await captureAtText(page, 'Allow camera access', 'requests-form-visit-denied');
 });
 
 test('leave that is queued offline and refused later', async ({ company, openApp }) => {

@@ -9,6 +9,7 @@ import { describeError } from '@/services/errors';
 import type { Attachment } from '@/services/files';
 import { radii, sizes, spacing } from '@/theme';
 
+import { Banner } from '../Banner';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -47,12 +48,14 @@ function Thumbnail({ uri }: { uri: string }): ReactElement {
 }
 
 export function PhotoPicker({ value, onChange, isTemporary }: PhotoPickerProps): ReactElement {
-  const { filePicker, fileStore } = useDevice();
+  const { filePicker, fileStore, qrScanner } = useDevice();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const chosenSource = useRef<PhotoSource>(null);
 
   function chooseSource(source: PhotoSource): void {
     chosenSource.current = source;
+    setIsCameraDenied(false);
     setIsSheetVisible(false);
   }
 
@@ -64,11 +67,8 @@ export function PhotoPicker({ value, onChange, isTemporary }: PhotoPickerProps):
       if (!photo) return;
       onChange({ ...(isTemporary ? photo : await fileStore.persistFile(photo)), id: randomUUID() });
     } catch (error) {
-      const isDenied = error instanceof DeviceError && error.reason === 'denied';
-      showToast({
-        tone: 'danger',
-        message: isDenied ? t('files.cameraDenied') : describeError(error),
-      });
+      if (error instanceof DeviceError && error.reason === 'denied') setIsCameraDenied(true);
+      else showToast({ tone: 'danger', message: describeError(error) });
     }
   }
 
@@ -101,6 +101,14 @@ export function PhotoPicker({ value, onChange, isTemporary }: PhotoPickerProps):
         label={t('files.addPhoto')}
         onPress={() => setIsSheetVisible(true)}
       />
+      {isCameraDenied && (
+        <Banner
+          tone="danger"
+          message={t('files.cameraDenied')}
+          // The scanner and the picker share the camera permission.
+          action={{ label: t('common.settings'), onPress: () => void qrScanner.openSettings() }}
+        />
+      )}
       <BottomSheet
         title={t('files.addPhoto')}
         isVisible={isSheetVisible}
