@@ -77,6 +77,8 @@ export function ScreenHeader({
   const handleBack = onBack ?? goBack;
   const isNarrow = useIsNarrow();
   const isHome = variant === 'home';
+  // A single word shrinks to fit, since wrapping would break it.
+  const isSingleWord = !title.includes(' ');
   return (
     <View style={styles.header}>
       {handleBack && (
@@ -86,7 +88,9 @@ export function ScreenHeader({
         <Text
           role="heading"
           variant={getTitleVariant(isHome, isNarrow)}
-          numberOfLines={isHome ? 1 : 2}
+          numberOfLines={isHome || isSingleWord ? 1 : 2}
+          adjustsFontSizeToFit={isSingleWord}
+          minimumFontScale={0.7}
           maxFontSizeMultiplier={1.3}
         >
           {title}
