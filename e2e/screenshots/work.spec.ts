@@ -59,6 +59,7 @@ test("an employee's tasks and checklist", async ({ openApp }) => {
   await attachPhoto(page);
   await captureAfterToast(page, EXITS_ITEM, 'run');
   await pressButton(page, 'Finish inspection');
+  await expect(page.getByText('Choose Pass, Fail or N/A.').nth(1)).toBeInViewport();
   await captureAfterToast(page, 'still need an answer', 'run-incomplete');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
@@ -82,8 +83,8 @@ test("a manager's tasks, plans and results", async ({ openApp }) => {
   await pressButton(page, 'Filter by assignee');
   await page.getByRole('searchbox').fill('Maya');
   await page.getByRole('dialog').getByRole('button', { name: 'Maya Demir' }).click();
-  await captureAfterToast(page, 'Show everyone', 'tasks-filtered');
-  await pressButton(page, 'Show everyone');
+  await captureAfterToast(page, 'Assigned to', 'tasks-filtered');
+  await pressButton(page, 'Clear the assignee filter');
   await page.getByRole('radio', { name: 'Open' }).click();
   await pressRow(page, 'Replace barrier lamp');
   await captureAfterToast(page, 'Assigned by', 'task-overdue');

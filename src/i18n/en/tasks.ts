@@ -12,7 +12,8 @@ export const tasks = {
   groups: { overdue: 'Overdue', today: 'Today', later: 'Upcoming' },
   filterByAssignee: 'Filter by assignee',
   assignedTo: 'Assigned to %{name}',
-  showEveryone: 'Show everyone',
+  clearFilter: 'Clear',
+  clearFilterLabel: 'Clear the assignee filter',
   empty: {
     open: 'No open tasks',
     done: 'No finished tasks yet',

@@ -24,7 +24,7 @@ import { StatusSheet } from './StatusSheet';
 import { SEVERITY_TONES, STATUS_TONES } from './tones';
 
 function AccidentFacts({ accident }: { accident: AccidentDetail }): ReactElement {
-  const { severity, witnesses } = accident;
+  const { severity, status, witnesses } = accident;
   return (
     <ListCard>
       <ListRow
@@ -32,6 +32,12 @@ function AccidentFacts({ accident }: { accident: AccidentDetail }): ReactElement
         title={accident.employeeName}
         subtitle={t('accidents.injured')}
         trailing={
+          <StatusPill label={t(`accidents.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        }
+      />
+      <DetailRow
+        label={t('accidents.severity')}
+        value={
           <StatusPill
             label={t(`accidents.severities.${severity}`)}
             tone={SEVERITY_TONES[severity]}
@@ -42,7 +48,7 @@ function AccidentFacts({ accident }: { accident: AccidentDetail }): ReactElement
       <DetailRow label={t('accidents.location')} value={accident.location} />
       <DetailRow
         label={t('accidents.witnesses')}
-        value={witnesses.join('\n') || t('accidents.noWitnesses')}
+        value={witnesses.join(', ') || t('accidents.noWitnesses')}
       />
       <DetailRow label={t('accidents.description')} value={accident.description} isStacked />
     </ListCard>
@@ -55,23 +61,13 @@ export function AccidentDetailScreen({
   const query = useAccident(route.params.accidentId);
   const isManager = useIsManager();
   const statusSheet = useSheet();
-  const status = query.data?.status;
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('accidents.detailTitle')}
-          trailing={
-            status && (
-              <StatusPill label={t(`accidents.statuses.${status}`)} tone={STATUS_TONES[status]} />
-            )
-          }
-        />
-      }
+      header={<ScreenHeader title={t('accidents.detailTitle')} />}
       onRefresh={query.refetch}
       footer={
         isManager &&
-        status && <Button label={t('accidents.update')} onPress={() => statusSheet.open()} />
+        query.data && <Button label={t('accidents.update')} onPress={() => statusSheet.open()} />
       }
     >
       <QueryContent query={query}>

@@ -69,7 +69,7 @@ export function PlanItemsField({
               <Input
                 ref={field.ref}
                 aria-label={t('inspections.plan.item', { number: index + 1 })}
-                placeholder={t('inspections.plan.item', { number: index + 1 })}
+                placeholder={t('inspections.quick.newItemPlaceholder')}
                 value={field.value}
                 hasError={fieldState.invalid}
                 returnKeyType="next"

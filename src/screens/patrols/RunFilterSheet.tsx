@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateField } from '@/components/form/DateField';
 import { EmployeeField } from '@/components/form/EmployeeField';
-import { FieldRow } from '@/components/form/FieldRow';
 import { SelectField } from '@/components/form/SelectField';
 import { Row } from '@/components/Row';
 import { usePatrolRoutes, type PatrolRunFilters } from '@/hooks/usePatrols';
@@ -109,18 +108,17 @@ export function RunFilterSheet({
           isClearable
         />
       )}
-      <FieldRow>
-        {(['fromDate', 'toDate'] as const).map((name) => (
-          <DateField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`patrols.filters.${name}`)}
-            placeholder={t('patrols.filters.anyDate')}
-            isClearable
-          />
-        ))}
-      </FieldRow>
+
+      {(['fromDate', 'toDate'] as const).map((name) => (
+        <DateField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`patrols.filters.${name}`)}
+          placeholder={t('patrols.filters.anyDate')}
+          isClearable
+        />
+      ))}
     </BottomSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { Field } from '@/components/form/Field';
 import { PointField } from '@/components/form/PointField';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TimeField } from '@/components/form/TimeField';
@@ -70,15 +71,12 @@ export function RepeatForm({ form, modeSwitch }: RepeatFormProps): ReactElement 
         />
       )}
       <PointField control={control} name="point" label={t('schedule.point')} />
-      <Row>
-        <TimeField control={control} name="startTime" label={t('schedule.start')} />
-        <TimeField
-          control={control}
-          name="endTime"
-          label={t('schedule.end')}
-          hint={describeLength(startTime, endTime)}
-        />
-      </Row>
+      <Field hint={describeLength(startTime, endTime)}>
+        <Row>
+          <TimeField control={control} name="startTime" label={t('schedule.start')} />
+          <TimeField control={control} name="endTime" label={t('schedule.end')} />
+        </Row>
+      </Field>
       <PatternFields control={control} />
     </BatchFormScreen>
   );

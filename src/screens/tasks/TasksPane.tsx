@@ -83,7 +83,11 @@ export function TasksPane(): ReactElement {
                 tone="accent"
                 icon="person-outline"
                 title={t('tasks.assignedTo', { name: assignee.name })}
-                action={{ label: t('tasks.showEveryone'), onPress: () => setAssignee(null) }}
+                action={{
+                  label: t('tasks.clearFilter'),
+                  accessibilityLabel: t('tasks.clearFilterLabel'),
+                  onPress: () => setAssignee(null),
+                }}
               />
             )}
             <UnsentEntries operations={[createTask, updateTask, deleteTask, setTaskStatus]} />
