@@ -1,5 +1,5 @@
 /** A foreground and the fill on which it keeps a contrast of at least 4.5:1. */
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { DeviceError, useDevice } from '@/device';
 import { t } from '@/i18n';
-import { describeError } from '@/services/errors';
 import type { Attachment } from '@/services/files';
 import { radii, sizes, spacing } from '@/theme';
 
@@ -17,7 +16,7 @@ import { IconSquare } from '../IconSquare';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { pageStyles } from '../pageStyles';
-import { showToast } from '../showToast';
+import { showErrorToast } from '../showToast';
 import { Text } from '../Text';
 
 type PhotoSource = 'camera' | 'library';
@@ -68,7 +67,7 @@ export function PhotoPicker({ value, onChange, isTemporary }: PhotoPickerProps):
       onChange({ ...(isTemporary ? photo : await fileStore.persistFile(photo)), id: randomUUID() });
     } catch (error) {
       if (error instanceof DeviceError && error.reason === 'denied') setIsCameraDenied(true);
-      else showToast({ tone: 'danger', message: describeError(error) });
+      else showErrorToast(error);
     }
   }
 

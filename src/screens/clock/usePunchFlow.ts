@@ -22,7 +22,7 @@ export interface PunchFailure {
   error: unknown;
 }
 
-export type PunchStep =
+type PunchStep =
   | { name: 'choosing'; failure?: PunchFailure }
   | { name: 'reading' | 'sending'; method: VerificationMethod }
   | { name: 'scanning'; onScan(qrCode: string): void }

@@ -22,7 +22,7 @@ export function formatNames(names: string[]): string {
   return t('imports.preview.andMore', { names: listedNames, number: formatCount(hiddenCount) });
 }
 
-export function formatColumns(columns: ImportColumn[]): string {
+function formatColumns(columns: ImportColumn[]): string {
   return columns.map((column) => t(`imports.columns.${column}`)).join(', ');
 }
 

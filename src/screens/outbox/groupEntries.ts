@@ -4,7 +4,7 @@ import type { OutboxEntry } from '@/services/outbox/types';
 /** These stay listed for a week after they are synced, as proof that they arrived. */
 const RUN_KINDS = ['syncPatrol', 'syncInspection'];
 
-export type SectionName = 'others' | 'runs';
+type SectionName = 'others' | 'runs';
 
 /** A section's name, followed by its entries. */
 export type PendingRow = SectionName | OutboxEntry;

@@ -12,7 +12,7 @@ const FEEDBACK = {
   unknown: { haptic: 'error', tone: 'warning' },
 } as const;
 
-export type ScanMode = 'single' | 'continuous';
+type ScanMode = 'single' | 'continuous';
 
 interface TagScanner {
   /** Null while the reader is off. */
