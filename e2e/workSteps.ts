@@ -4,7 +4,11 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import type { InspectionDetail, InspectionPlanDetail } from '@/services/generated/api';
+import type {
+  InspectionDetail,
+  InspectionPlanCreate,
+  InspectionPlanDetail,
+} from '@/services/generated/api';
 
 import { ROOT_DIRECTORY } from '../dev/scripts/commands';
 import { pressButton } from './setupSteps';
@@ -17,8 +21,11 @@ export const PLAN_NAME = 'Fire safety round';
 export const EXITS_ITEM = 'Escape routes are clear';
 export const SIGNS_ITEM = 'Exit signs are lit';
 
-export function createPlan(manager: User): Promise<InspectionPlanDetail> {
-  const body = { id: randomUUID(), name: PLAN_NAME, items: [EXITS_ITEM, SIGNS_ITEM] };
+export function createPlan(
+  manager: User,
+  fields: Partial<InspectionPlanCreate> = {},
+): Promise<InspectionPlanDetail> {
+  const body = { id: randomUUID(), name: PLAN_NAME, items: [EXITS_ITEM, SIGNS_ITEM], ...fields };
   return getData(manager.api.POST('/inspection-plans', { body }));
 }
 

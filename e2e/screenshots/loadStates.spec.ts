@@ -1,45 +1,54 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { openAnnouncements } from '../announcementSteps';
 import { openPatrols, openRoute } from '../patrolSteps';
 import { openStaffTab, pressButton } from '../setupSteps';
 import { openFlaggedShifts } from '../shiftReviewSteps';
-import { captureAtText, captureScreen, controlDevice, expect, signIn, test } from '../support';
-import { getStack } from '../support/stack';
-import { openWorkSegment } from '../workSteps';
+import {
+  captureAtText,
+  captureLoadStates,
+  controlDevice,
+  createEmployee,
+  expect,
+  failRequest,
+  getLocalTime,
+  signIn,
+  test,
+} from '../support';
+import { createPlan, openWorkSegment } from '../workSteps';
+
+const ROLES = [
+  {
+    role: 'manager',
+    email: 'daniel@example.com',
+    tabs: ['Home', 'Approvals', 'Staff', 'Work', 'Reports'],
+  },
+  { role: 'employee', email: 'maya@example.com', tabs: ['Home', 'Requests', 'Work', 'Profile'] },
+];
 
 function pressRow(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
-/** Captures the screen that `openScreen` shows while loading, failed and offline, then lets it load. */
-async function captureLoadStates(
-  page: Page,
-  name: string,
-  openScreen: () => Promise<void>,
-): Promise<void> {
-  const apiPattern = `${getStack().apiUrl}/**`;
-  const skeleton = page.getByRole('progressbar', { name: 'Loading' });
-  const retryButton = page.getByRole('button', { name: 'Retry' });
-  const failRequest = (route: Route): Promise<void> => route.fulfill({ status: 500 });
+/** Restarts the app without its persisted queries. */
+async function reloadWithoutCache(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('queries:'));
+    cacheKeys.forEach((key) => localStorage.removeItem(key));
+  });
+  await page.reload();
+}
 
-  const heldRoutes: Route[] = [];
-  await page.route(apiPattern, (route) => void heldRoutes.push(route));
-  await openScreen();
-  await expect(skeleton.first()).toBeVisible();
-  await captureScreen(page, `load-${name}-loading`);
-
-  await page.route(apiPattern, failRequest);
-  await Promise.all(heldRoutes.map(failRequest));
-  await captureAtText(page, "This didn't load", `load-${name}-failed`);
-
-  await controlDevice(page, 'setAirplaneMode', true);
-  await retryButton.click();
-  await captureAtText(page, /^This will load as soon as/, `load-${name}-offline`);
-
-  await page.unroute(apiPattern);
-  await controlDevice(page, 'setAirplaneMode', false);
-  await expect(retryButton.or(skeleton)).toHaveCount(0);
+for (const { role, email, tabs } of ROLES) {
+  test(`${role} tabs`, async ({ openApp }) => {
+    const page = await openApp(await signIn(email));
+    for (const tab of tabs) {
+      await captureLoadStates(page, `${role}-${tab.toLowerCase()}`, async () => {
+        await reloadWithoutCache(page);
+        await page.getByRole('tab', { name: tab }).click();
+      });
+    }
+  });
 }
 
 test('tasks and inspections', async ({ openApp }) => {
@@ -53,6 +62,46 @@ test('tasks and inspections', async ({ openApp }) => {
     page.getByRole('radio', { name: 'Results' }).click(),
   );
   await captureLoadStates(page, 'result', () => pressRow(page, '2 failed'));
+});
+
+test('route and plan lists', async ({ openApp }) => {
+  const page = await openApp(await signIn('daniel@example.com'));
+  await captureLoadStates(page, 'routes', async () => {
+    await reloadWithoutCache(page);
+    await openPatrols(page);
+  });
+  await captureLoadStates(page, 'plans', async () => {
+    await reloadWithoutCache(page);
+    await openWorkSegment(page, 'Inspections');
+  });
+});
+
+test('a route that was not prefetched', async ({ openApp }) => {
+  const page = await openApp(await signIn('lena@example.com'));
+  await page.route('**/patrol-routes*', failRequest);
+  await reloadWithoutCache(page);
+  await page.getByRole('button', { name: /Warehouse round/ }).waitFor();
+  await captureLoadStates(page, 'route', async () => {
+    await page.unroute('**/patrol-routes*');
+    await pressRow(page, /Warehouse round/);
+  });
+});
+
+test('a plan that was not prefetched', async ({ company, openApp }) => {
+  const employee = await createEmployee(company);
+  await createPlan(company.manager, {
+    assigneeId: employee.employeeId,
+    dueDate: getLocalTime('Europe/Berlin', 24 * 60).date,
+  });
+  const page = await openApp(employee);
+  await page.route('**/inspection-plans*', failRequest);
+  await reloadWithoutCache(page);
+  await pressButton(page, /^Notifications/);
+  await page.getByRole('button', { name: /New inspection/ }).waitFor();
+  await captureLoadStates(page, 'plan', async () => {
+    await page.unroute('**/inspection-plans*');
+    await pressRow(page, /New inspection/);
+  });
 });
 
 test('patrols', async ({ openApp }) => {
@@ -77,7 +126,9 @@ test('accidents and announcements', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureLoadStates(page, 'announcements', () => openAnnouncements(page));
-  await pressButton(page, /Planning your annual leave/);
+  await captureLoadStates(page, 'announcement', () =>
+    pressButton(page, /Planning your annual leave/),
+  );
   await page.getByRole('img', { name: 'Page 1' }).waitFor();
   await captureLoadStates(page, 'readers', () => pressButton(page, /Who has read it/));
 });
@@ -130,4 +181,21 @@ test('timesheets', async ({ openApp }) => {
   await captureLoadStates(page, 'report', () => pressButton(page, 'Previous month'));
   await captureLoadStates(page, 'timesheets', () => pressButton(page, /^Timesheets Each/));
   await captureLoadStates(page, 'timesheet', () => pressRow(page, 'Ana Popescu'));
+});
+
+// These forms open with their record already loaded, so only the exit form's lists can fail.
+test('employee forms', async ({ openApp }) => {
+  const page = await openApp(await signIn('daniel@example.com'));
+  await openStaffTab(page);
+  await pressRow(page, 'Ana Popescu');
+  await page.getByRole('button', { name: 'Record exit' }).waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await captureLoadStates(page, 'exit-form', () => pressButton(page, 'Record exit'));
+  await pressButton(page, 'Back');
+  await controlDevice(page, 'setAirplaneMode', true);
+  await pressButton(page, 'Transfer');
+  await captureAtText(page, 'Effective from', 'load-transfer-form-offline');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Edit/);
+  await captureAtText(page, 'Full name', 'load-employee-form-offline');
 });

@@ -2,12 +2,12 @@ import { planShift } from '../clockSteps';
 import { pressButton } from '../setupSteps';
 import {
   captureAtText,
+  captureLoadStates,
   captureScreen,
   createEmployee,
   createPoint,
   createShift,
   expect,
-  holdRequests,
   signIn,
   test,
 } from '../support';
@@ -27,18 +27,15 @@ test('notifications', async ({ company, openApp }) => {
   await captureScreen(page, 'notifications');
 });
 
-test('an inbox that loads slowly, and a shift that has been deleted', async ({
+test('an inbox that has to load, and a shift that has been deleted', async ({
   company,
   openApp,
 }) => {
   const { employee, shift } = await planShift(company);
   await company.manager.api.DELETE('/shifts/{id}', { params: { path: { id: shift.id } } });
   const page = await openApp(employee);
-  const releaseRequests = await holdRequests(page, '**/notifications*');
-  await pressButton(page, /^Notifications/);
-  await captureScreen(page, 'notifications-loading');
-
-  releaseRequests();
+  await page.getByRole('button', { name: /^Notifications/ }).waitFor();
+  await captureLoadStates(page, 'notifications', () => pressButton(page, /^Notifications/));
   await pressButton(page, /New shift/);
   await captureAtText(page, 'This shift is no longer planned', 'shift-detail-deleted');
 });

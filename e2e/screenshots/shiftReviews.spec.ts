@@ -1,8 +1,9 @@
 import { planShift } from '../clockSteps';
 import { pickOption, pressButton } from '../setupSteps';
-import { fillAccidentForm, openFlaggedShifts, openShiftCard } from '../shiftReviewSteps';
+import { fillAccidentForm, openFlaggedShifts } from '../shiftReviewSteps';
 import {
   captureAtText,
+  captureLoadStates,
   captureScreen,
   controlDevice,
   createPunch,
@@ -28,6 +29,10 @@ test('flagged shifts in the demo company', async ({ openApp }) => {
   await pressButton(page, 'Correct times');
   await captureAtText(page, 'Breaks in minutes', 'shift-correction');
   await page.getByLabel('Reason').fill('The gate log shows when he left.');
+  await controlDevice(page, 'setAirplaneMode', true);
+  await pressButton(page, 'Save correction');
+  await captureAtText(page, 'Needs a connection.', 'shift-correction-offline');
+  await controlDevice(page, 'setAirplaneMode', false);
   await pressButton(page, 'Save correction');
   await captureAtText(page, 'Corrected by Daniel Okafor', 'shift-review-corrected');
 });
@@ -44,8 +49,10 @@ test('a late shift', async ({ company, openApp }) => {
   await pressButton(managerPage, 'Send report');
 
   const page = await openApp(employee);
-  await openShiftCard(page);
-  await pressButton(page, /Late-arrival report/);
+  await pressButton(page, /^Notifications/);
+  const notification = page.getByRole('button', { name: /Late-arrival report/ });
+  await notification.waitFor();
+  await captureLoadStates(page, 'late-report', () => notification.click());
   await captureAtText(page, 'Planned start', 'late-report');
   await pressButton(page, 'Open shift');
   await controlDevice(page, 'setAirplaneMode', true);

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { openPicker, openStaffTab, pickDateOrTime, pressButton } from '../setupSteps';
-import { captureAtText, controlDevice, expect, getLocalTime, signIn, test } from '../support';
+import {
+  captureAtText,
+  controlDevice,
+  expect,
+  failRequest,
+  getLocalTime,
+  signIn,
+  test,
+} from '../support';
 
 const NEXT_WEEK = getLocalTime('Europe/Berlin', 7 * 24 * 60).date;
 
@@ -41,7 +49,7 @@ test("a person's page, transfer and exit", async ({ openApp }) => {
 test("a person's page whose sections fail to load", async ({ openApp }) => {
   const page = await openApp(await signIn('daniel@example.com'));
   await openStaffTab(page);
-  await page.route(/employeeId=/, (route) => route.fulfill({ status: 500 }));
+  await page.route(/employeeId=/, failRequest);
   await openPerson(page, 'Ana Popescu');
   await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
