@@ -54,6 +54,7 @@ export function ListRow({
   // and a link goes under the texts.
   const isNarrow = useIsNarrow();
   const isActionBelow = isNarrow && !onPress;
+  const contentStyle = [styles.content, isNarrow && styles.narrowContent];
   const content = (
     <>
       {leading}
@@ -95,12 +96,12 @@ export function ListRow({
           aria-selected={isSelected}
           disabled={isDisabled}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {!isActionBelow && action && <TextLink {...action} style={styles.action} />}
       {controls ? <View style={styles.controls}>{controls}</View> : null}
@@ -119,6 +120,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_INSET,
     paddingVertical: spacing.md - 1,
   },
+  narrowContent: { gap: spacing.sm },
   texts: { flex: 1, gap: 1 },
   titleLine: {
     flexDirection: 'row',
@@ -132,7 +134,7 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%' },
   // The margins absorb the excess height of the link's touch target.
   actionBelow: { marginVertical: -spacing.sm, justifyContent: 'flex-start' },
-  narrowChevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
+  narrowChevron: { marginHorizontal: -spacing.sm },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
   action: { maxWidth: '40%', paddingRight: ROW_INSET },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

@@ -15,13 +15,13 @@ export function getNextWeekday(date: string): string {
   return format(addBusinessDays(parseISO(date), 1), 'yyyy-MM-dd');
 }
 
-/** "0.5 day", "1 day" or "3 days" */
+/** "0.5 days", "1 day" or "3 days" */
 export function formatDays(days: number): string {
-  const isSingular = days !== 0 && Math.abs(days) <= 1;
+  const isSingular = Math.abs(days) === 1;
   return t(isSingular ? 'leave.singleDay' : 'leave.severalDays', { days });
 }
 
-/** "+2 days" or "-0.5 day" */
+/** "+2 days" or "-0.5 days" */
 export function formatDayChange(days: number): string {
   return `${days > 0 ? '+' : ''}${formatDays(days)}`;
 }

@@ -7,6 +7,7 @@ export const common = {
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
+  notSet: 'Not set',
   retry: 'Retry',
   save: 'Save',
   search: 'Search',

@@ -7,7 +7,6 @@ export const profile = {
   jobTitle: 'Title',
   hireDate: 'Hire date',
   workingDays: 'Working days',
-  notSet: 'Not set',
   iban: {
     section: 'Bank account',
     label: 'IBAN',

@@ -33,7 +33,6 @@ export const staff = {
   sendInvitation: 'Send an invitation',
   sendInvitationHint: 'An e-mail tells them how to sign in.',
   jobChangeHint: 'After their first day, a new department or title is saved as a transfer today.',
-  none: 'None',
   fullName: 'Full name',
   email: 'E-mail',
   emailHint: 'They sign in with a code sent to this address.',

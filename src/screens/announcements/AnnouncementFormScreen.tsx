@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { TextField } from '@/components/form/TextField';
@@ -58,11 +58,18 @@ export function AnnouncementFormScreen(): ReactElement {
         )
       }
     >
-      <PdfField
-        file={file}
-        error={form.formState.errors.file?.message}
-        isDisabled={submission.isSubmitting}
-        onPick={selectFile}
+      <Controller
+        control={form.control}
+        name="file"
+        render={({ field, fieldState }) => (
+          <PdfField
+            ref={field.ref}
+            file={file}
+            error={fieldState.error?.message}
+            isDisabled={submission.isSubmitting}
+            onPick={selectFile}
+          />
+        )}
       />
       <TextField
         control={form.control}

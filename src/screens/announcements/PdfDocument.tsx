@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/ErrorState';
 import { pageStyles } from '@/components/pageStyles';
 import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/device';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -19,7 +20,9 @@ const SKELETON_PAGE_HEIGHT = 500;
 export function PageSkeleton(): ReactElement {
   return (
     <View style={pageStyles.content}>
-      <Skeleton height={SKELETON_PAGE_HEIGHT} />
+      <SkeletonGroup>
+        <Skeleton height={SKELETON_PAGE_HEIGHT} />
+      </SkeletonGroup>
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 
-import { Field } from '@/components/form/Field';
+import { Field, type FieldHandle } from '@/components/form/Field';
 import { IconSquare } from '@/components/IconSquare';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -11,17 +11,18 @@ import { formatFileSize } from '@/utils/fileSizes';
 import { PDF_LIMIT_MB } from '@/validators/announcement';
 
 interface PdfFieldProps {
+  ref: Ref<FieldHandle>;
   file: LocalFile | null;
   error?: string;
   isDisabled: boolean;
   onPick(file: LocalFile): void;
 }
 
-export function PdfField({ file, error, isDisabled, onPick }: PdfFieldProps): ReactElement {
+export function PdfField({ ref, file, error, isDisabled, onPick }: PdfFieldProps): ReactElement {
   const pickPdf = usePickDocument(['application/pdf'], onPick);
   const replaceAction = { label: t('announcements.form.replaceFile'), onPress: pickPdf };
   return (
-    <Field label={t('announcements.form.file')} error={error}>
+    <Field ref={ref} label={t('announcements.form.file')} error={error}>
       <ListCard>
         {file ? (
           <ListRow

@@ -1,4 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { BYTES_PER_MB } from '@/utils/fileSizes';
+import { PDF_LIMIT_MB } from '@/validators/announcement';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
@@ -57,6 +61,17 @@ test('an announcement that could not be shown stays unread', async () => {
   expect(screen.getByRole('button', { name: BANNER_NAME })).toBeOnTheScreen();
 });
 
+test('a PDF that could not be downloaded offline loads on reconnect', async () => {
+  const { server, device } = await renderOfflineHome({ isDownloaded: false });
+  await pressButton(BANNER_NAME);
+  await screen.findByText('Not on this phone yet');
+  server.setResponse('get', '/files/{id}', undefined);
+
+  await act(async () => device.setAirplaneMode(false));
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull());
+});
+
 test('a PDF that needs a password is refused with that reason, and the title is kept', async () => {
   const { server } = await renderFormWithFile(new File(['%PDF-'], 'Winter_rules.pdf'));
   server.setRefusal('post', '/files', { code: 'pdf_password' });
@@ -65,4 +80,14 @@ test('a PDF that needs a password is refused with that reason, and the title is 
 
   expect(screen.getByText(/This PDF needs a password/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Winter rules');
+});
+
+test('a submit with a PDF over the limit scrolls to the error', async () => {
+  const content = new Uint8Array(PDF_LIMIT_MB * BYTES_PER_MB + 1);
+  await renderFormWithFile(new File([content], 'Winter_rules.pdf'));
+  const measureLayout = jest.mocked(View.prototype.measureLayout).mockClear();
+
+  await pressButton('Publish');
+
+  await waitFor(() => expect(measureLayout).toHaveBeenCalled());
 });

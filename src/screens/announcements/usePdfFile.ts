@@ -24,8 +24,9 @@ export function usePdfFile(
     // The cached copy needs no connection.
     networkMode: 'always',
     retry: false,
-    // The file never changes, and a refetch would reload the open document.
-    staleTime: 'static',
+    // The file never changes, and a refetch would reload the open document. A failed download
+    // stays stale, so that it is repeated on reconnect.
+    staleTime: ({ state }) => (state.data === undefined ? 0 : 'static'),
     // The system can evict the copy, so each opening asks the file store again.
     gcTime: 0,
   });

@@ -59,14 +59,23 @@ function YearChargeCard({
 interface LeavePreviewCardProps {
   period: LeavePreviewQuery;
   usesBalance: boolean;
+  /** The error that the form shows beside its dates. The card does not repeat it. */
+  dateError?: string;
 }
 
-export function LeavePreviewCard({ period, usesBalance }: LeavePreviewCardProps): ReactElement {
+export function LeavePreviewCard({
+  period,
+  usesBalance,
+  dateError,
+}: LeavePreviewCardProps): ReactElement | null {
   const isOnline = useIsOnline();
   const { data: preview, error } = useLeavePreview(period);
   const label = t('leave.form.thisRequest');
 
-  if (isRefusal(error)) return <Banner tone="warning" message={describeError(error)} />;
+  if (isRefusal(error)) {
+    const message = describeError(error);
+    return message === dateError ? null : <Banner tone="warning" message={message} />;
+  }
   if (!isOnline || error) {
     return <Banner tone="accent" icon="cloud-offline" message={t('leave.form.countedLater')} />;
   }

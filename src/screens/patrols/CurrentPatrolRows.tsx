@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { StatusPill } from '@/components/StatusPill';
 import { t } from '@/i18n';
 import type { ScheduledPatrolSummary } from '@/services/generated/api';
@@ -12,12 +13,14 @@ import { formatTime } from '@/utils/dates';
 export function ActiveRunRow({ run: { route, scans } }: { run: LocalRun }): ReactElement {
   const navigation = useNavigation();
   const resumeRun = (): void => navigation.navigate('ActivePatrol');
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       leading={<IconSquare icon="walk-outline" tone="success" />}
       title={route.name}
       subtitle={t('patrols.progress', { scanned: scans.length, total: route.checkpoints.length })}
-      action={{ label: t('patrols.home.resume'), onPress: resumeRun }}
+      // The whole row resumes the patrol, so a narrow line can do without the link.
+      action={isNarrow ? undefined : { label: t('patrols.home.resume'), onPress: resumeRun }}
       onPress={resumeRun}
     />
   );

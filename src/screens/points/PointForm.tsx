@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { Controller, useForm, useWatch, type Resolver } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { Field } from '@/components/form/Field';
@@ -59,10 +59,17 @@ export function PointForm({ point }: { point?: PointDetail }): ReactElement {
         placeholder={t('points.namePlaceholder')}
         autoCapitalize="words"
       />
-      <Field
-        label={t('points.methods')}
-        hint={t('points.methodsHint')}
-        error={form.formState.errors.methods?.message}
+      <Controller
+        control={control}
+        name="methods"
+        render={({ field, fieldState }) => (
+          <Field
+            ref={field.ref}
+            label={t('points.methods')}
+            hint={t('points.methodsHint')}
+            error={fieldState.error?.message}
+          />
+        )}
       />
       <MethodCard control={control} method="qr" />
       <MethodCard control={control} method="gps">

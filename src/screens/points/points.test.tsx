@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { InMemoryServer } from '../../../dev/fakes/inMemoryServer';
 import { buildAccount } from '../../../dev/testing/factories';
@@ -28,6 +29,15 @@ test('a point needs at least one method', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('Turn on at least one method.')).toBeOnTheScreen();
+});
+
+test('a submit without a method scrolls to the error', async () => {
+  await renderNewPoint('QR code');
+  const measureLayout = jest.mocked(View.prototype.measureLayout).mockClear();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(measureLayout).toHaveBeenCalled());
 });
 
 test('a pasted pair of coordinates is saved as the position', async () => {

@@ -22,11 +22,11 @@ export function PersonalDataSection(): ReactElement {
           <DetailRow label={t('profile.company')} value={companyName} />
           <DetailRow
             label={t('profile.department')}
-            value={employee.departmentName ?? t('profile.notSet')}
+            value={employee.departmentName ?? t('common.notSet')}
           />
           <DetailRow
             label={t('profile.jobTitle')}
-            value={employee.titleName ?? t('profile.notSet')}
+            value={employee.titleName ?? t('common.notSet')}
           />
           <DetailRow label={t('profile.hireDate')} value={formatDate(employee.hireDate)} />
           <DetailRow

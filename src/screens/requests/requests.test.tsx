@@ -67,6 +67,18 @@ test('the leave form opens on the next free working day', async () => {
   expect(screen.getByRole('button', { name: 'From, Wed 10 Mar' })).toBeOnTheScreen();
 });
 
+test('a refusal that the preview also reports is shown once', async () => {
+  const { server } = await renderLeaveForm();
+  const refusal = { code: 'no_working_days', params: { field: 'startDate' } };
+  server.setRefusal('get', '/leave-preview', refusal);
+  server.setRefusal('post', '/requests', refusal);
+  await pressControl('switch', 'Half day');
+
+  await pressButton('Send request');
+
+  expect(screen.getAllByText('Choose at least one working day.')).toHaveLength(1);
+});
+
 test('offline, the leave form says before sending that it will be queued', async () => {
   const { device } = await renderLeaveForm();
 

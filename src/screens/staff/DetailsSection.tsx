@@ -15,9 +15,9 @@ export function DetailsSection({ employee }: { employee: EmployeeDetail }): Reac
         <DetailRow label={t('staff.email')} value={employee.email} />
         <DetailRow
           label={t('staff.department')}
-          value={employee.departmentName ?? t('staff.none')}
+          value={employee.departmentName ?? t('common.notSet')}
         />
-        <DetailRow label={t('staff.jobTitle')} value={employee.titleName ?? t('staff.none')} />
+        <DetailRow label={t('staff.jobTitle')} value={employee.titleName ?? t('common.notSet')} />
         <DetailRow label={t('staff.hireDate')} value={formatDate(employee.hireDate)} />
         {employee.exitDate && (
           <DetailRow label={t('staff.exitDate')} value={formatDate(employee.exitDate)} />

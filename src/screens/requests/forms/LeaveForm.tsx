@@ -42,6 +42,7 @@ export function LeaveForm({ employee, refusedEntry }: RequestFormProps): ReactEl
     },
   });
   const { control, resetField } = form;
+  const { errors } = form.formState;
   const [chosenEmployee, leaveType, startDate, endDate, isHalfDay, half] = useWatch({
     control,
     name: ['employee', 'leaveType', 'startDate', 'endDate', 'isHalfDay', 'half'],
@@ -120,6 +121,7 @@ export function LeaveForm({ employee, refusedEntry }: RequestFormProps): ReactEl
       <LeavePreviewCard
         period={{ employeeId, startDate, endDate, halfDay }}
         usesBalance={leaveType === 'annual'}
+        dateError={(errors.startDate ?? errors.endDate)?.message}
       />
     </FormScreen>
   );
