@@ -1,4 +1,4 @@
-import { advanceSchema, overtimeSchema } from './request';
+import { advanceSchema, offlineOvertimeSchema } from './request';
 
 function parseAmount(amount: string) {
   return advanceSchema.safeParse({ amount, currency: 'EUR', reason: 'Car repair' }).data?.amount;
@@ -16,9 +16,9 @@ test.each([
   ['08:00', true],
   ['08:01', false],
   ['20:00', false],
-])('overtime from 20:00 to %s is valid: %s', (endTime, isValid) => {
+])('offline, overtime from 20:00 to %s is valid: %s', (endTime, isValid) => {
   const employee = { id: 'maya', name: 'Maya Demir' };
   const values = { employee, date: '2027-03-01', startTime: '20:00', endTime, note: '' };
 
-  expect(overtimeSchema.safeParse(values).success).toBe(isValid);
+  expect(offlineOvertimeSchema.safeParse(values).success).toBe(isValid);
 });

@@ -34,21 +34,20 @@ export const leaveSchema = z
     message: t('errors.leave_range'),
   });
 
-export const overtimeSchema = z
-  .object({
-    employee: referenceField,
-    date: choiceField,
-    startTime: choiceField,
-    endTime: choiceField,
-    note: optionalFreeTextField,
-  })
-  .refine(
-    ({ startTime, endTime }) => countPlannedMinutes(startTime, endTime) <= MAX_OVERTIME_MINUTES,
-    {
-      path: ['endTime'],
-      message: t('errors.overtime_duration'),
-    },
-  );
+/** The server checks the length, which daylight saving can change. */
+export const overtimeSchema = z.object({
+  employee: referenceField,
+  date: choiceField,
+  startTime: choiceField,
+  endTime: choiceField,
+  note: optionalFreeTextField,
+});
+
+/** A queued request would be refused only later, so its wall-clock length is checked at once. */
+export const offlineOvertimeSchema = overtimeSchema.refine(
+  ({ startTime, endTime }) => countPlannedMinutes(startTime, endTime) <= MAX_OVERTIME_MINUTES,
+  { path: ['endTime'], message: t('errors.overtime_duration') },
+);
 
 export const advanceSchema = z.object({
   // It stays text, so that no binary fraction reaches the server.

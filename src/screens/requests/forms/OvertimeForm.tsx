@@ -12,6 +12,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useDurationText } from '@/hooks/useDurationText';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useHolidays } from '@/hooks/useLeave';
 import { useRequestContext } from '@/hooks/useRequests';
 import { useIsManager } from '@/hooks/useServices';
@@ -21,7 +22,7 @@ import { addDaysToDate, formatDate, getToday } from '@/utils/dates';
 import { getYear } from '@/utils/leaveDates';
 import { suggestOvertimeType } from '@/utils/overtime';
 import { endsNextDay } from '@/utils/plannedTimes';
-import { overtimeSchema } from '@/validators/request';
+import { offlineOvertimeSchema, overtimeSchema } from '@/validators/request';
 
 import { FigureRow } from '../FigureRow';
 import { RequestFormHeader } from './RequestFormHeader';
@@ -35,9 +36,10 @@ const OVERTIME_TYPES: OvertimeType[] = ['weekday', 'weekend', 'holiday', 'night'
 
 export function OvertimeForm({ employee, refusedEntry }: RequestFormProps): ReactElement {
   const isManager = useIsManager();
+  const isOnline = useIsOnline();
   const refused = getRefusedPayload('overtime', refusedEntry);
   const form = useForm({
-    resolver: zodResolver(overtimeSchema),
+    resolver: zodResolver(isOnline ? overtimeSchema : offlineOvertimeSchema),
     defaultValues: {
       employee,
       date: refused?.date ?? getToday(),
