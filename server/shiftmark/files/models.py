@@ -26,6 +26,7 @@ class StoredFile(AuthoredRecord):
 
     kind: Mapped[FileKind]
     size_bytes: Mapped[int]
+    # Has STORAGE EXTERNAL, because each chunk of a compressed value is decoded from its start.
     content: Mapped[bytes] = mapped_column(deferred=True, deferred_raiseload=True)
     owner_kind: Mapped[OwnerKind | None]
     owner_id: Mapped[UUID | None]

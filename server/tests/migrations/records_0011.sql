@@ -45,3 +45,8 @@ FROM authorship,
 INSERT INTO assets (company_id, created_by, created_at, id, employee_id, item, folded_text, given_at)
 SELECT authorship.*, md5('radio')::uuid, md5('jonas')::uuid, 'Radio', 'radio', '2026-06-01'
 FROM authorship;
+
+-- PostgreSQL compresses this content.
+INSERT INTO files (company_id, created_by, created_at, id, kind, size_bytes, content)
+SELECT authorship.*, md5('notice')::uuid, 'pdf', 60000, repeat('notice', 10000)::bytea
+FROM authorship;

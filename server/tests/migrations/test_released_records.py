@@ -40,3 +40,9 @@ def test_an_asset_gets_the_name_of_its_holder(upgraded_database):
     rows = upgraded_database.execute("SELECT item, folded_holder_name FROM assets")
 
     assert dict(rows.fetchall()) == {"Radio": "jonas"}
+
+
+def test_a_compressed_file_is_stored_uncompressed_and_unchanged(upgraded_database):
+    rows = upgraded_database.execute("SELECT pg_column_compression(content), content FROM files")
+
+    assert rows.fetchall() == [(None, b"notice" * 10000)]
