@@ -1,5 +1,5 @@
 import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { ListRow } from './ListRow';
 import { PagedList, type Page } from './PagedList';
@@ -35,6 +35,13 @@ function renderList(queryFn: () => Promise<Page<{ id: string }>>) {
     );
   }
   render(<List />);
+  return client;
+}
+
+function getCellLayoutHandler(title: string) {
+  let node = screen.getByText(title);
+  while (!node.props.onLayout) node = node.parent;
+  return node.props.onLayout;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -83,4 +90,22 @@ test('Retry loads a next page that failed', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Maya')).toBeOnTheScreen();
+});
+
+test.each([
+  ['was removed', 'Lena'],
+  ['has moved up', 'Maya'],
+])('a late layout event of a row that %s is ignored', async (_, remainingName) => {
+  const client = renderList(
+    jest
+      .fn()
+      .mockResolvedValueOnce(createPage(['Lena', 'Maya']))
+      .mockResolvedValue(createPage([remainingName])),
+  );
+  await screen.findByText('Maya');
+  const onLayout = getCellLayoutHandler('Maya');
+  await act(() => client.refetchQueries());
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 64 } } })).not.toThrow();
 });

@@ -9,6 +9,7 @@ import { radii, spacing, useTheme } from '@/theme';
 
 import { Banner } from './Banner';
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 import { ListSkeleton } from './ListSkeleton';
 import { QueryFallback } from './QueryFallback';
 import { Section } from './Section';
@@ -83,6 +84,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
+import { ListCell } from '@/components/ListCell';
 import { OutboxEntryRow } from '@/components/OutboxEntryRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -77,6 +78,7 @@ export function PendingRecordsScreen(): ReactElement {
       <FlashList
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
         ListHeaderComponent={rows.length > 0 ? <Totals rows={rows} /> : null}
