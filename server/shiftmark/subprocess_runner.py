@@ -9,6 +9,7 @@ The pools of `concurrent.futures` and AnyIO keep an idle process, and with it th
 
 import asyncio
 import pickle
+import signal
 import sys
 from collections.abc import Callable
 from contextlib import suppress
@@ -103,6 +104,8 @@ class SubprocessRunner:
 
 def _serve_calls() -> None:
     """The subprocess. Any exception but an `ApiError` ends it, with a traceback in the log."""
+    # A process manager interrupts the whole tree, and the API process still finishes its calls.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
     # Only Linux counts mapped memory towards this limit.
     if sys.platform == "linux":
         import resource

@@ -1,5 +1,6 @@
 import asyncio
 import os
+import signal
 import subprocess
 import sys
 import time
@@ -49,6 +50,10 @@ async def test_crash_fails_only_its_own_call(runner):
     )
 
     assert (type(crash), result) == (SubprocessAbortedError, 1)
+
+
+async def test_subprocess_ignores_an_interrupt(runner):
+    assert await runner.run_function(signal.raise_signal, signal.SIGINT) is None
 
 
 async def test_call_past_the_timeout_is_aborted(runner, monkeypatch):
