@@ -35,7 +35,7 @@ export const home = {
   forYou: 'For you',
   shortcuts: {
     Accidents: { title: 'Work accidents', hint: 'Report one, or follow your reports' },
-    Announcements: { title: 'Announcements', hint: 'Notices for the whole company' },
+    Announcements: { title: 'Announcements', hint: 'Notices for all staff' },
     Holidays: { title: 'Holidays', hint: "Days that don't count as leave" },
     MyShifts: { title: 'My shifts', hint: 'Your own schedule' },
     Organization: { title: 'Departments and titles', hint: 'How your staff is organized' },

@@ -45,6 +45,10 @@ export function CorrectionForm({
   return (
     <FormScreen
       {...submission}
+      // Only a request goes through the outbox.
+      offlineMessage={
+        variant === 'request' ? submission.offlineMessage : t('failures.needsConnection')
+      }
       submitLabel={t(`shiftReviews.${variant}.submit`)}
       header={
         <ScreenHeader

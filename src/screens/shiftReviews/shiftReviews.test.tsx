@@ -46,6 +46,15 @@ test('approving offline says that it needs a connection', async () => {
   expect(screen.getByText('Needs a connection.')).toBeOnTheScreen();
 });
 
+test("offline, a manager's correction form says that it needs a connection", async () => {
+  const { device } = await openFlaggedShift('manager');
+  await pressButton('Correct times');
+
+  await act(async () => device.setAirplaneMode(true));
+
+  expect(screen.getByText('Needs a connection.')).toBeOnTheScreen();
+});
+
 test('an employee cannot decide their flagged shift', async () => {
   await openFlaggedShift('employee');
 
