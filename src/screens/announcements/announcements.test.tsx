@@ -69,7 +69,9 @@ test('a PDF that could not be downloaded offline loads on reconnect', async () =
 
   await act(async () => device.setAirplaneMode(false));
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen(),
+  );
 });
 
 test('a PDF that needs a password is refused with that reason, and the title is kept', async () => {
