@@ -43,7 +43,7 @@ test('timesheets of the demo company', async ({ openApp }) => {
   await pressButton(page, 'Back');
 
   await page.getByPlaceholder('Search by name').filter({ visible: true }).fill('zzz');
-  await captureAtText(page, 'Nobody matches', 'timesheets-no-match');
+  await captureAtText(page, 'Nobody found', 'timesheets-no-match');
 });
 
 test('reports without records, and the export', async ({ company, openApp }) => {

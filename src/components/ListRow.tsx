@@ -80,7 +80,11 @@ export function ListRow({
         {isActionBelow && action && <TextLink {...action} style={styles.actionBelow} />}
       </View>
       {!isNarrow && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+      {isSelected && (
+        <View style={isNarrow && styles.narrowTick}>
+          <Icon name="checkmark-circle" size={22} color="accent" />
+        </View>
+      )}
       {hasChevron && !isDisabled && (
         <View style={isNarrow && styles.narrowChevron}>
           <Icon name="chevron-forward" size={18} color="secondary" />
@@ -135,6 +139,7 @@ const styles = StyleSheet.create({
   // The margins absorb the excess height of the link's touch target.
   actionBelow: { marginVertical: -spacing.sm, justifyContent: 'flex-start' },
   narrowChevron: { marginHorizontal: -spacing.sm },
+  narrowTick: { marginLeft: -spacing.xs, marginRight: -spacing.sm },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
   action: { maxWidth: '40%', paddingRight: ROW_INSET },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

@@ -42,6 +42,6 @@ export const home = {
     Points: { title: 'Verification points', hint: 'Where and how people clock in' },
     Requests: { title: 'Requests', hint: 'Your own, and those you raise for staff' },
     Timesheet: { title: 'My timesheet', hint: 'Your hours, month by month' },
-    Workflows: { title: 'Approval workflows', hint: 'Who decides each kind of request' },
+    Workflows: { title: 'Approval workflows', hint: 'Who decides each type of request' },
   },
 };

@@ -5,7 +5,7 @@ export const timesheets = {
   search: 'Search by name',
   emptyTitle: 'Nobody on the payroll',
   emptyMessage: 'Nobody was employed in %{month}. Try another month.',
-  noMatchTitle: 'Nobody matches',
+  noMatchTitle: 'Nobody found',
   noMatchMessage: 'Try another name, department or month.',
   workedOfPlanned: '%{worked} of %{planned} planned',
   noShifts: 'No shifts',

@@ -59,14 +59,14 @@ function YearChargeCard({
 interface LeavePreviewCardProps {
   period: LeavePreviewQuery;
   usesBalance: boolean;
-  /** The error that the form shows beside its dates. The card does not repeat it. */
-  dateError?: string;
+  /** The error that the form already shows. The card does not repeat it. */
+  formError: string | null;
 }
 
 export function LeavePreviewCard({
   period,
   usesBalance,
-  dateError,
+  formError,
 }: LeavePreviewCardProps): ReactElement | null {
   const isOnline = useIsOnline();
   const { data: preview, error } = useLeavePreview(period);
@@ -74,7 +74,7 @@ export function LeavePreviewCard({
 
   if (isRefusal(error)) {
     const message = describeError(error);
-    return message === dateError ? null : <Banner tone="warning" message={message} />;
+    return message === formError ? null : <Banner tone="warning" message={message} />;
   }
   if (!isOnline || error) {
     return <Banner tone="accent" icon="cloud-offline" message={t('leave.form.countedLater')} />;

@@ -121,7 +121,7 @@ export function LeaveForm({ employee, refusedEntry }: RequestFormProps): ReactEl
       <LeavePreviewCard
         period={{ employeeId, startDate, endDate, halfDay }}
         usesBalance={leaveType === 'annual'}
-        dateError={(errors.startDate ?? errors.endDate)?.message}
+        formError={(errors.startDate ?? errors.endDate)?.message ?? submission.errorMessage}
       />
     </FormScreen>
   );
