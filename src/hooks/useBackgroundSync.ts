@@ -23,7 +23,7 @@ export function useBackgroundSync(): void {
     if (isOnline) void outbox.flushEntries();
   }, [isOnline, isForeground, outbox]);
 
-  // On a return, TanStack Query refetches at once, and the socket again when it has subscribed.
+  // TanStack Query itself refetches when the connection or the foreground returns.
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;
     return connectLiveUpdates(config, token, (changes) =>

@@ -62,7 +62,6 @@ export function connectLiveUpdates(
   }
 
   function openSocket(): void {
-    let isSubscribed = false;
     socket = config.createWebSocket(`${config.apiUrl.replace(/^http/, 'ws')}/live`);
     resetSilenceTimer();
     socket.onopen = () => socket.send(JSON.stringify({ token } satisfies LiveAuthentication));
@@ -70,9 +69,8 @@ export function connectLiveUpdates(
       resetSilenceTimer();
       const message = JSON.parse(event.data) as LiveMessage | PushMessage;
       if (!('collections' in message)) return;
-      // The first message confirms the subscription. Changes made before it are unknown.
-      reportChanges(isSubscribed ? message.collections : 'all');
-      isSubscribed = true;
+      // Changes made while the socket was down are unknown.
+      reportChanges(failureCount > 0 ? 'all' : message.collections);
       failureCount = 0;
     };
     socket.onclose = (event) => {

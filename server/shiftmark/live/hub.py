@@ -1,6 +1,7 @@
 import asyncio
 import logging
-from collections import defaultdict
+import time
+from collections import defaultdict, deque
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
 from uuid import UUID
@@ -13,6 +14,8 @@ from shiftmark.live.schemas import Collection
 from shiftmark.live.service import CHANNEL, Change
 
 RECONNECT_DELAY_SECONDS = 1
+# The app fetches its screen while its socket connects, so a new socket gets these changes too.
+REPLAY_WINDOW_SECONDS = 5
 
 logger = logging.getLogger(__name__)
 
@@ -51,10 +54,16 @@ class LiveHub:
 
     def __init__(self) -> None:
         self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
+        # With the monotonic time of their arrival, oldest first.
+        self._recent_changes: deque[tuple[float, Change]] = deque()
 
     @contextmanager
     def open_subscription(self, actor: Actor) -> Iterator[Subscription]:
         subscription = Subscription(actor)
+        self._remove_expired_changes()
+        for _, change in self._recent_changes:
+            if change.company_id == actor.company_id and subscription.is_recipient(change):
+                subscription.add_changes([change.collection])
         self._subscriptions[actor.company_id].add(subscription)
         try:
             yield subscription
@@ -71,12 +80,19 @@ class LiveHub:
                     await connection.execute(f"LISTEN {CHANNEL}")
                     self._invalidate_all_collections()
                     async for notification in connection.notifies():
-                        self._dispatch_change(Change.model_validate_json(notification.payload))
+                        self.dispatch_change(Change.model_validate_json(notification.payload))
             except Exception:
                 logger.exception("LISTEN on channel=%s failed; reconnecting", CHANNEL)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    def _dispatch_change(self, change: Change) -> None:
+    def _remove_expired_changes(self) -> None:
+        window_start = time.monotonic() - REPLAY_WINDOW_SECONDS
+        while self._recent_changes and self._recent_changes[0][0] <= window_start:
+            self._recent_changes.popleft()
+
+    def dispatch_change(self, change: Change) -> None:
+        self._remove_expired_changes()
+        self._recent_changes.append((time.monotonic(), change))
         for subscription in self._subscriptions.get(change.company_id, ()):
             if subscription.is_recipient(change):
                 subscription.add_changes([change.collection])
