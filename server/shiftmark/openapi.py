@@ -11,7 +11,7 @@ from shiftmark.notifications.schemas import PushMessage, PushRegistration
 
 
 def build_openapi_document() -> dict[str, Any]:
-    app = FastAPI(title="Shiftmark", version="0.1.0")
+    app = FastAPI(title="Shiftmark", version="0.2.0")
     app.include_router(api_router)
     document = app.openapi()
 
